@@ -1,0 +1,58 @@
+"""Moving-window rate limits, shared between processes when Redis is configured."""
+
+import math
+import time
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+from limits import parse
+from limits.aio.storage import MemoryStorage, RedisStorage
+from limits.aio.strategies import MovingWindowRateLimiter
+from limits.errors import StorageError
+from pydantic import SecretStr
+
+from ippuku.core.errors import RateLimitError, ServiceUnavailableError
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    rate: str
+    """In the notation of the `limits` package, such as "20/hour"."""
+
+
+class RateLimiter:
+    def __init__(self, redis_url: SecretStr | None) -> None:
+        storage = (
+            RedisStorage(
+                f"async+{redis_url.get_secret_value()}",
+                implementation="redispy",
+                wrap_exceptions=True,
+            )
+            if redis_url
+            else MemoryStorage()
+        )
+        self._strategy = MovingWindowRateLimiter(storage)
+
+    async def enforce_limit(self, limit: RateLimit, *, key: object) -> None:
+        """Count one use of `limit` by `key`, or raise `RateLimitError`."""
+        item = parse(limit.rate)
+        try:
+            if await self._strategy.hit(item, limit.name, str(key)):
+                return
+            window = await self._strategy.get_window_stats(item, limit.name, str(key))
+        except StorageError as error:
+            raise ServiceUnavailableError("The rate limit storage is unavailable") from error
+        raise RateLimitError(
+            f"{limit.name} is limited to {limit.rate}",
+            retry_after_seconds=max(1, math.ceil(window.reset_time - time.time())),
+        )
+
+
+async def get_rate_limiter(request: Request) -> RateLimiter:
+    rate_limiter: RateLimiter = request.app.state.rate_limiter
+    return rate_limiter
+
+
+RateLimiterDep = Annotated[RateLimiter, Depends(get_rate_limiter)]
