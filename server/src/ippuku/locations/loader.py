@@ -1,0 +1,70 @@
+"""Loads the bundled stations and places. Loading the same files again changes nothing."""
+
+import csv
+from collections.abc import Iterable
+from importlib.resources import files
+from typing import Any
+
+from sqlalchemy import ColumnElement, Connection, true
+from sqlalchemy.dialects.postgresql import insert
+
+from ippuku.locations.distance import Point, compute_distance_km
+from ippuku.locations.models import Place, Station
+
+DATA_DIRECTORY = files("ippuku.locations") / "data"
+
+Row = dict[str, Any]
+
+
+def load_locations(connection: Connection) -> None:
+    stations = [row | {"lines": row["lines"].split("|")} for row in read_rows("stations.csv")]
+    points_by_city = group_points_by_city(stations)
+    places = [
+        row
+        | {
+            "name_ja": row["name_ja"] or None,
+            "station_id": find_nearest_id(
+                Point(row["lat"], row["lng"]), points_by_city[row["city"]]
+            ),
+        }
+        for row in read_rows("places.csv")
+    ]
+    upsert_rows(connection, Station, stations, is_replaceable=true())
+    upsert_rows(connection, Place, places, is_replaceable=Place.edited_at.is_(None))
+
+
+def read_rows(file_name: str) -> list[Row]:
+    with (DATA_DIRECTORY / file_name).open(encoding="utf-8") as file:
+        return [
+            {**row, "lat": float(row["lat"]), "lng": float(row["lng"])}
+            for row in csv.DictReader(file)
+        ]
+
+
+def group_points_by_city(stations: Iterable[Row]) -> dict[str, dict[str, Point]]:
+    points_by_city: dict[str, dict[str, Point]] = {}
+    for station in stations:
+        city_points = points_by_city.setdefault(station["city"], {})
+        city_points[station["id"]] = Point(station["lat"], station["lng"])
+    return points_by_city
+
+
+def find_nearest_id(origin: Point, points_by_id: dict[str, Point]) -> str:
+    return min(points_by_id, key=lambda key: compute_distance_km(origin, points_by_id[key]))
+
+
+def upsert_rows(
+    connection: Connection,
+    model: type[Station | Place],
+    rows: list[Row],
+    *,
+    is_replaceable: ColumnElement[bool],
+) -> None:
+    statement = insert(model)
+    new_values = {name: statement.excluded[name] for name in rows[0]}
+    connection.execute(
+        statement.on_conflict_do_update(
+            index_elements=["id"], set_=new_values, where=is_replaceable
+        ),
+        rows,
+    )

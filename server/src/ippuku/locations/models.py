@@ -1,0 +1,53 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index, Text, false
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from ippuku.core.models import Base
+
+
+class City(StrEnum):
+    TOKYO = "tokyo"
+    OSAKA = "osaka"
+    KYOTO = "kyoto"
+
+
+class PlaceKind(StrEnum):
+    CAFE = "cafe"
+    TEA_HOUSE = "tea_house"
+    OTHER = "other"
+
+
+class Station(Base):
+    __tablename__ = "stations"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    city: Mapped[City]
+    name: Mapped[str]
+    name_ja: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    lines: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class Place(Base):
+    __tablename__ = "places"
+    __table_args__ = (Index(None, "lat", "lng"),)
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    station_id: Mapped[str] = mapped_column(ForeignKey("stations.id"))
+    """The nearest station. Suggestions search by coordinates instead."""
+    city: Mapped[City]
+    name: Mapped[str]
+    name_ja: Mapped[str | None]
+    kind: Mapped[PlaceKind]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    source: Mapped[str]
+    is_hidden: Mapped[bool] = mapped_column(server_default=false())
+    edited_at: Mapped[datetime | None]
+    """Set when staff add or change the row, after which the data loader skips it."""
+
+    station: Mapped[Station] = relationship(lazy="raise")
