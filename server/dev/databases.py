@@ -1,0 +1,52 @@
+"""Creates and drops databases on the PostgreSQL server at DATABASE_URL."""
+
+import os
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import URL, Connection, NullPool, create_engine, text
+
+from ippuku.core.database import parse_database_url
+from ippuku.migrations.metadata import metadata
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/ippuku_dev"
+
+
+def get_development_database_url() -> URL:
+    return parse_database_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
+
+
+def connect_to_server(url: URL) -> Connection:
+    engine = create_engine(
+        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
+    return engine.connect()
+
+
+def create_database_if_missing(url: URL) -> None:
+    with connect_to_server(url) as connection:
+        query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if not connection.scalar(query, {"name": url.database}):
+            name = connection.dialect.identifier_preparer.quote(str(url.database))
+            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[URL]:
+    url = get_development_database_url().set(database=f"ippuku_test_{secrets.token_hex(6)}")
+    create_database_if_missing(url)
+    try:
+        yield url
+    finally:
+        with connect_to_server(url) as connection:
+            connection.exec_driver_sql(f"DROP DATABASE {url.database} WITH (FORCE)")
+
+
+def delete_member_data(connection: Connection) -> None:
+    """Empty every table except `stations` and `places`."""
+    # The audit log rejects DELETE. The other tables are tiny, where DELETE beats TRUNCATE.
+    connection.execute(text("TRUNCATE audit_entries"))
+    for table in reversed(metadata.sorted_tables):
+        if table.name not in {"audit_entries", "stations", "places"}:
+            connection.execute(table.delete())

@@ -1,0 +1,55 @@
+"""Members' session tokens."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from ippuku.auth.errors import AccountBannedError, AccountSuspendedError, AccountUnderageError
+from ippuku.auth.models import UserSession
+from ippuku.core.clock import get_japan_date
+from ippuku.core.errors import ForbiddenError, UnauthenticatedError
+from ippuku.core.hashing import generate_token, hash_token
+from ippuku.users.models import User, UserStatus
+
+SESSION_LIFETIME = timedelta(days=90)
+# Recording each use would make every request a write.
+LAST_USE_PRECISION = timedelta(hours=1)
+
+ERRORS_BY_STATUS: dict[UserStatus, type[ForbiddenError]] = {
+    UserStatus.SUSPENDED: AccountSuspendedError,
+    UserStatus.BANNED: AccountBannedError,
+    UserStatus.UNDERAGE: AccountUnderageError,
+}
+
+
+def create_user_session(session: AsyncSession, *, user_id: UUID, now: datetime) -> str:
+    """Return the new session's token, of which only the hash is stored."""
+    token = generate_token()
+    session.add(UserSession(user_id=user_id, token_hash=hash_token(token), last_used_at=now))
+    return token
+
+
+async def authenticate_token(session: AsyncSession, *, token: str, now: datetime) -> UserSession:
+    """Return the session of `token` with `user.station` loaded, whatever the user's status."""
+    user_session = await session.scalar(
+        select(UserSession)
+        .options(joinedload(UserSession.user, innerjoin=True).joinedload(User.station))
+        .where(
+            UserSession.token_hash == hash_token(token),
+            UserSession.last_used_at > now - SESSION_LIFETIME,
+        )
+    )
+    if user_session is None or user_session.user.status == UserStatus.DELETED:
+        raise UnauthenticatedError("The session token is unknown or expired")
+    if now - user_session.last_used_at > LAST_USE_PRECISION:
+        user_session.last_used_at = now
+    user_session.user.last_active_date = get_japan_date(now)
+    return user_session
+
+
+def require_active_status(user: User) -> None:
+    if error_class := ERRORS_BY_STATUS.get(user.status):
+        raise error_class(f"user_id={user.id} has status={user.status}")

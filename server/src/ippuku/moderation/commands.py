@@ -1,0 +1,3 @@
+import typer
+
+staff_commands = typer.Typer(help="Manage who can sign in to the moderator console.")

@@ -1,0 +1,59 @@
+"""The Socket.IO server and its rooms."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+import socketio
+
+from ippuku.core.schemas import SocketEvent
+from ippuku.core.settings import Settings
+
+MAX_PACKET_BYTES = 16 * 1024
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def get_match_room(match_id: UUID) -> str:
+    return f"match:{match_id}"
+
+
+class SocketHub:
+    """Reaches the sockets of every server process."""
+
+    def __init__(self, settings: Settings) -> None:
+        redis_url = settings.redis_url
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            # Without long polling, several processes need no sticky sessions.
+            transports=["websocket"],
+            cors_allowed_origins=settings.allowed_origins,
+            max_http_buffer_size=MAX_PACKET_BYTES,
+            # One client's events are handled in the order in which they arrive.
+            async_handlers=False,
+            client_manager=redis_url and socketio.AsyncRedisManager(redis_url.get_secret_value()),
+        )
+
+    @asynccontextmanager
+    async def run_server(self) -> AsyncIterator[None]:
+        yield
+        await self.server.shutdown()
+
+    async def emit_event(self, room: str, event: SocketEvent) -> None:
+        await self.server.emit(event.event_name, event.model_dump(mode="json"), room=room)
+
+    async def close_room(self, room: str) -> None:
+        await self.server.close_room(room)
+
+    async def disconnect_room(self, room: str) -> None:
+        for socket_id, _ in list(self.server.manager.get_participants("/", room)):
+            await self.server.disconnect(socket_id)
+
+    async def is_user_connected(self, user_id: UUID) -> bool:
+        return any(self.server.manager.get_participants("/", get_user_room(user_id)))

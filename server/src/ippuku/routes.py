@@ -1,0 +1,44 @@
+"""Every HTTP route of the server."""
+
+from fastapi import APIRouter
+
+from ippuku.accounts.profile_router import router as profile_router
+from ippuku.accounts.router import router as accounts_router
+from ippuku.auth.router import router as auth_router
+from ippuku.billing.router import router as billing_router
+from ippuku.chat.router import router as chat_router
+from ippuku.codes.router import router as codes_router
+from ippuku.console.router import router as console_router
+from ippuku.core.openapi import ERROR_RESPONSES
+from ippuku.deck.router import router as deck_router
+from ippuku.locations.router import router as locations_router
+from ippuku.matches.router import router as matches_router
+from ippuku.photos.router import router as photos_router
+from ippuku.plans.router import router as plans_router
+from ippuku.safety.router import router as safety_router
+from ippuku.site.router import router as site_router
+
+API_ROUTERS = [
+    auth_router,
+    accounts_router,
+    profile_router,
+    locations_router,
+    deck_router,
+    matches_router,
+    chat_router,
+    plans_router,
+    billing_router,
+    codes_router,
+    safety_router,
+]
+# These serve HTML and files, so the app's generated client omits them.
+BROWSER_ROUTERS = [photos_router, console_router, site_router]
+
+
+def create_router() -> APIRouter:
+    router = APIRouter()
+    for api_router in API_ROUTERS:
+        router.include_router(api_router, prefix="/api", responses=ERROR_RESPONSES)
+    for browser_router in BROWSER_ROUTERS:
+        router.include_router(browser_router, include_in_schema=False)
+    return router

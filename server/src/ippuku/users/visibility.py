@@ -1,0 +1,36 @@
+"""Who may see whom. The deck, profile view, swipes and incoming swipes share these predicates."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, literal_column, or_, select, union_all
+
+from ippuku.safety.models import Block
+from ippuku.users.models import User
+
+
+def is_active_member() -> ColumnElement[bool]:
+    # PostgreSQL uses the partial deck indexes in a prepared plan only if the status is a literal.
+    return and_(User.status == literal_column("'active'"), User.profile_complete)
+
+
+def has_no_block_with(viewer_id: UUID) -> ColumnElement[bool]:
+    return User.id.not_in(
+        union_all(
+            select(Block.blocked_id).where(Block.blocker_id == viewer_id),
+            select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+        )
+    )
+
+
+def is_visible_to_match(viewer: User) -> ColumnElement[bool]:
+    """Select the users whom `viewer` may see if the two have an active match."""
+    return and_(is_active_member(), User.id != viewer.id, has_no_block_with(viewer.id))
+
+
+def is_visible_to(viewer: User) -> ColumnElement[bool]:
+    """Select the users whom `viewer` may see without a match."""
+    return and_(
+        is_visible_to_match(viewer),
+        ~User.is_paused,
+        or_(~User.is_visible_to_same_gender_only, User.gender == viewer.gender),
+    )
