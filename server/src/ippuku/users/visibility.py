@@ -1,11 +1,23 @@
 """Who may see whom. The deck, profile view, swipes and incoming swipes share these predicates."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal_column, or_, select, union_all
+from sqlalchemy import BindParameter, ColumnElement, and_, literal_column, or_, select, union_all
 
 from ippuku.safety.models import Block
-from ippuku.users.models import User
+from ippuku.users.models import Gender, User
+
+
+@dataclass(frozen=True)
+class ViewerParameters:
+    """Stands for the viewer in a statement that is built once and executed for many members."""
+
+    id: BindParameter[UUID]
+    gender: BindParameter[Gender]
+
+
+Viewer = User | ViewerParameters
 
 
 def is_active_member() -> ColumnElement[bool]:
@@ -13,7 +25,7 @@ def is_active_member() -> ColumnElement[bool]:
     return and_(User.status == literal_column("'active'"), User.profile_complete)
 
 
-def has_no_block_with(viewer_id: UUID) -> ColumnElement[bool]:
+def has_no_block_with(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return User.id.not_in(
         union_all(
             select(Block.blocked_id).where(Block.blocker_id == viewer_id),
@@ -22,12 +34,12 @@ def has_no_block_with(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def is_visible_to_match(viewer: User) -> ColumnElement[bool]:
+def is_visible_to_match(viewer: Viewer) -> ColumnElement[bool]:
     """Select the users whom `viewer` may see if the two have an active match."""
     return and_(is_active_member(), User.id != viewer.id, has_no_block_with(viewer.id))
 
 
-def is_visible_to(viewer: User) -> ColumnElement[bool]:
+def is_visible_to(viewer: Viewer) -> ColumnElement[bool]:
     """Select the users whom `viewer` may see without a match."""
     return and_(
         is_visible_to_match(viewer),

@@ -278,9 +278,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("from_id", "to_id", name=op.f("pk_swipes")),
     )
     op.create_index(
-        op.f("ix_swipes_to_id_kind_created_at"),
+        "ix_swipes_incoming",
         "swipes",
-        ["to_id", "kind", "created_at"],
+        ["to_id", "created_at", "from_id"],
+        unique=False,
+        postgresql_include=["kind"],
+        postgresql_where=sa.text("kind <> 'pass'"),
+    )
+    op.create_index(
+        op.f("ix_swipes_to_id_kind_created_at_from_id"),
+        "swipes",
+        ["to_id", "kind", "created_at", "from_id"],
         unique=False,
     )
     op.create_table(
