@@ -326,12 +326,19 @@ def upgrade() -> None:
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("serial_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("proposer_id", sa.Uuid(), nullable=False),
         sa.Column("after_sequence", sa.Integer(), nullable=False),
         sa.Column("place_id", sa.Text(), nullable=True),
         sa.Column("place_name", sa.Text(), nullable=False),
+        sa.Column("place_name_ja", sa.Text(), nullable=True),
+        sa.Column(
+            "place_kind", sa.Enum("cafe", "tea_house", "other", name="placekind"), nullable=True
+        ),
+        sa.Column("place_station_id", sa.Text(), nullable=True),
         sa.Column("place_station_name", sa.Text(), nullable=True),
+        sa.Column("place_walking_minutes", sa.Integer(), nullable=True),
         sa.Column("place_lat", sa.Double(), nullable=True),
         sa.Column("place_lng", sa.Double(), nullable=True),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
@@ -348,7 +355,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
     )
     op.create_index(
-        op.f("ix_plans_match_id_created_at"), "plans", ["match_id", "created_at"], unique=False
+        op.f("ix_plans_match_id_serial_number"),
+        "plans",
+        ["match_id", "serial_number"],
+        unique=False,
     )
     op.create_index(
         "uq_plans_open_proposal",
@@ -445,4 +455,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "plan_notices",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_plan_notices_plan_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_plan_notices_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "plan_id", name=op.f("pk_plan_notices")),
     )
