@@ -212,30 +212,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_codes_owner_id")),
     )
     op.create_table(
-        "entitlements",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("week", "month", "monthly_sub", "invite_trial", name="entitlementkind"),
-            nullable=False,
-        ),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("store_transaction_id", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_entitlements")),
-        sa.UniqueConstraint(
-            "store_transaction_id", name=op.f("uq_entitlements_store_transaction_id")
-        ),
-    )
-    op.create_index(
-        op.f("ix_entitlements_user_id_ends_at"),
-        "entitlements",
-        ["user_id", "ends_at"],
-        unique=False,
-    )
-    op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_a_id", sa.Uuid(), nullable=False),
@@ -266,6 +242,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
+    op.create_table(
+        "purchases",
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("original_id", sa.Text(), nullable=False),
+        sa.Column("store", sa.Enum("app_store", "google_play", name="storename"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "product_id",
+            sa.Enum(
+                "matcha_pack",
+                "week_unlimited",
+                "month_unlimited",
+                "monthly_subscription",
+                name="productid",
+            ),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_in_grace_period", sa.Boolean(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("withheld_matcha_count", sa.Integer(), nullable=False),
+        sa.Column("withheld_duration", sa.Interval(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_purchases_user_id")),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(
+        "ix_purchases_google_play_subscriptions",
+        "purchases",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("store = 'google_play' AND expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_purchases_original_id"), "purchases", ["original_id"], unique=False)
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "swipes",
         sa.Column("from_id", sa.Uuid(), nullable=False),
@@ -303,6 +317,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "entitlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("week", "month", "monthly_sub", "invite_trial", name="entitlementkind"),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_transaction_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store_transaction_id"],
+            ["purchases.transaction_id"],
+            name=op.f("fk_entitlements_store_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entitlements")),
+        sa.UniqueConstraint(
+            "store_transaction_id", name=op.f("uq_entitlements_store_transaction_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_entitlements_user_id_ends_at"),
+        "entitlements",
+        ["user_id", "ends_at"],
+        unique=False,
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
