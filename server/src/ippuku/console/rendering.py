@@ -1,0 +1,38 @@
+"""Console pages, and the notice that one shows after a form was submitted."""
+
+from collections.abc import Mapping
+from http import HTTPStatus
+from urllib.parse import quote, unquote
+
+from fastapi import Request
+from fastapi.responses import HTMLResponse, RedirectResponse
+
+from ippuku.web.rendering import PageRenderer
+
+CONSOLE_PATH = "/console"
+NOTICE_COOKIE = "console_notice"
+
+renderer = PageRenderer("ippuku.console")
+
+
+def render_console_page(
+    request: Request,
+    template_name: str,
+    context: Mapping[str, object] | None = None,
+    *,
+    status_code: int = 200,
+) -> HTMLResponse:
+    notice = unquote(request.cookies.get(NOTICE_COOKIE, ""))
+    response = renderer.render_page(
+        request, template_name, {"notice": notice, **(context or {})}, status_code=status_code
+    )
+    if notice:
+        response.delete_cookie(NOTICE_COOKIE, path=CONSOLE_PATH)
+    return response
+
+
+def redirect_with_notice(url: str, notice: str) -> RedirectResponse:
+    """Redirect to `url`, whose page shows `notice` once."""
+    response = RedirectResponse(url, HTTPStatus.SEE_OTHER)
+    response.set_cookie(NOTICE_COOKIE, quote(notice), path=CONSOLE_PATH, httponly=True)
+    return response

@@ -1,0 +1,37 @@
+"""What the application needs for its HTML pages: static files and error pages."""
+
+from collections.abc import Awaitable, Callable
+from functools import partial
+
+from fastapi import FastAPI, Request, Response
+from fastapi.staticfiles import StaticFiles
+
+from ippuku.web.rendering import PageRenderer
+
+JsonErrorHandler = Callable[[Request, Exception], Awaitable[Response]]
+
+renderer = PageRenderer("ippuku.web")
+
+
+def register_web_pages(app: FastAPI) -> None:
+    """Call after `register_error_handlers`, whose handlers decide each error's status."""
+    app.mount("/static", StaticFiles(packages=[("ippuku.web", "static")]))
+    for error_class, json_handler in list(app.exception_handlers.items()):
+        app.add_exception_handler(error_class, partial(handle_error, json_handler))
+
+
+async def handle_error(
+    json_handler: JsonErrorHandler, request: Request, error: Exception
+) -> Response:
+    response = await json_handler(request, error)
+    if not is_page_request(request) or response.status_code < 400:
+        return response
+    status_code = response.status_code
+    return renderer.render_page(
+        request, "web/error.html", {"status_code": status_code}, status_code=status_code
+    )
+
+
+def is_page_request(request: Request) -> bool:
+    accepts_html = "text/html" in request.headers.get("Accept", "")
+    return accepts_html and not request.url.path.startswith("/api/")

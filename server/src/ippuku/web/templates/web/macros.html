@@ -1,0 +1,54 @@
+{# `name` is the id of a symbol in static/icons.svg. #}
+{% macro icon(name) -%}
+<svg class="icon" aria-hidden="true"><use href="/static/icons.svg#{{ name }}"></use></svg>
+{%- endmacro %}
+
+{# Further keyword arguments become attributes of the input. #}
+{% macro input_field(name, label, value="", error=none, hint=none, type="text") %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  <input id="{{ name }}" name="{{ name }}" type="{{ type }}" value="{{ '' if value is none else value }}"{{ kwargs | xmlattr }}{{ describe_field(name, error, hint) }}>
+  {{ field_message(name, error, hint) }}
+</div>
+{% endmacro %}
+
+{% macro textarea_field(name, label, value="", error=none, hint=none) %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  <textarea id="{{ name }}" name="{{ name }}"{{ kwargs | xmlattr }}{{ describe_field(name, error, hint) }}>{{ value }}</textarea>
+  {{ field_message(name, error, hint) }}
+</div>
+{% endmacro %}
+
+{# `options` is a list of (value, text) pairs. #}
+{% macro select_field(name, label, options, value="", error=none, hint=none) %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  <select id="{{ name }}" name="{{ name }}"{{ describe_field(name, error, hint) }}>
+    {% for option_value, text in options %}
+    <option value="{{ option_value }}"{{ " selected" if option_value == value else "" }}>{{ text }}</option>
+    {% endfor %}
+  </select>
+  {{ field_message(name, error, hint) }}
+</div>
+{% endmacro %}
+
+{% macro describe_field(name, error, hint) -%}
+{{ {"aria-invalid": "true" if error else none, "aria-describedby": name ~ "-message" if error or hint else none} | xmlattr }}
+{%- endmacro %}
+
+{% macro field_message(name, error, hint) %}
+{% if error %}
+<p id="{{ name }}-message" class="field-error" role="alert">{{ error }}</p>
+{% elif hint %}
+<p id="{{ name }}-message" class="field-hint">{{ hint }}</p>
+{% endif %}
+{% endmacro %}
+
+{% macro empty_state(icon_name, heading, text) %}
+<div class="empty-state">
+  <span class="icon-circle">{{ icon(icon_name) }}</span>
+  <h2>{{ heading }}</h2>
+  <p class="muted">{{ text }}</p>
+</div>
+{% endmacro %}
