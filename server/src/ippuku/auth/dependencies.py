@@ -1,8 +1,8 @@
-"""The three levels of access that a member route can require."""
+"""Who is calling: the client address, and the three levels of access for a member route."""
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from ippuku.auth.errors import ProfileIncompleteError
@@ -16,6 +16,14 @@ from ippuku.users.models import User
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
+
+
+async def get_client_address(request: Request) -> str:
+    # A connection over a Unix socket has no address.
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 async def get_current_session(

@@ -1,4 +1,4 @@
-from ippuku.core.errors import ConflictError, ForbiddenError
+from ippuku.core.errors import BadRequestError, ConflictError, ForbiddenError
 
 
 class AccountSuspendedError(ForbiddenError):
@@ -15,3 +15,11 @@ class AccountUnderageError(ForbiddenError):
 
 class ProfileIncompleteError(ConflictError):
     code = "profile_incomplete"
+
+
+class InvalidEmailCodeError(BadRequestError):
+    code = "invalid_email_code"
+
+
+class InvalidAppleCredentialError(BadRequestError):
+    code = "invalid_apple_credential"

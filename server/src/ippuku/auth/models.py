@@ -34,13 +34,22 @@ class AppleNonce(Base):
     expires_at: Mapped[datetime]
 
 
+class AppleRevocation(Base):
+    """The refresh token of a deleted account, kept until Apple has confirmed its revocation."""
+
+    __tablename__ = "apple_revocations"
+
+    id: Mapped[UuidPrimaryKey]
+    refresh_token: Mapped[str]
+
+
 class UserSession(Base):
     __tablename__ = "user_sessions"
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     token_hash: Mapped[bytes] = mapped_column(unique=True)
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
     last_used_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise")

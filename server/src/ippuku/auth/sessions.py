@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,6 +12,7 @@ from ippuku.auth.models import UserSession
 from ippuku.core.clock import get_japan_date
 from ippuku.core.errors import ForbiddenError, UnauthenticatedError
 from ippuku.core.hashing import generate_token, hash_token
+from ippuku.notifications.notifier import Notifier
 from ippuku.users.models import User, UserStatus
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -50,6 +51,49 @@ async def authenticate_token(session: AsyncSession, *, token: str, now: datetime
     return user_session
 
 
+def get_status_error(user: User) -> ForbiddenError | None:
+    error_class = ERRORS_BY_STATUS.get(user.status)
+    return error_class(f"user_id={user.id} has status={user.status}") if error_class else None
+
+
 def require_active_status(user: User) -> None:
-    if error_class := ERRORS_BY_STATUS.get(user.status):
-        raise error_class(f"user_id={user.id} has status={user.status}")
+    if error := get_status_error(user):
+        raise error
+
+
+async def set_push_token(
+    session: AsyncSession, *, notifier: Notifier, user_session: UserSession, push_token: str
+) -> None:
+    """Attach `push_token` to `user_session` alone, since a phone shows one member's pushes."""
+    if user_session.push_token and user_session.push_token != push_token:
+        notifier.unregister_push_token(user_session.push_token)
+    await session.execute(
+        update(UserSession)
+        .where(UserSession.push_token == push_token, UserSession.id != user_session.id)
+        .values(push_token=None)
+    )
+    user_session.push_token = push_token
+    notifier.register_push_token(user_session.user_id, push_token)
+
+
+async def revoke_user_session(
+    session: AsyncSession, *, notifier: Notifier, session_id: UUID
+) -> None:
+    await delete_sessions(session, notifier=notifier, condition=UserSession.id == session_id)
+    notifier.disconnect_session(session_id)
+
+
+async def revoke_user_sessions(session: AsyncSession, *, notifier: Notifier, user_id: UUID) -> None:
+    """Sign `user_id` out on every phone. Their tokens get 401 from then on, whatever the status."""
+    await delete_sessions(session, notifier=notifier, condition=UserSession.user_id == user_id)
+    notifier.disconnect_user(user_id)
+
+
+async def delete_sessions(
+    session: AsyncSession, *, notifier: Notifier, condition: ColumnElement[bool]
+) -> None:
+    push_tokens = await session.scalars(
+        delete(UserSession).where(condition).returning(UserSession.push_token)
+    )
+    for push_token in filter(None, push_tokens):
+        notifier.unregister_push_token(push_token)

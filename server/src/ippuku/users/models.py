@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, desc, false, text, true
 from sqlalchemy.dialects.postgresql import JSONB
@@ -75,6 +76,8 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     retained_status: Mapped[UserStatus | None]
     """On a tombstone, the status that the person gets if they join again."""
+    successor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    """On a tombstone, the person's latest account if they joined again."""
     is_suspended_by_moderator: Mapped[bool] = mapped_column(server_default=false())
     """False for the automatic suspension that an open underage report causes."""
 

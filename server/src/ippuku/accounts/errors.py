@@ -1,0 +1,5 @@
+from ippuku.core.errors import ConflictError
+
+
+class BirthDateLockedError(ConflictError):
+    code = "birth_date_locked"
