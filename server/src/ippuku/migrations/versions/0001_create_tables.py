@@ -16,6 +16,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_apple_nonces")),
     )
     op.create_table(
+        "apple_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("email_hash", sa.LargeBinary(), nullable=False),
         sa.Column(
@@ -94,6 +100,7 @@ def upgrade() -> None:
             sa.Enum("active", "suspended", "banned", "underage", "deleted", name="userstatus"),
             nullable=True,
         ),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column(
             "is_suspended_by_moderator",
             sa.Boolean(),
@@ -138,6 +145,7 @@ def upgrade() -> None:
             name=op.f("ck_users_complete_profile"),
         ),
         sa.ForeignKeyConstraint(["station_id"], ["stations.id"], name=op.f("fk_users_station_id")),
+        sa.ForeignKeyConstraint(["successor_id"], ["users.id"], name=op.f("fk_users_successor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("subject_hash", name=op.f("uq_users_subject_hash")),
     )
@@ -156,6 +164,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND profile_complete AND NOT is_paused"),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(op.f("ix_users_successor_id"), "users", ["successor_id"], unique=False)
     op.create_table(
         "account_warnings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -315,6 +324,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_push_token"), "user_sessions", ["push_token"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
