@@ -1,3 +1,4 @@
+from ippuku.chat import events as chat_events  # noqa: F401
 from ippuku.core.clock import Clock
 from ippuku.core.database import SessionFactory
 from ippuku.core.rate_limits import RateLimiter

@@ -3,13 +3,21 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from ippuku.core.errors import ConflictError, NotFoundError
 from ippuku.matches.models import Match, MatchState
 from ippuku.users.models import User, UserStatus
+
+# A bind parameter lets a frequent statement be built once, at import.
+UserId = UUID | BindParameter[UUID]
+
+
+class MatchNotFoundError(NotFoundError):
+    def __init__(self, match_id: UUID) -> None:
+        super().__init__(f"match_id={match_id} does not exist")
 
 
 class MatchReadOnlyError(ConflictError):
@@ -23,24 +31,27 @@ class MatchAccess:
     """Has `station` loaded. A tombstone if that member deleted their account."""
 
 
-def has_participant(user_id: UUID) -> ColumnElement[bool]:
+def has_participant(user_id: UserId) -> ColumnElement[bool]:
     return or_(Match.user_a_id == user_id, Match.user_b_id == user_id)
 
 
-def is_other_participant(user_id: UUID) -> ColumnElement[bool]:
+def is_active_match_of(user_id: UserId) -> ColumnElement[bool]:
+    return and_(has_participant(user_id), Match.state == MatchState.ACTIVE)
+
+
+def is_other_participant(user_id: UserId) -> ColumnElement[bool]:
     """Return the condition that joins `Match` to the `User` who is not `user_id`."""
     return User.id == case((Match.user_a_id == user_id, Match.user_b_id), else_=Match.user_a_id)
 
 
-def is_readable_by(user_id: UUID) -> ColumnElement[bool]:
+def is_readable_by(user_id: UserId) -> ColumnElement[bool]:
     """Select from `Match` joined on `is_other_participant`.
 
     A block, unmatch or ban closes a match, a suspension hides it and a deletion leaves it readable.
     """
     return and_(
-        has_participant(user_id),
-        Match.state == MatchState.ACTIVE,
-        User.status.in_([UserStatus.ACTIVE, UserStatus.DELETED]),
+        is_active_match_of(user_id),
+        or_(User.status == UserStatus.ACTIVE, User.status == UserStatus.DELETED),
     )
 
 
@@ -57,7 +68,7 @@ async def get_readable_match(
         )
     ).one_or_none()
     if row is None:
-        raise NotFoundError(f"match_id={match_id} does not exist")
+        raise MatchNotFoundError(match_id)
     return MatchAccess(*row)
 
 
@@ -72,6 +83,10 @@ async def lock_writable_match(
         .with_for_update(key_share=True)
     )
     access = await get_readable_match(session, match_id=match_id, user_id=user_id)
-    if access.other_user.status == UserStatus.DELETED:
-        raise MatchReadOnlyError(f"The other member of match_id={match_id} is deleted")
+    require_writable_match(match_id=match_id, other_user_status=access.other_user.status)
     return access
+
+
+def require_writable_match(*, match_id: UUID, other_user_status: UserStatus) -> None:
+    if other_user_status == UserStatus.DELETED:
+        raise MatchReadOnlyError(f"The other member of match_id={match_id} is deleted")
