@@ -17,7 +17,12 @@ Row = dict[str, Any]
 
 
 def load_locations(connection: Connection) -> None:
-    stations = [row | {"lines": row["lines"].split("|")} for row in read_rows("stations.csv")]
+    aliases_by_station_id = read_station_aliases()
+    stations = [
+        row
+        | {"lines": row["lines"].split("|"), "aliases": aliases_by_station_id.get(row["id"], [])}
+        for row in read_located_rows("stations.csv")
+    ]
     points_by_city = group_points_by_city(stations)
     places = [
         row
@@ -27,7 +32,7 @@ def load_locations(connection: Connection) -> None:
                 Point(row["lat"], row["lng"]), points_by_city[row["city"]]
             ),
         }
-        for row in read_rows("places.csv")
+        for row in read_located_rows("places.csv")
     ]
     upsert_rows(connection, Station, stations, is_replaceable=true())
     upsert_rows(connection, Place, places, is_replaceable=Place.edited_at.is_(None))
@@ -35,10 +40,21 @@ def load_locations(connection: Connection) -> None:
 
 def read_rows(file_name: str) -> list[Row]:
     with (DATA_DIRECTORY / file_name).open(encoding="utf-8") as file:
-        return [
-            {**row, "lat": float(row["lat"]), "lng": float(row["lng"])}
-            for row in csv.DictReader(file)
-        ]
+        return list(csv.DictReader(file))
+
+
+def read_located_rows(file_name: str) -> list[Row]:
+    return [
+        row | {"lat": float(row["lat"]), "lng": float(row["lng"])} for row in read_rows(file_name)
+    ]
+
+
+def read_station_aliases() -> dict[str, list[str]]:
+    """Return the model-labelled neighbourhood names of each station id."""
+    aliases_by_station_id: dict[str, list[str]] = {}
+    for row in read_rows("station_aliases.csv"):
+        aliases_by_station_id.setdefault(row["station_id"], []).append(row["alias"])
+    return aliases_by_station_id
 
 
 def group_points_by_city(stations: Iterable[Row]) -> dict[str, dict[str, Point]]:

@@ -30,6 +30,8 @@ class Station(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     lines: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    aliases: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    """Neighbourhoods and landmarks that people search for instead of `name`."""
 
 
 class Place(Base):

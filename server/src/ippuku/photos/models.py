@@ -28,3 +28,6 @@ class Photo(Base):
     created_at: Mapped[datetime]
     removed_at: Mapped[datetime | None]
     """Set while only an open report retains the photo. Only staff can load it then."""
+
+    def build_reference(self) -> PhotoReference:
+        return PhotoReference(id=str(self.id), blurhash=self.blurhash)

@@ -1,5 +1,7 @@
 """Where photo files are kept."""
 
+from collections.abc import AsyncIterator
+from datetime import datetime
 from pathlib import Path
 from typing import Annotated, Protocol
 from uuid import UUID
@@ -9,6 +11,8 @@ from fastapi import Depends, Request
 
 from ippuku.photos.schemas import PhotoSize
 
+LIST_BATCH_SIZE = 1000
+
 
 class PhotoStorage(Protocol):
     async def write_file(self, photo_id: UUID, size: PhotoSize, content: bytes) -> None: ...
@@ -17,6 +21,9 @@ class PhotoStorage(Protocol):
         """Raise `FileNotFoundError` if the file does not exist."""
 
     async def delete_files(self, photo_id: UUID) -> None: ...
+
+    def list_photo_ids(self, *, written_before: datetime) -> AsyncIterator[set[UUID]]:
+        """Yield the ids of the stored photos in batches of at most `LIST_BATCH_SIZE`."""
 
 
 class DirectoryPhotoStorage:
@@ -34,6 +41,16 @@ class DirectoryPhotoStorage:
     async def delete_files(self, photo_id: UUID) -> None:
         for size in PhotoSize:
             await self._get_path(photo_id, size).unlink(missing_ok=True)
+
+    async def list_photo_ids(self, *, written_before: datetime) -> AsyncIterator[set[UUID]]:
+        photo_ids: set[UUID] = set()
+        async for path in self._directory.glob("??/*.webp"):
+            if (await path.stat()).st_mtime < written_before.timestamp():
+                photo_ids.add(UUID(path.name.partition(".")[0]))
+            if len(photo_ids) == LIST_BATCH_SIZE:
+                yield photo_ids
+                photo_ids = set()
+        yield photo_ids
 
     def _get_path(self, photo_id: UUID, size: PhotoSize) -> anyio.Path:
         # The two-character prefix spreads the files over 256 directories.

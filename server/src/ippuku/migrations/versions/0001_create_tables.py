@@ -52,6 +52,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("lines", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stations")),
     )
     op.create_table(
@@ -212,13 +213,24 @@ def upgrade() -> None:
         sa.Column("kind", sa.Enum("coupon", "referral", name="codekind"), nullable=False),
         sa.Column("matchas", sa.Integer(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("issuer_name", sa.Text(), nullable=True),
         sa.Column("max_uses", sa.Integer(), nullable=True),
+        sa.Column("entered_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("claimed_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("disabled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("entered_count <= max_uses", name=op.f("ck_codes_max_uses")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_codes_owner_id")),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_codes")),
         sa.UniqueConstraint("owner_id", name=op.f("uq_codes_owner_id")),
+    )
+    op.create_index(
+        "ix_codes_staff",
+        "codes",
+        ["created_at", "code"],
+        unique=False,
+        postgresql_where=sa.text("owner_id IS NULL"),
     )
     op.create_table(
         "matches",

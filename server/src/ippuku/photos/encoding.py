@@ -1,0 +1,96 @@
+"""Re-encodes an upload from its pixels alone, so that none of its metadata is stored."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+import blurhash
+from PIL import Image, ImageFilter, ImageOps
+
+from ippuku.photos.errors import InvalidPhotoError, PhotoTooLargeError
+from ippuku.photos.schemas import PhotoSize
+
+MAX_PHOTO_BYTES = 10 * 1024 * 1024
+MAX_PIXEL_COUNT = 64_000_000
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+
+MAX_EDGE_LENGTHS = {PhotoSize.CARD: 1280, PhotoSize.THUMBNAIL: 400}
+TARGET_FILE_BYTES = 150_000
+WEBP_QUALITIES = (80, 65, 50)
+
+# The `blurhash` package is pure Python and holds the GIL, so its input is minimal.
+BLURHASH_SAMPLE_LENGTH = 12
+PREVIEW_SAMPLE_SIZE = (3, 3)
+PREVIEW_SIZE = (24, 24)
+PREVIEW_BLUR_RADIUS = 4
+
+
+@dataclass(frozen=True)
+class EncodedPhoto:
+    files: dict[PhotoSize, bytes]
+    blurhash: str
+    blurred_preview: bytes
+
+
+def encode_photo(content: bytes) -> EncodedPhoto:
+    """Blocks for up to seconds. Call it in a worker thread."""
+    image = decode_image(content)
+    return EncodedPhoto(
+        files={size: encode_webp(image, size) for size in PhotoSize},
+        blurhash=compute_blurhash(image),
+        blurred_preview=encode_blurred_preview(image),
+    )
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Return the upright, opaque pixels of `content`, at most the size of a card."""
+    try:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+            # Only the header has been read so far.
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise PhotoTooLargeError(f"size={source.size} exceeds {MAX_PIXEL_COUNT} pixels")
+            edge_length = MAX_EDGE_LENGTHS[PhotoSize.CARD]
+            source.thumbnail((edge_length, edge_length), Image.Resampling.LANCZOS)
+            pixels = ImageOps.exif_transpose(source).convert("RGBA")
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"The image exceeds {MAX_PIXEL_COUNT} pixels") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidPhotoError("The body is not a complete JPEG, PNG or WebP image") from error
+
+    # A new image has no EXIF, XMP, comment or colour profile that an encoder could copy.
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    return image
+
+
+def encode_webp(image: Image.Image, size: PhotoSize) -> bytes:
+    """Use the first of `WEBP_QUALITIES` that meets `TARGET_FILE_BYTES`, or else the last."""
+    resized = image.copy()
+    resized.thumbnail((MAX_EDGE_LENGTHS[size], MAX_EDGE_LENGTHS[size]), Image.Resampling.LANCZOS)
+    for quality in WEBP_QUALITIES:
+        content = save_image(resized, image_format="WEBP", quality=quality)
+        if len(content) < TARGET_FILE_BYTES:
+            break
+    return content
+
+
+def compute_blurhash(image: Image.Image) -> str:
+    length = BLURHASH_SAMPLE_LENGTH
+    sample = image.resize((length, length), Image.Resampling.BOX)
+    rows = [[sample.getpixel((x, y)) for x in range(length)] for y in range(length)]
+    return str(blurhash.encode(rows, components_x=3, components_y=4))
+
+
+def encode_blurred_preview(image: Image.Image) -> bytes:
+    """Reduce `image` to nine colours before blurring it, so that sharpening recovers no face."""
+    preview = (
+        image.resize(PREVIEW_SAMPLE_SIZE, Image.Resampling.BOX)
+        .resize(PREVIEW_SIZE, Image.Resampling.BILINEAR)
+        .filter(ImageFilter.GaussianBlur(PREVIEW_BLUR_RADIUS))
+    )
+    return save_image(preview, image_format="JPEG", quality=70)
+
+
+def save_image(image: Image.Image, *, image_format: str, quality: int) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, format=image_format, quality=quality)
+    return buffer.getvalue()
