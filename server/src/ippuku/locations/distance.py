@@ -7,7 +7,9 @@ great-circle distance anywhere between Tokyo and Osaka.
 import math
 from typing import NamedTuple, Protocol
 
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, func
+from sqlalchemy import BindParameter, ColumnElement, Float, SQLColumnExpression, func
+
+from ippuku.locations.models import Station
 
 KM_PER_DEGREE = 111.195
 
@@ -25,6 +27,13 @@ class Point(NamedTuple):
     lng: float
 
 
+class PointParameters(NamedTuple):
+    """A point whose coordinates are supplied when the statement is executed."""
+
+    lat: BindParameter[float]
+    lng: BindParameter[float]
+
+
 def compute_distance_km(origin: Coordinates, destination: Coordinates) -> float:
     longitude_scale = math.cos(math.radians((origin.lat + destination.lat) / 2))
     return KM_PER_DEGREE * math.hypot(
@@ -33,7 +42,9 @@ def compute_distance_km(origin: Coordinates, destination: Coordinates) -> float:
 
 
 def build_distance_km(
-    origin: Coordinates, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+    origin: Coordinates | PointParameters | type[Station],
+    lat: SQLColumnExpression[float],
+    lng: SQLColumnExpression[float],
 ) -> ColumnElement[float]:
     """Return the SQL form of `compute_distance_km`, from `origin` to the columns `lat`, `lng`."""
     north = lat - origin.lat

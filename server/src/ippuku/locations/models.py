@@ -1,11 +1,12 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, Text, false
+from sqlalchemy import Computed, ForeignKey, Index, Text, column, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ippuku.core.models import Base
+from ippuku.locations.place_search_keys import build_search_key
 
 
 class City(StrEnum):
@@ -44,6 +45,8 @@ class Place(Base):
     city: Mapped[City]
     name: Mapped[str]
     name_ja: Mapped[str | None]
+    search_key: Mapped[str] = mapped_column(Computed(build_search_key(column("name"))))
+    search_key_ja: Mapped[str | None] = mapped_column(Computed(build_search_key(column("name_ja"))))
     kind: Mapped[PlaceKind]
     lat: Mapped[float]
     lng: Mapped[float]

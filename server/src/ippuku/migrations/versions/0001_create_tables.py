@@ -62,6 +62,22 @@ def upgrade() -> None:
         sa.Column("city", sa.Enum("tokyo", "osaka", "kyoto", name="city"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("name_ja", sa.Text(), nullable=True),
+        sa.Column(
+            "search_key",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f\\u2010-\\u201f\\u30fb\\s''`.,!&-]', '', 'g'))",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_key_ja",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name_ja, NFKD), '[\\u0300-\\u036f\\u2010-\\u201f\\u30fb\\s''`.,!&-]', '', 'g'))",
+            ),
+            nullable=True,
+        ),
         sa.Column("kind", sa.Enum("cafe", "tea_house", "other", name="placekind"), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
