@@ -26,7 +26,7 @@ START_TIME = datetime(2027, 1, 11, 3, 0, tzinfo=UTC)
 def migrated_engine():
     with create_temporary_database() as url:
         migrate_database(url)
-        engine = create_engine(url)
+        engine = create_engine(url, pool_pre_ping=True)
         yield engine
         engine.dispose()
 

@@ -5,14 +5,17 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 import socketio
+from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from ippuku.adapters import Adapters
 from ippuku.chat.socket_handlers import register_socket_handlers
 from ippuku.core.background import BackgroundTaskRunner
 from ippuku.core.database import create_database_engine, create_session_factory
 from ippuku.core.error_handlers import register_error_handlers
+from ippuku.core.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from ippuku.core.openapi import get_operation_id
 from ippuku.core.rate_limits import RateLimiter
 from ippuku.core.settings import Settings
@@ -20,6 +23,7 @@ from ippuku.notifications.mail import Mailer
 from ippuku.notifications.notifier import NotificationChannels
 from ippuku.notifications.sockets import SocketHub
 from ippuku.routes import create_router
+from ippuku.web.setup import register_web_pages
 
 
 def create_http_app() -> FastAPI:
@@ -34,6 +38,7 @@ def create_http_app() -> FastAPI:
     )
     app.include_router(create_router())
     register_error_handlers(app)
+    register_web_pages(app)
     return app
 
 
@@ -67,6 +72,14 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.stores = adapters.stores
 
     app.mount("/socket.io", socketio.ASGIApp(channels.socket_hub.server))
+    add_middleware(app, settings)
+    return app
+
+
+def add_middleware(app: FastAPI, settings: Settings) -> None:
+    """Each middleware wraps those added before it."""
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,
@@ -74,7 +87,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
-    return app
+    app.add_middleware(CorrelationIdMiddleware)
+    app.add_middleware(
+        ProxyHeadersMiddleware, trusted_hosts=[str(proxy) for proxy in settings.trusted_proxies]
+    )
 
 
 @asynccontextmanager

@@ -4,15 +4,19 @@ from fastapi import FastAPI
 
 from ippuku.adapters import Adapters
 from ippuku.app import create_app
+from ippuku.auth.apple import create_apple_client
 from ippuku.core.clock import SystemClock
+from ippuku.core.logging import configure_logging
 from ippuku.core.settings import Settings
 from ippuku.photos.storage import DirectoryPhotoStorage
 
 
 def create_production_app() -> FastAPI:
+    configure_logging()
     settings = Settings()
     adapters = Adapters(
         clock=SystemClock(),
         photo_storage=DirectoryPhotoStorage(settings.photo_directory),
+        apple_client=create_apple_client(),
     )
     return create_app(settings, adapters)

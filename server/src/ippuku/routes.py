@@ -9,6 +9,7 @@ from ippuku.billing.router import router as billing_router
 from ippuku.chat.router import router as chat_router
 from ippuku.codes.router import router as codes_router
 from ippuku.console.router import router as console_router
+from ippuku.core.health import router as health_router
 from ippuku.core.openapi import ERROR_RESPONSES
 from ippuku.deck.router import router as deck_router
 from ippuku.locations.router import router as locations_router
@@ -17,6 +18,9 @@ from ippuku.photos.router import router as photos_router
 from ippuku.plans.router import router as plans_router
 from ippuku.safety.router import router as safety_router
 from ippuku.site.router import router as site_router
+
+# A route that accepts more, such as the photo upload, sets its own `max_body_size`.
+MAX_BODY_BYTES = 64 * 1024
 
 API_ROUTERS = [
     auth_router,
@@ -31,12 +35,12 @@ API_ROUTERS = [
     codes_router,
     safety_router,
 ]
-# These serve HTML and files, so the app's generated client omits them.
-BROWSER_ROUTERS = [photos_router, console_router, site_router]
+# These serve HTML, files and probes, so the app's generated client omits them.
+BROWSER_ROUTERS = [health_router, photos_router, console_router, site_router]
 
 
 def create_router() -> APIRouter:
-    router = APIRouter()
+    router = APIRouter(max_body_size=MAX_BODY_BYTES)
     for api_router in API_ROUTERS:
         router.include_router(api_router, prefix="/api", responses=ERROR_RESPONSES)
     for browser_router in BROWSER_ROUTERS:

@@ -7,6 +7,7 @@ from typing import Annotated
 import structlog
 from fastapi import Depends, Request
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -29,12 +30,19 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def describe_connection_error(error: OperationalError) -> str:
+    reason = str(error.orig).splitlines()[0]
+    return f"PostgreSQL is unavailable at DATABASE_URL: {reason}"
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     statement_timeout_ms = round(settings.database_statement_timeout_seconds * 1000)
     return create_async_engine(
         parse_database_url(settings.database_url.get_secret_value()),
         pool_size=settings.database_pool_size,
         pool_timeout=settings.database_pool_timeout_seconds,
+        # After a database restart, a request gets a new connection instead of an error.
+        pool_pre_ping=True,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={

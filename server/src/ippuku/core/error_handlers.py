@@ -11,7 +11,12 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from ippuku.core.errors import ApiError, InvalidFieldError, ServiceUnavailableError
+from ippuku.core.errors import (
+    ApiError,
+    InvalidFieldError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
 from ippuku.core.schemas import ErrorBody
 
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
@@ -50,6 +55,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == PayloadTooLargeError.status_code:
+            return build_error_response(PayloadTooLargeError(error.detail))
         body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 

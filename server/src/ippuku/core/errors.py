@@ -73,6 +73,11 @@ class RateLimitError(ApiError):
         self.retry_after_seconds = retry_after_seconds
 
 
+class InternalServerError(ApiError):
+    status_code = 500
+    code = "internal_error"
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

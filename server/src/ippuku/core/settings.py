@@ -1,15 +1,26 @@
 """Server settings, read from environment variables of the same name."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
 from fastapi import Depends, Request
-from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import BeforeValidator, Field, IPvAnyNetwork, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+Item = TypeVar("Item")
+
+
+def split_on_commas(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(split_on_commas)]
 
 
 class DatabaseSettings(BaseSettings):
     """The settings that a command needs to reach the database."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: SecretStr
     database_pool_size: int = 10
@@ -21,8 +32,10 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     """Origin at which phones and browsers reach this server, without a trailing slash."""
-    extra_origins: list[str] = []
+    extra_origins: CommaSeparated[str] = []
     """Further origins that may call the API and open a socket."""
+    trusted_proxies: CommaSeparated[IPvAnyNetwork] = []
+    """Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed."""
     redis_url: SecretStr | None = None
     photo_directory: Path
 
@@ -39,6 +52,15 @@ class Settings(DatabaseSettings):
     @property
     def allowed_origins(self) -> list[str]:
         return [self.public_url, *self.extra_origins]
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    """Name each missing or invalid environment variable, without its value."""
+    problems = [
+        f"{str(problem['loc'][0]).upper()} ({problem['msg']})" if problem["loc"] else problem["msg"]
+        for problem in error.errors()
+    ]
+    return f"Missing or invalid settings: {', '.join(problems)}"
 
 
 async def get_settings(request: Request) -> Settings:
