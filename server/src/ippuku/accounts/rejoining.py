@@ -3,7 +3,7 @@
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ippuku.billing.models import Allowance
+from ippuku.billing.member_data import transfer_allowance
 from ippuku.codes.models import Redemption
 from ippuku.safety.models import AccountWarning, Block, Report
 from ippuku.users.models import User, UserStatus
@@ -14,7 +14,6 @@ INHERITED_REFERENCES = [
     Report.reporter_id,
     AccountWarning.user_id,
     Block.blocked_id,
-    Allowance.user_id,
     Redemption.user_id,
     User.successor_id,
 ]
@@ -28,3 +27,4 @@ async def inherit_account(session: AsyncSession, *, tombstone: User, successor: 
         await session.execute(
             update(column.class_).where(column == tombstone.id).values({column: successor.id})
         )
+    await transfer_allowance(session, deleted_user_id=tombstone.id, new_user_id=successor.id)

@@ -1,14 +1,19 @@
 from fastapi import APIRouter, Response
 
 from ippuku.accounts.age_gate import record_birth_date
-from ippuku.accounts.schemas import BirthDateUpdate, PreferencesUpdate, PublicConfig
+from ippuku.accounts.deletion import delete_user
+from ippuku.accounts.export_links import create_export_url
+from ippuku.accounts.schemas import BirthDateUpdate, DataExportLink, PreferencesUpdate, PublicConfig
 from ippuku.accounts.sign_in_router import router as sign_in_router
-from ippuku.auth.dependencies import CurrentUser
-from ippuku.auth.sessions import get_status_error
+from ippuku.auth.apple import AppleClientDep
+from ippuku.auth.dependencies import CurrentSession, CurrentUser
+from ippuku.auth.sessions import get_status_error, require_active_status
 from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.database import SessionDep
 from ippuku.core.error_handlers import build_error_response
 from ippuku.core.settings import SettingsDep
+from ippuku.notifications.notifier import NotifierDep
+from ippuku.photos.storage import PhotoStorageDep
 from ippuku.users.me import Me, build_me
 
 router = APIRouter()
@@ -41,3 +46,32 @@ async def update_preferences(body: PreferencesUpdate, user: CurrentUser, now: No
     for name, value in body.model_dump(by_alias=False, exclude_none=True).items():
         setattr(user, name, value)
     return build_me(user, today=get_japan_date(now))
+
+
+@router.post("/me/data-export-link", tags=["account"])
+async def create_data_export_link(
+    user_session: CurrentSession, settings: SettingsDep, now: NowDep
+) -> DataExportLink:
+    require_active_status(user_session.user)
+    return DataExportLink(
+        url=create_export_url(session_id=user_session.id, secret_key=settings.secret_key, now=now)
+    )
+
+
+@router.delete("/me", tags=["account"], status_code=204)
+async def delete_account(
+    user_session: CurrentSession,
+    session: SessionDep,
+    notifier: NotifierDep,
+    storage: PhotoStorageDep,
+    apple_client: AppleClientDep,
+    now: NowDep,
+) -> None:
+    await delete_user(
+        session,
+        user=user_session.user,
+        notifier=notifier,
+        storage=storage,
+        apple_client=apple_client,
+        now=now,
+    )

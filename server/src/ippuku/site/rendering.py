@@ -1,0 +1,3 @@
+from ippuku.web.rendering import PageRenderer
+
+renderer = PageRenderer("ippuku.site")

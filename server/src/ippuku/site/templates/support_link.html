@@ -1,0 +1,1 @@
+<a href="mailto:{{ settings.support_email }}">{{ settings.support_email }}</a>
