@@ -8,6 +8,7 @@ import socketio
 
 from ippuku.core.schemas import SocketEvent
 from ippuku.core.settings import Settings
+from ippuku.notifications.socket_managers import LocalSocketManager, RedisSocketManager
 
 MAX_PACKET_BYTES = 16 * 1024
 
@@ -29,6 +30,9 @@ class SocketHub:
 
     def __init__(self, settings: Settings) -> None:
         redis_url = settings.redis_url
+        self._manager = (
+            RedisSocketManager(redis_url.get_secret_value()) if redis_url else LocalSocketManager()
+        )
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             # Without long polling, several processes need no sticky sessions.
@@ -37,12 +41,13 @@ class SocketHub:
             max_http_buffer_size=MAX_PACKET_BYTES,
             # One client's events are handled in the order in which they arrive.
             async_handlers=False,
-            client_manager=redis_url and socketio.AsyncRedisManager(redis_url.get_secret_value()),
+            client_manager=self._manager,
         )
 
     @asynccontextmanager
     async def run_server(self) -> AsyncIterator[None]:
-        yield
+        async with self._manager.run_manager():
+            yield
         await self.server.shutdown()
 
     async def emit_event(self, room: str, event: SocketEvent) -> None:
@@ -52,8 +57,7 @@ class SocketHub:
         await self.server.close_room(room)
 
     async def disconnect_room(self, room: str) -> None:
-        for socket_id, _ in list(self.server.manager.get_participants("/", room)):
-            await self.server.disconnect(socket_id)
+        await self._manager.disconnect_room(room)
 
     async def is_user_connected(self, user_id: UUID) -> bool:
-        return any(self.server.manager.get_participants("/", get_user_room(user_id)))
+        return await self._manager.is_room_occupied(get_user_room(user_id))

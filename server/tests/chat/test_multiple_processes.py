@@ -1,0 +1,110 @@
+"""The app of the test and a second server process, which share a Redis that the test starts."""
+
+import asyncio
+import os
+import shutil
+import socket
+import sys
+from contextlib import asynccontextmanager, suppress
+from types import SimpleNamespace
+
+import pytest
+from pydantic import SecretStr
+from redis.asyncio import Redis
+
+from ippuku.notifications import socket_managers
+from ippuku.notifications.sockets import get_user_room
+
+pytestmark = pytest.mark.skipif(
+    shutil.which("redis-server") is None, reason="redis-server is not installed"
+)
+
+
+@asynccontextmanager
+async def run_process(*command, **options):
+    process = await asyncio.create_subprocess_exec(*command, **options)
+    try:
+        yield process
+    finally:
+        with suppress(ProcessLookupError):
+            process.kill()
+        await process.wait()
+
+
+@pytest.fixture
+async def redis_url(tmp_path):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        port = listener.getsockname()[1]
+    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+    async with run_process(*command, cwd=tmp_path, stdout=asyncio.subprocess.PIPE) as process:
+        await process.stdout.readuntil(b"Ready to accept connections")
+        yield f"redis://127.0.0.1:{port}"
+
+
+@pytest.fixture
+def settings(settings, redis_url, clock, monkeypatch):
+    # The second process uses the system clock, and both must agree on a session's age.
+    clock.set_time(None)
+    monkeypatch.setattr(socket_managers, "HEARTBEAT_INTERVAL_SECONDS", 0.1)
+    return settings.model_copy(update={"redis_url": SecretStr(redis_url)})
+
+
+@pytest.fixture
+async def second_server(settings):
+    environment = os.environ | {
+        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        for name, value in settings.model_dump(exclude_unset=True).items()
+    }
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        command = [
+            sys.executable,
+            "-m",
+            "uvicorn",
+            "--factory",
+            "ippuku.main:create_production_app",
+        ]
+        async with run_process(
+            *command, "--fd", str(listener.fileno()), env=environment, pass_fds=[listener.fileno()]
+        ) as process:
+            yield SimpleNamespace(
+                url=f"http://127.0.0.1:{listener.getsockname()[1]}", process=process
+            )
+
+
+@pytest.fixture
+async def remote_socket(second_server, connect_socket, partner, match):
+    """The socket of `partner`, on the second process."""
+    return await connect_socket(partner, second_server.url)
+
+
+async def test_message_reaches_another_process(member_socket, remote_socket, match):
+    ack = await remote_socket.send_message(match)
+
+    assert await member_socket.wait_for_event("message:new") == ack
+
+
+async def test_disconnect_room_reaches_another_process(remote_socket, partner, socket_hub):
+    await socket_hub.disconnect_room(get_user_room(partner.id))
+
+    assert await remote_socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_presence_ends_with_a_crashed_process(
+    second_server, remote_socket, partner, socket_hub
+):
+    was_connected = await socket_hub.is_user_connected(partner.id)
+
+    second_server.process.kill()
+    await second_server.process.wait()
+
+    assert was_connected
+    assert not await socket_hub.is_user_connected(partner.id)
+
+
+async def test_lost_events_make_clients_reconnect(member_socket, redis_url, socket_hub, partner):
+    async with Redis.from_url(redis_url) as redis:
+        await redis.execute_command("ACL", "SETUSER", "default", "-publish")
+        await socket_hub.disconnect_room(get_user_room(partner.id))
+        await redis.execute_command("ACL", "SETUSER", "default", "+publish")
+
+    assert await member_socket.wait_for_event("disconnect") == "server disconnect"

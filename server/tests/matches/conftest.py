@@ -1,0 +1,3 @@
+from tests.chat.conftest import match, partner
+
+__all__ = ["match", "partner"]
