@@ -18,6 +18,10 @@ class ReceiptRejectedError(BadRequestError):
     code = "receipt_rejected"
 
 
+class StoreNotConfiguredError(BadRequestError):
+    code = "store_not_configured"
+
+
 class PurchasePendingError(ConflictError):
     """The store has not collected the payment yet, so the app keeps the receipt."""
 

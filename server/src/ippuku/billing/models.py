@@ -69,11 +69,13 @@ class Purchase(Base):
     """The end of a subscription's period, including any grace period."""
     will_renew: Mapped[bool] = mapped_column(default=False)
     is_in_grace_period: Mapped[bool] = mapped_column(default=False)
+    is_replaced: Mapped[bool] = mapped_column(default=False)
+    """Google still reports a subscription as live after a new one has superseded it."""
 
     is_refunded: Mapped[bool] = mapped_column(default=False)
     withheld_matcha_count: Mapped[int] = mapped_column(default=0)
     withheld_duration: Mapped[dt.timedelta] = mapped_column(default=dt.timedelta(0))
-    """The withheld columns hold what a refund removed, which its reversal returns."""
+    """The withheld columns hold what a refund took back, which its reversal returns."""
 
 
 class Entitlement(Base):

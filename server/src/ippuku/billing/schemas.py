@@ -1,6 +1,8 @@
 from datetime import datetime
 
-from ippuku.billing.models import EntitlementKind, StoreName
+from pydantic import Field
+
+from ippuku.billing.models import EntitlementKind, ProductId, StoreName
 from ippuku.core.schemas import Schema
 
 
@@ -35,3 +37,20 @@ class AllowanceStatus(Schema):
     resets_at: datetime
     access: UnlimitedAccess | None
     """Null for a free member."""
+
+
+class PurchaseReceipt(Schema):
+    store: StoreName
+    product_id: ProductId
+    token: str = Field(max_length=16_000, pattern=r"^[A-Za-z0-9_-][A-Za-z0-9._-]*$")
+    """Apple's signed transaction, or Google's purchase token."""
+
+
+class PurchaseVerification(Schema):
+    is_active: bool
+    """False for a genuine purchase that has run out or was refunded."""
+    allowance: AllowanceStatus
+
+
+class AppStoreNotification(Schema):
+    signed_payload: str = Field(pattern=r"^[A-Za-z0-9._-]+$")

@@ -302,6 +302,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.Column("is_in_grace_period", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
         sa.Column("is_refunded", sa.Boolean(), nullable=False),
         sa.Column("withheld_matcha_count", sa.Integer(), nullable=False),
         sa.Column("withheld_duration", sa.Interval(), nullable=False),
