@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ippuku.core.models import Base, UuidPrimaryKey
 
@@ -45,12 +45,19 @@ class AuditEntry(Base):
     """A trigger rejects every update and deletion of these rows."""
 
     __tablename__ = "audit_entries"
+    __table_args__ = (
+        Index(None, "action", "id"),
+        Index(None, "staff_id", "id"),
+        Index(None, "subject_id", "id"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff_members.id"))
     action: Mapped[AuditAction]
-    subject_id: Mapped[str] = mapped_column(index=True)
+    subject_id: Mapped[str]
     """Id of the member, code or place that `action` applied to."""
-    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"))
+    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"), index=True)
     note: Mapped[str]
     created_at: Mapped[datetime]
+
+    staff: Mapped[StaffMember] = relationship(lazy="raise")

@@ -217,12 +217,23 @@ def upgrade() -> None:
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("displayed_user_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_different_users")),
         sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.ForeignKeyConstraint(
+            ["displayed_user_id"], ["users.id"], name=op.f("fk_blocks_displayed_user_id")
+        ),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at"),
+        "blocks",
+        ["blocker_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "codes",
         sa.Column("code", sa.Text(), nullable=False),
@@ -494,14 +505,45 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["target_id"], ["users.id"], name=op.f("fk_reports_target_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
-    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        "ix_reports_open_photo_ids",
+        "reports",
+        ["photo_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_created_at"),
+        "reports",
+        ["reporter_id", "created_at"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_reports_state_created_at_id"),
         "reports",
         ["state", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_state_reason_created_at_id"),
+        "reports",
+        ["state", "reason", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_id_created_at"),
+        "reports",
+        ["target_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_reports_underage",
+        "reports",
+        ["reporter_id", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("reason = 'underage'"),
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -538,7 +580,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
-        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+        op.f("ix_audit_entries_action_id"), "audit_entries", ["action", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_report_id"), "audit_entries", ["report_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_staff_id_id"), "audit_entries", ["staff_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id_id"), "audit_entries", ["subject_id", "id"], unique=False
     )
     op.create_table(
         "plan_notices",
