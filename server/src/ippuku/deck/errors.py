@@ -1,0 +1,5 @@
+from ippuku.core.errors import ConflictError
+
+
+class SwipeFinalError(ConflictError):
+    code = "swipe_final"
