@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ippuku.matches.events import BlockEvent, MatchClosedEvent, MatchNewEvent
+from ippuku.matches.events import MatchClosedEvent, MatchNewEvent
 from ippuku.matches.models import Match, MatchState
 from ippuku.notifications.notifier import Notifier
 from ippuku.notifications.push import PushPayload
@@ -50,16 +50,9 @@ async def find_match(
 
 
 async def close_match(
-    session: AsyncSession,
-    *,
-    notifier: Notifier,
-    match: Match,
-    now: datetime,
-    blocker_id: UUID | None = None,
+    session: AsyncSession, *, notifier: Notifier, match: Match, now: datetime
 ) -> None:
-    """Close `match` unless it is closed already. `blocker_id` also receives the `block` event."""
-    if blocker_id:
-        notifier.emit_to_user(blocker_id, BlockEvent(user_id=match.get_other_user_id(blocker_id)))
+    """Close `match` unless it is closed already."""
     await close_matches(session, notifier=notifier, condition=Match.id == match.id, now=now)
 
 
