@@ -1,16 +1,14 @@
 """Account deletion. `rejoining.py` lists what outlives it."""
 
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.auth.apple import AppleClient
 from ippuku.auth.apple_credentials import revoke_or_queue_token
 from ippuku.auth.sessions import revoke_user_sessions
 from ippuku.billing.member_data import delete_billing_data
-from ippuku.codes.models import Code
 from ippuku.deck.models import Swipe
 from ippuku.matches.service import get_active_matches, notify_match_partners
 from ippuku.notifications.notifier import Notifier
@@ -57,7 +55,8 @@ async def delete_user(
     await notify_match_partners(session, notifier=notifier, user_id=user.id)
 
     await delete_billing_data(session, user_id=user.id)
-    await delete_activity(session, user_id=user.id, now=now)
+    for column in DELETED_REFERENCES:
+        await session.execute(delete(column.class_).where(column == user.id))
 
 
 def erase_personal_columns(user: User) -> None:
@@ -76,10 +75,3 @@ def erase_personal_columns(user: User) -> None:
     user.station_id = None
     user.gender_filter = GenderFilter.EVERYONE
     user.is_visible_to_same_gender_only = False
-
-
-async def delete_activity(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    for column in DELETED_REFERENCES:
-        await session.execute(delete(column.class_).where(column == user_id))
-    # The invitees' redemptions refer to the invite code, so it is disabled and not deleted.
-    await session.execute(update(Code).where(Code.owner_id == user_id).values(disabled_at=now))
