@@ -65,6 +65,10 @@ class User(Base):
             "id",
             postgresql_where=DECK_INDEX_CONDITION,
         ),
+        Index("ix_users_first_name", text("lower(first_name)"), "id"),
+        Index(
+            "ix_users_sanctioned", "id", postgresql_where=text("status IN ('suspended', 'banned')")
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -181,6 +181,16 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND profile_complete AND NOT is_paused"),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "ix_users_first_name", "users", [sa.literal_column("lower(first_name)"), "id"], unique=False
+    )
+    op.create_index(
+        "ix_users_sanctioned",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('suspended', 'banned')"),
+    )
     op.create_index(op.f("ix_users_successor_id"), "users", ["successor_id"], unique=False)
     op.create_table(
         "account_warnings",
