@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from ippuku.locations.loader import load_locations
 from ippuku.locations.models import Place, Station
@@ -24,3 +24,27 @@ def test_second_load_changes_nothing(migrated_engine):
         load_locations(connection)
 
         assert read_locations(connection) == expected_rows
+
+
+def rename_first_place(connection, **values):
+    place_id = connection.scalar(select(func.min(Place.id)))
+    connection.execute(update(Place).where(Place.id == place_id).values(name="Renamed", **values))
+    return place_id
+
+
+def test_reload_keeps_staff_edit(migrated_engine):
+    with migrated_engine.connect() as connection:
+        place_id = rename_first_place(connection, edited_at=func.now())
+
+        load_locations(connection)
+
+        assert connection.scalar(select(Place.name).where(Place.id == place_id)) == "Renamed"
+
+
+def test_reload_replaces_place_that_staff_did_not_edit(migrated_engine):
+    with migrated_engine.connect() as connection:
+        place_id = rename_first_place(connection)
+
+        load_locations(connection)
+
+        assert connection.scalar(select(Place.name).where(Place.id == place_id)) != "Renamed"

@@ -21,3 +21,7 @@ class CodeRejectedError(InvalidFieldError):
 
 class CouponAlreadyClaimedError(ConflictError):
     code = "coupon_already_claimed"
+
+
+class CodeTakenError(ConflictError):
+    code = "code_taken"

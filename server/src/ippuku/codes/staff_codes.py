@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from ippuku.codes.errors import CodeTakenError
 from ippuku.codes.models import Code, CodeKind
-from ippuku.core.errors import InvalidFieldError
 
 
 async def create_staff_code(
@@ -39,7 +39,7 @@ async def create_staff_code(
         .returning(Code)
     )
     if created_code is None:
-        raise InvalidFieldError(f"code={code} already exists", field="code", reason="code_taken")
+        raise CodeTakenError(f"code={code} already exists")
     return created_code
 
 

@@ -1,0 +1,34 @@
+"""Builds image files and uploads them."""
+
+import struct
+import zlib
+from io import BytesIO
+
+from PIL import Image
+
+
+def encode_image(image=None, *, image_format="JPEG", **options):
+    buffer = BytesIO()
+    (image or Image.new("RGB", (60, 80), "teal")).save(buffer, image_format, **options)
+    return buffer.getvalue()
+
+
+def build_png_with_declared_size(width, height):
+    """Return a small PNG whose header claims the given size."""
+    content = bytearray(encode_image(image_format="PNG"))
+    content[16:24] = struct.pack(">II", width, height)
+    content[29:33] = struct.pack(">I", zlib.crc32(content[12:29]))
+    return bytes(content)
+
+
+async def post_photo(client, content):
+    return await client.post("/api/photos", content=content, headers={"Content-Type": "image/jpeg"})
+
+
+async def upload_photo(client, content=None):
+    response = await post_photo(client, content or encode_image())
+    return response.raise_for_status().json()
+
+
+async def download_image(client, url):
+    return Image.open(BytesIO((await client.get(url)).raise_for_status().content))
