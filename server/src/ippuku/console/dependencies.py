@@ -12,8 +12,11 @@ from ippuku.core.database import SessionDep
 from ippuku.core.errors import BadRequestError
 from ippuku.core.hashing import compute_keyed_hash
 from ippuku.core.settings import SettingsDep
+from ippuku.moderation.actions import ModerationContext
 from ippuku.moderation.models import StaffMember
 from ippuku.moderation.staff import find_staff_by_token
+from ippuku.notifications.notifier import NotifierDep
+from ippuku.photos.storage import PhotoStorageDep
 
 SESSION_COOKIE = "console_session"
 SIGN_IN_PATH = "/console/sign-in"
@@ -48,3 +51,22 @@ async def get_current_staff(
 
 CurrentStaff = Annotated[StaffMember, Depends(get_current_staff)]
 """Redirects to sign-in without a staff session. A POST must carry the `csrf_token` form field."""
+
+
+async def get_moderation_context(
+    staff: CurrentStaff,
+    notifier: NotifierDep,
+    storage: PhotoStorageDep,
+    settings: SettingsDep,
+    now: NowDep,
+) -> ModerationContext:
+    return ModerationContext(
+        staff_id=staff.id,
+        notifier=notifier,
+        storage=storage,
+        support_email=settings.support_email,
+        now=now,
+    )
+
+
+ModerationContextDep = Annotated[ModerationContext, Depends(get_moderation_context)]

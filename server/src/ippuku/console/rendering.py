@@ -1,18 +1,30 @@
 """Console pages, and the notice that one shows after a form was submitted."""
 
 from collections.abc import Mapping
+from datetime import timedelta
 from http import HTTPStatus
 from urllib.parse import quote, unquote
 
 from fastapi import Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 
+from ippuku.safety.sanctions import get_effective_status
 from ippuku.web.rendering import PageRenderer
 
 CONSOLE_PATH = "/console"
 NOTICE_COOKIE = "console_notice"
 
+
+def format_duration(duration: timedelta) -> str:
+    hours, minutes = divmod(max(duration // timedelta(minutes=1), 0), 60)
+    days, hours = divmod(hours, 24)
+    if days:
+        return f"{days} d {hours} h"
+    return f"{hours} h {minutes} min" if hours else f"{minutes} min"
+
+
 renderer = PageRenderer("ippuku.console")
+renderer.environment.filters.update(duration=format_duration, effective_status=get_effective_status)
 
 
 def render_console_page(

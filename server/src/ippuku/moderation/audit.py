@@ -1,10 +1,12 @@
 """The append-only log of what staff did."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import ColumnElement, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from ippuku.moderation.models import AuditAction, AuditEntry
 
@@ -29,3 +31,17 @@ async def record_audit_entry(
             created_at=now,
         )
     )
+
+
+async def get_audit_entries(
+    session: AsyncSession, *conditions: ColumnElement[bool], limit: int
+) -> Sequence[AuditEntry]:
+    """Return the newest entries that match `conditions`, with `staff` loaded."""
+    result = await session.scalars(
+        select(AuditEntry)
+        .options(joinedload(AuditEntry.staff, innerjoin=True))
+        .where(*conditions)
+        .order_by(AuditEntry.id.desc())
+        .limit(limit)
+    )
+    return result.all()

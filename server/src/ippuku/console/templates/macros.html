@@ -1,5 +1,5 @@
 {# Import these `with context`: they read `request`. #}
-{% from "web/macros.html" import icon %}
+{% from "web/macros.html" import icon, select_field %}
 
 {% macro csrf_field() -%}
 <input type="hidden" name="csrf_token" value="{{ request.state.csrf_token }}">
@@ -17,4 +17,13 @@
   {% endif %}
 </nav>
 {% endif %}
+{% endmacro %}
+
+{# A select with an option for each member of the enum `values`, after `all_text` if it is given. #}
+{% macro enum_filter(name, label, values, selected_value, all_text=none) %}
+{% set options = namespace(pairs=[("", all_text)] if all_text else []) %}
+{% for value in values %}
+{% set options.pairs = options.pairs + [(value, value | label)] %}
+{% endfor %}
+{{ select_field(name, label, options.pairs, selected_value) }}
 {% endmacro %}

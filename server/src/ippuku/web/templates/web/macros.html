@@ -12,11 +12,12 @@
 </div>
 {% endmacro %}
 
-{% macro textarea_field(name, label, value="", error=none, hint=none) %}
+{# Pass `id` if two forms on one page have a field of the same `name`. #}
+{% macro textarea_field(name, label, value="", error=none, hint=none, id=name) %}
 <div class="field">
-  <label for="{{ name }}">{{ label }}</label>
-  <textarea id="{{ name }}" name="{{ name }}"{{ kwargs | xmlattr }}{{ describe_field(name, error, hint) }}>{{ value }}</textarea>
-  {{ field_message(name, error, hint) }}
+  <label for="{{ id }}">{{ label }}</label>
+  <textarea id="{{ id }}" name="{{ name }}"{{ kwargs | xmlattr }}{{ describe_field(id, error, hint) }}>{{ value }}</textarea>
+  {{ field_message(id, error, hint) }}
 </div>
 {% endmacro %}
 

@@ -1,0 +1,49 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+
+from ippuku.console.dependencies import CurrentStaff
+from ippuku.console.forms import EmptyAsNone
+from ippuku.console.rendering import render_console_page
+from ippuku.core.database import SessionDep
+from ippuku.core.text import NormalizedText
+from ippuku.moderation.audit import get_audit_entries
+from ippuku.moderation.models import AuditAction, AuditEntry
+from ippuku.moderation.staff import list_staff_members
+from ippuku.safety.cursors import PAGE_SIZE
+
+MAX_BIGINT = 2**63 - 1
+
+router = APIRouter()
+
+
+@router.get("/console/audit")
+async def show_audit_log(
+    request: Request,
+    _: CurrentStaff,
+    session: SessionDep,
+    action: Annotated[AuditAction | None, EmptyAsNone] = None,
+    staff_id: Annotated[UUID | None, EmptyAsNone] = None,
+    subject_id: Annotated[str, Query(max_length=200), NormalizedText] = "",
+    after: Annotated[int, Query(ge=0, le=MAX_BIGINT)] = MAX_BIGINT,
+) -> Response:
+    conditions = [AuditEntry.id < after]
+    if action:
+        conditions.append(AuditEntry.action == action)
+    if staff_id:
+        conditions.append(AuditEntry.staff_id == staff_id)
+    if subject_id:
+        conditions.append(AuditEntry.subject_id == subject_id)
+    entries = await get_audit_entries(session, *conditions, limit=PAGE_SIZE + 1)
+    staff_members = await list_staff_members(session)
+    context = {
+        "entries": entries[:PAGE_SIZE],
+        "next_cursor": entries[PAGE_SIZE - 1].id if len(entries) > PAGE_SIZE else None,
+        "actions": AuditAction,
+        "staff_options": [("", "Everyone"), *((staff.id, staff.email) for staff in staff_members)],
+        "action": action,
+        "staff_id": staff_id,
+        "subject_id": subject_id,
+    }
+    return render_console_page(request, "audit.html", context)
