@@ -42,6 +42,7 @@ class GooglePlayApi:
         self._key = ServiceAccountKey.model_validate_json(
             settings.service_account_file.read_bytes()
         )
+        self._signing_key = jwt.Key.load(self._key.private_key.get_secret_value(), "RS256")
         self._base_url = (
             f"{settings.api_url}/androidpublisher/v3/applications/{settings.package_name}/purchases"
         )
@@ -81,7 +82,7 @@ class GooglePlayApi:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
-        assertion = jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, self._signing_key)
         response = await client.post(
             self._key.token_uri, data={"grant_type": GRANT_TYPE, "assertion": assertion}
         )

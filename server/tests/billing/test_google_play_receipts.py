@@ -1,0 +1,132 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.billing.api import fetch_access_end, fetch_bonus_balance, submit_receipt
+from tests.conftest import START_TIME
+
+
+@pytest.fixture
+def pack_receipt(member, google_play):
+    return google_play.buy_product(member, "matcha_pack")
+
+
+async def test_product_is_granted_and_consumed(client, member, google_play):
+    receipt = google_play.buy_product(member, "week_unlimited")
+
+    await submit_receipt(client, receipt)
+
+    assert await fetch_access_end(client) == START_TIME + timedelta(days=7)
+    assert google_play.get_purchase(receipt)["consumptionState"] == 1
+
+
+async def test_subscription_is_granted_and_acknowledged(client, member, google_play):
+    receipt = google_play.buy_subscription(member)
+
+    await submit_receipt(client, receipt)
+
+    assert await fetch_access_end(client) == START_TIME + timedelta(days=31)
+    assert google_play.get_purchase(receipt)["acknowledgementState"].endswith("ACKNOWLEDGED")
+
+
+@pytest.mark.parametrize(
+    ("state", "expected"),
+    [
+        ("ACTIVE", True),
+        ("IN_GRACE_PERIOD", True),
+        ("CANCELED", True),
+        ("ON_HOLD", False),
+        ("PAUSED", False),
+        ("EXPIRED", False),
+        ("PENDING_PURCHASE_CANCELED", False),
+    ],
+)
+async def test_subscription_state_decides_access(client, member, google_play, state, expected):
+    receipt = google_play.buy_subscription(member)
+    google_play.update_subscription(receipt, state)
+
+    response = await submit_receipt(client, receipt)
+
+    assert response.json()["isActive"] is expected
+
+
+async def test_pending_product_is_not_granted_yet(client, member, google_play):
+    receipt = google_play.buy_product(member, "matcha_pack", purchaseState=2)
+
+    response = await submit_receipt(client, receipt)
+
+    assert (response.json()["code"], await fetch_bonus_balance(client)) == ("purchase_pending", 0)
+
+
+async def test_canceled_product_grants_nothing(client, member, google_play):
+    receipt = google_play.buy_product(member, "matcha_pack", purchaseState=1)
+
+    response = await submit_receipt(client, receipt)
+
+    assert (response.json()["isActive"], await fetch_bonus_balance(client)) == (False, 0)
+
+
+@pytest.mark.parametrize("fields", [{"token": "unknown"}, {"productId": "month_unlimited"}])
+async def test_receipt_that_google_does_not_confirm_is_rejected(client, pack_receipt, fields):
+    response = await submit_receipt(client, pack_receipt | fields)
+
+    assert response.json()["code"] == "receipt_rejected"
+
+
+@pytest.mark.parametrize("token", ["a/b", "..", "a?b", ""])
+async def test_token_that_is_not_one_path_segment_is_invalid(client, pack_receipt, token):
+    response = await submit_receipt(client, pack_receipt | {"token": token})
+
+    assert "token" in response.json()["fields"]
+
+
+@pytest.mark.parametrize(
+    ("method", "status"), [("GET", 401), ("GET", 429), ("GET", 503), ("POST", 500), ("POST", 409)]
+)
+async def test_store_failure_is_503_and_changes_nothing(
+    client, google_play, pack_receipt, method, status
+):
+    google_play.failure_statuses_by_method[method] = status
+
+    response = await submit_receipt(client, pack_receipt)
+
+    assert (response.status_code, await fetch_bonus_balance(client)) == (503, 0)
+
+
+async def test_unreachable_store_is_503(client, google_play, pack_receipt):
+    await google_play.server.close()
+
+    response = await submit_receipt(client, pack_receipt)
+
+    assert response.json()["code"] == "store_unavailable"
+
+
+async def test_receipt_is_granted_after_outage(client, google_play, pack_receipt):
+    google_play.failure_statuses_by_method["POST"] = 503
+    await submit_receipt(client, pack_receipt)
+    google_play.failure_statuses_by_method.clear()
+
+    await submit_receipt(client, pack_receipt)
+
+    assert await fetch_bonus_balance(client) == 20
+
+
+async def test_access_token_is_reused(client, google_play, pack_receipt):
+    await submit_receipt(client, pack_receipt)
+    await submit_receipt(client, pack_receipt)
+
+    assert google_play.token_request_count == 1
+
+
+async def test_linked_subscription_ends_replaced_one_for_good(
+    client, member, factory, create_client, google_play
+):
+    old_receipt = google_play.buy_subscription(member)
+    await submit_receipt(client, old_receipt)
+    other_member = await factory.create_member()
+    receipt = google_play.buy_subscription(other_member, linkedPurchaseToken=old_receipt["token"])
+
+    await submit_receipt(await create_client(other_member), receipt)
+    await submit_receipt(client, old_receipt)
+
+    assert await fetch_access_end(client) is None
