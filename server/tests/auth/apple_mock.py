@@ -41,7 +41,7 @@ def create_identity_token(*, signing_key=SIGNING_KEY, key_id="apple-key", **clai
         "email_verified": "true",
     }
     payload = {name: value for name, value in (defaults | claims).items() if value is not None}
-    return jwt.encode(payload, signing_key, "RS256", {"kid": key_id})
+    return jwt.encode(payload, jwt.Key.load(signing_key, "RS256"), headers={"kid": key_id})
 
 
 class AppleMock:
@@ -111,8 +111,7 @@ async def read_authenticated_form(request):
     form = await request.post()
     client_secret = jwt.decode_complete(
         form["client_secret"],
-        DEVELOPER_KEY.public_key(),
-        ["ES256"],
+        jwt.Key.load(DEVELOPER_KEY.public_key(), "ES256"),
         audience=ISSUER,
         issuer=APPLE_SETTINGS.team_id,
         subject=form["client_id"],

@@ -14,13 +14,12 @@ from ippuku.users.models import User
 
 EXPORT_PATH = "/data-export"
 LINK_LIFETIME = timedelta(minutes=5)
-ALGORITHM = "HS256"
 
 
 def create_export_url(*, session_id: UUID, secret_key: SecretStr, now: datetime) -> str:
     """The link names a session, so signing out also ends it."""
     claims = {"sub": str(session_id), "exp": now + LINK_LIFETIME}
-    return f"{EXPORT_PATH}?token={jwt.encode(claims, derive_signing_key(secret_key), ALGORITHM)}"
+    return f"{EXPORT_PATH}?token={jwt.encode(claims, derive_signing_key(secret_key))}"
 
 
 async def find_export_owner(
@@ -29,9 +28,7 @@ async def find_export_owner(
     """Return the user of `token`, or None if it is invalid or expired."""
     try:
         # PyJWT would compare `exp` with the system clock instead of `now`.
-        claims = jwt.decode(
-            token, derive_signing_key(secret_key), [ALGORITHM], options={"verify_exp": False}
-        )
+        claims = jwt.decode(token, derive_signing_key(secret_key), options={"verify_exp": False})
     except jwt.InvalidTokenError:
         return None
     if claims["exp"] <= now.timestamp():
@@ -41,5 +38,6 @@ async def find_export_owner(
     )
 
 
-def derive_signing_key(secret_key: SecretStr) -> bytes:
-    return compute_keyed_hash("data-export-link", secret_key=secret_key)
+def derive_signing_key(secret_key: SecretStr) -> jwt.Key:
+    secret = compute_keyed_hash("data-export-link", secret_key=secret_key)
+    return jwt.Key.from_secret(secret, "HS256")

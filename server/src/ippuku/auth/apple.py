@@ -69,6 +69,7 @@ class HttpAppleClient:
     def __init__(self, settings: AppleSettings, *, origin: str = APPLE_ORIGIN) -> None:
         self._settings = settings
         self._origin = origin
+        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._key_client = jwt.PyJWKClient(f"{origin}/auth/keys", timeout=TIMEOUT_SECONDS)
 
     async def verify_identity_token(self, identity_token: str) -> AppleIdentity:
@@ -79,7 +80,7 @@ class HttpAppleClient:
             )
             payload = jwt.decode(
                 identity_token,
-                key.key,
+                key,
                 algorithms=["RS256"],
                 audience=self._settings.bundle_id,
                 issuer=APPLE_ORIGIN,
@@ -134,9 +135,7 @@ class HttpAppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(
-            claims, settings.private_key.get_secret_value(), "ES256", {"kid": settings.key_id}
-        )
+        return jwt.encode(claims, self._private_key, headers={"kid": settings.key_id})
 
 
 def require_success(response: httpx.Response) -> None:

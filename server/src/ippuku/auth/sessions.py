@@ -57,6 +57,9 @@ def get_status_error(user: User) -> ForbiddenError | None:
 
 
 def require_active_status(user: User) -> None:
+    # A request that has waited for the row lock can find the account deleted.
+    if user.status == UserStatus.DELETED:
+        raise UnauthenticatedError(f"user_id={user.id} is deleted")
     if error := get_status_error(user):
         raise error
 

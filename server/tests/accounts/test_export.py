@@ -1,0 +1,84 @@
+import io
+import json
+import zipfile
+from datetime import timedelta
+
+import pytest
+
+from ippuku.photos.schemas import PhotoSize
+from tests.accounts.established_member import BIO, BIRTH_DATE, create_established_member
+from tests.auth.email_sign_in import EMAIL
+
+
+@pytest.fixture
+async def owner(create_client, factory, smtp_sink):
+    client = await create_client()
+    return await create_established_member(client, factory=factory, smtp_sink=smtp_sink)
+
+
+@pytest.fixture
+async def export_url(owner):
+    return (await owner.client.post("/api/me/data-export-link")).json()["url"]
+
+
+@pytest.fixture
+async def archive(anonymous_client, export_url):
+    response = await anonymous_client.get(export_url)
+    return zipfile.ZipFile(io.BytesIO(response.content))
+
+
+def test_archive_holds_the_account(archive):
+    account = json.loads(archive.read("account.json"))
+
+    assert (account["email"], account["birthDate"], account["bio"]) == (EMAIL, BIRTH_DATE, BIO)
+
+
+def test_archive_holds_the_members_activity(archive):
+    activity = json.loads(archive.read("activity.json"))
+
+    assert [message["body"] for message in activity["sentMessages"]] == ["Hello from me"]
+    assert [plan["placeName"] for plan in activity["proposedPlans"]] == ["The east exit"]
+    assert [swipe["kind"] for swipe in activity["swipes"]] == ["matcha"]
+
+
+async def test_archive_holds_the_profile_photos(archive, owner, photo_storage):
+    expected_content = await photo_storage.read_file(owner.photo_id, PhotoSize.CARD)
+
+    assert archive.read("photos/1.webp") == expected_content
+
+
+def test_archive_holds_nothing_about_another_member(archive, owner):
+    friend = owner.friend
+    values = [str(friend.id), friend.first_name, friend.email, friend.bio, "Hello from them"]
+
+    content = b"".join(archive.read(name) for name in archive.namelist())
+
+    assert [value for value in values if value.encode() in content] == []
+
+
+async def test_link_expires_after_five_minutes(anonymous_client, clock, export_url):
+    clock.advance_time(timedelta(minutes=5))
+
+    response = await anonymous_client.get(export_url)
+
+    assert response.status_code == 404
+
+
+async def test_sign_out_ends_the_link(anonymous_client, export_url, owner):
+    await owner.client.delete("/api/auth/session")
+
+    response = await anonymous_client.get(export_url)
+
+    assert response.status_code == 404
+
+
+async def test_link_with_a_wrong_signature_is_refused(anonymous_client, export_url):
+    response = await anonymous_client.get(f"{export_url.rpartition('.')[0]}.{'A' * 43}")
+
+    assert response.status_code == 404
+
+
+async def test_eleventh_download_in_an_hour_is_refused(anonymous_client, export_url):
+    responses = [await anonymous_client.get(export_url) for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [200] * 10 + [429]
