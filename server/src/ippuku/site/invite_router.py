@@ -3,9 +3,8 @@ from fastapi.responses import HTMLResponse
 
 from ippuku.codes.redemptions import INVITE_TRIAL_DAYS
 from ippuku.codes.schemas import WellFormedCode
-from ippuku.web.rendering import PageRenderer
+from ippuku.site.rendering import renderer
 
-renderer = PageRenderer("ippuku.site")
 router = APIRouter()
 
 
