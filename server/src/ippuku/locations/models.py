@@ -45,8 +45,12 @@ class Place(Base):
     city: Mapped[City]
     name: Mapped[str]
     name_ja: Mapped[str | None]
-    search_key: Mapped[str] = mapped_column(Computed(build_search_key(column("name"))))
-    search_key_ja: Mapped[str | None] = mapped_column(Computed(build_search_key(column("name_ja"))))
+    search_key: Mapped[str] = mapped_column(
+        Computed(build_search_key(column("name")), persisted=True)
+    )
+    search_key_ja: Mapped[str | None] = mapped_column(
+        Computed(build_search_key(column("name_ja")), persisted=True)
+    )
     kind: Mapped[PlaceKind]
     lat: Mapped[float]
     lng: Mapped[float]

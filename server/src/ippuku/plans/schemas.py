@@ -1,17 +1,12 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, StringConstraints
+from pydantic import AwareDatetime
 
 from ippuku.core.schemas import Schema
-from ippuku.core.text import NormalizedText
-from ippuku.locations.place_schemas import MeetingPlace
+from ippuku.locations.place_schemas import LocationId, MeetingPlace, PlaceName
 from ippuku.photos.schemas import ProfilePhoto
 from ippuku.plans.models import Drink, Plan, PlanState
-
-LocationId = Annotated[str, StringConstraints(min_length=1, max_length=100), NormalizedText]
-PlaceText = Annotated[str, StringConstraints(min_length=1, max_length=120), NormalizedText]
 
 
 class PlanProposal(Schema):
@@ -20,7 +15,7 @@ class PlanProposal(Schema):
     place_id: LocationId | None = None
     station_id: LocationId | None = None
     """The station that the place was offered with. Defaults to the nearest station."""
-    place_text: PlaceText | None = None
+    place_text: PlaceName | None = None
     starts_at: AwareDatetime
     drink: Drink
 

@@ -67,6 +67,7 @@ def upgrade() -> None:
             sa.Text(),
             sa.Computed(
                 "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f\\u2010-\\u201f\\u30fb\\s''`.,!&-]', '', 'g'))",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -75,6 +76,7 @@ def upgrade() -> None:
             sa.Text(),
             sa.Computed(
                 "lower(regexp_replace(normalize(name_ja, NFKD), '[\\u0300-\\u036f\\u2010-\\u201f\\u30fb\\s''`.,!&-]', '', 'g'))",
+                persisted=True,
             ),
             nullable=True,
         ),
