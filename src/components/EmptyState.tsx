@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+/** Fills the space of missing content with a picture, one sentence and at most one action. */
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {illustration}
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  title: { marginTop: SPACING.md },
+  action: { minWidth: 180, marginTop: SPACING.lg },
+});

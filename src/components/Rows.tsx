@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { FIXED_COLORS, SPACING, type Tone, useColors } from '@/theme';
+
+import { Card } from './Card';
+import { Icon, type IconName, IconTile } from './Icon';
+import { Section } from './Section';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <Card style={styles.group}>{children}</Card>
+    </Section>
+  );
+}
+
+interface RowContentProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+  tone?: Tone;
+}
+
+function RowContent({ icon, label, description, tone }: RowContentProps): ReactNode {
+  return (
+    <>
+      <IconTile name={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="small" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends RowContentProps {
+  value?: string;
+  /** Null for an action that opens no screen. */
+  trailingIcon?: IconName | null;
+  isDisabled?: boolean;
+  /** Without it, the row only informs. */
+  onPress?: () => void;
+}
+
+export function Row({
+  value,
+  trailingIcon = 'chevron-forward',
+  isDisabled,
+  onPress,
+  ...contentProps
+}: RowProps): ReactNode {
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {value ? (
+        <Text variant="small" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+      {trailingIcon && <Icon name={trailingIcon} size={18} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({
+  isOn,
+  isDisabled,
+  onChange,
+  ...contentProps
+}: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      <RowContent {...contentProps} />
+      <Switch
+        aria-label={contentProps.label}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.border, true: colors.matcha }}
+        thumbColor={FIXED_COLORS.paper}
+        ios_backgroundColor={colors.border}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,87 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, SPACING } from '@/theme';
+
+interface ScreenProps {
+  /** A `TabHeader` or `DetailHeader`. Without one, the screen clears the status bar itself. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose content lays itself out, such as a list or the deck. */
+export function Screen({ header, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, !header && { paddingTop: top }]}>
+      {header}
+      {children}
+    </View>
+  );
+}
+
+/** Returns the space to leave above the home indicator, which is 0 above the tab bar. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+interface ScrollScreenProps extends ScreenProps {
+  /** The main action, which stays above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** A padded, scrolling screen that keeps the focused field above the keyboard. */
+export function ScrollScreen({
+  header,
+  footer,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Screen header={header}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: bottomInset + SPACING.xl },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+            style={[styles.footer, { paddingBottom: bottomInset + SPACING.lg }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.background,
+  },
+}));

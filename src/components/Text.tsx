@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, TEXT_STYLES, type TextVariant, useColors } from '@/theme';
+
+// Large text grows less than body text, as it does in the system's own type scales.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
