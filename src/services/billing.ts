@@ -1,0 +1,3 @@
+export interface Billing {
+  getProducts: () => Promise<unknown>;
+}

@@ -1,0 +1,3 @@
+export type Calendar = object;
+
+export const nativeCalendar: Calendar = {};

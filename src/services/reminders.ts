@@ -1,0 +1,3 @@
+export type Reminders = object;
+
+export const nativeReminders: Reminders = {};

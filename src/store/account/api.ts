@@ -1,0 +1,10 @@
+import { OFFLINE_CACHE_SECONDS } from '../api/baseApi';
+import { generatedApi } from '../api/generatedApi';
+
+export const accountApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getMe: { providesTags: ['Me'], keepUnusedDataFor: OFFLINE_CACHE_SECONDS },
+  },
+});
+
+export const { useGetMeQuery } = accountApi;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const billingSlice = createSlice({
+  name: 'billing',
+  initialState: { stored: {} },
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function registerDeckListeners(_startListening: StartListening): void {}

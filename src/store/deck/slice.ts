@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const deckSlice = createSlice({ name: 'deck', initialState: { stored: {} }, reducers: {} });

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function registerOutboxListeners(_startListening: StartListening): void {}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const plansSlice = createSlice({
+  name: 'plans',
+  initialState: { stored: {} },
+  reducers: {},
+});
