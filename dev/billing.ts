@@ -1,0 +1,5 @@
+import type { Billing } from '@/services/billing';
+
+export function createDevBilling(): Billing | null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function createFakeCalendar() {
+  return {};
+}
+
+export function createFakeReminders() {
+  return {};
+}

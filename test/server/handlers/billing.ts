@@ -1,0 +1,5 @@
+import type { Handlers } from '../types';
+
+export function createBillingHandlers(): Handlers {
+  return {};
+}

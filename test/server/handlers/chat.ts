@@ -1,0 +1,5 @@
+import type { Handlers } from '../types';
+
+export function createChatHandlers(): Handlers {
+  return {};
+}
