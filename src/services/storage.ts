@@ -9,6 +9,7 @@ export interface KeyValueStorage {
 export const STORAGE_KEYS = {
   tutorialSeen: 'ippuku.tutorialSeen',
   userId: 'ippuku.userId',
+  inviteCode: 'ippuku.inviteCode',
   /** The only key in secure storage. */
   sessionToken: 'ippuku.sessionToken',
 } as const;

@@ -7,7 +7,10 @@ import { type ApiError, UNREACHABLE_CODE } from './errors';
 import { setServerReachable } from '../connection/slice';
 import { rejectSession, type SessionState } from '../session/slice';
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'headers' | 'params' | 'timeout'> {
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'headers' | 'onUploadProgress' | 'params' | 'timeout'
+> {
   url: string;
   method?: string;
   body?: unknown;
