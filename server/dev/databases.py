@@ -5,9 +5,11 @@ import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import URL, Connection, NullPool, create_engine, text
+from sqlalchemy import URL, Connection, NullPool, create_engine, delete, text
 
 from ippuku.core.database import parse_database_url
+from ippuku.locations.loader import load_locations
+from ippuku.locations.models import Place
 from ippuku.migrations.metadata import metadata
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/ippuku_dev"
@@ -44,9 +46,14 @@ def create_temporary_database() -> Iterator[URL]:
 
 
 def delete_member_data(connection: Connection) -> None:
-    """Empty every table except `stations` and `places`."""
+    """Empty every table except `stations` and `places`, and undo staff's changes to places."""
     # The audit log rejects DELETE. The other tables are tiny, where DELETE beats TRUNCATE.
     connection.execute(text("TRUNCATE audit_entries"))
     for table in reversed(metadata.sorted_tables):
         if table.name not in {"audit_entries", "stations", "places"}:
             connection.execute(table.delete())
+    edited_sources = connection.scalars(
+        delete(Place).where(Place.edited_at.is_not(None)).returning(Place.source)
+    )
+    if set(edited_sources) - {"staff"}:
+        load_locations(connection)

@@ -1,5 +1,6 @@
 """The engine, and one transaction for each request, socket event or command."""
 
+import re
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated
@@ -7,7 +8,7 @@ from typing import Annotated
 import structlog
 from fastapi import Depends, Request
 from sqlalchemy import URL, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -20,6 +21,8 @@ from ippuku.core.settings import DatabaseSettings
 SessionFactory = async_sessionmaker[AsyncSession]
 AfterCommitCallback = Callable[[], Awaitable[object]]
 
+# Only the last "@" before the path ends the credentials.
+AT_SIGN_IN_CREDENTIALS = re.compile(r"@(?=[^/]*@)")
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 logger = structlog.get_logger()
@@ -27,12 +30,13 @@ logger = structlog.get_logger()
 
 def parse_database_url(database_url: str) -> URL:
     """Accept a plain `postgresql://` address and select the psycopg driver."""
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    escaped_url = AT_SIGN_IN_CREDENTIALS.sub("%40", database_url)
+    return make_url(escaped_url).set(drivername="postgresql+psycopg")
 
 
-def describe_connection_error(error: OperationalError) -> str:
+def describe_database_error(error: DBAPIError) -> str:
     reason = str(error.orig).splitlines()[0]
-    return f"PostgreSQL is unavailable at DATABASE_URL: {reason}"
+    return f"Cannot use PostgreSQL at DATABASE_URL: {reason}"
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
