@@ -17,3 +17,16 @@ class FakeClock:
 
     def advance_time(self, duration: timedelta) -> None:
         self._time = self.get_time() + duration
+
+
+class OffsetClock:
+    """Keeps running after it is set, as the browser's clock does in an end-to-end test."""
+
+    def __init__(self) -> None:
+        self._offset = timedelta(0)
+
+    def get_time(self) -> datetime:
+        return datetime.now(UTC) + self._offset
+
+    def set_time(self, time: datetime) -> None:
+        self._offset = time - datetime.now(UTC)

@@ -10,6 +10,7 @@ from sqlalchemy import URL, Connection, NullPool, create_engine, delete, text
 from ippuku.core.database import parse_database_url
 from ippuku.locations.loader import load_locations
 from ippuku.locations.models import Place
+from ippuku.locations.place_editing import STAFF_SOURCE
 from ippuku.migrations.metadata import metadata
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/ippuku_dev"
@@ -55,5 +56,5 @@ def delete_member_data(connection: Connection) -> None:
     edited_sources = connection.scalars(
         delete(Place).where(Place.edited_at.is_not(None)).returning(Place.source)
     )
-    if set(edited_sources) - {"staff"}:
+    if set(edited_sources) - {STAFF_SOURCE}:
         load_locations(connection)

@@ -1,5 +1,6 @@
 """The `ippuku` command."""
 
+import asyncio
 import sys
 from typing import Annotated
 
@@ -7,13 +8,19 @@ import structlog
 import typer
 import uvicorn
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 
 from ippuku.billing.commands import billing_commands
-from ippuku.core.database import describe_connection_error, parse_database_url
+from ippuku.cleanup import delete_expired_data
+from ippuku.core.database import (
+    describe_database_error,
+    open_command_transaction,
+    parse_database_url,
+)
 from ippuku.core.logging import configure_logging
 from ippuku.core.settings import DatabaseSettings, Settings, describe_settings_error
 from ippuku.core.uvicorn_options import UVICORN_OPTIONS
+from ippuku.main import create_production_adapters
 from ippuku.migrations.runner import migrate_database
 from ippuku.moderation.commands import staff_commands
 
@@ -40,6 +47,8 @@ def run_server(
     settings = Settings()
     if workers > 1 and settings.redis_url is None:
         sys.exit(f"--workers={workers} needs REDIS_URL, through which the processes share sockets")
+    # Checked here as well as in each worker, so that a bad Apple or store setting is one line.
+    create_production_adapters(settings)
     configure_logging()
     structlog.get_logger().info("server_starting", host=host, port=port, workers=workers)
     uvicorn.run(
@@ -52,11 +61,24 @@ def run_server(
     )
 
 
+@cli.command("cleanup")
+def run_cleanup() -> None:
+    """Delete expired codes, sessions and orphaned photos, and retry Apple token revocations."""
+    settings = Settings()
+
+    async def run_transaction() -> dict[str, int]:
+        async with open_command_transaction(settings) as session:
+            return await delete_expired_data(session, adapters=create_production_adapters(settings))
+
+    for kind, count in asyncio.run(run_transaction()).items():
+        typer.echo(f"{kind}: {count}")
+
+
 def main() -> None:
     """Run the command, and report bad settings or an unavailable database in one line."""
     try:
         cli()
     except ValidationError as error:
         sys.exit(describe_settings_error(error))
-    except OperationalError as error:
-        sys.exit(describe_connection_error(error))
+    except DBAPIError as error:
+        sys.exit(describe_database_error(error))

@@ -38,8 +38,12 @@ SHARED_PROCESSORS: list[Processor] = [
 ]
 
 
-def configure_logging() -> None:
-    structlog.configure(processors=[*SHARED_PROCESSORS, structlog.processors.JSONRenderer()])
+def configure_logging(*, level: int = logging.INFO) -> None:
+    """`level` applies to the server's own entries. Libraries log from WARNING up."""
+    structlog.configure(
+        processors=[*SHARED_PROCESSORS, structlog.processors.JSONRenderer()],
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+    )
 
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(

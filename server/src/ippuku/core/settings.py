@@ -57,7 +57,7 @@ class Settings(DatabaseSettings):
 def describe_settings_error(error: ValidationError) -> str:
     """Name each missing or invalid environment variable, without its value."""
     problems = [
-        f"{str(problem['loc'][0]).upper()} ({problem['msg']})" if problem["loc"] else problem["msg"]
+        f"{'__'.join(map(str, problem['loc'])).upper() or error.title} ({problem['msg']})"
         for problem in error.errors()
     ]
     return f"Missing or invalid settings: {', '.join(problems)}"

@@ -1,0 +1,56 @@
+"""A loopback server on a temporary database, which each Playwright worker starts.
+
+It prints its origin, then serves until its standard input closes. The database is therefore
+dropped even if the worker is killed.
+"""
+
+import asyncio
+import logging
+import socket
+import sys
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+import uvicorn
+from sqlalchemy import URL
+
+from dev import control
+from dev.application import open_development_app
+from dev.databases import create_temporary_database
+from ippuku.core.logging import configure_logging
+from ippuku.core.uvicorn_options import UVICORN_OPTIONS
+from ippuku.migrations.runner import migrate_database
+
+
+async def serve_app(database_url: URL, *, photo_directory: Path, preview_directory: Path) -> None:
+    listener = socket.create_server(("127.0.0.1", 0))
+    origin = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    async with open_development_app(
+        database_url=database_url, photo_directory=photo_directory, origins=[origin]
+    ) as app:
+        app.include_router(control.router, prefix="/dev")
+        app.frontend("/", directory=preview_directory, fallback="index.html")
+        server = uvicorn.Server(uvicorn.Config(app, **UVICORN_OPTIONS))
+        serving = asyncio.create_task(server.serve([listener]))
+        print(origin, flush=True)
+        await asyncio.to_thread(sys.stdin.read)
+        server.should_exit = True
+        await serving
+
+
+def run_server(preview_directory: Path) -> None:
+    configure_logging(level=logging.WARNING)
+    with create_temporary_database() as database_url, TemporaryDirectory() as photo_directory:
+        migrate_database(database_url)
+        asyncio.run(
+            serve_app(
+                database_url,
+                photo_directory=Path(photo_directory),
+                preview_directory=preview_directory,
+            )
+        )
+
+
+if __name__ == "__main__":
+    typer.run(run_server)
