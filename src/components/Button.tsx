@@ -57,6 +57,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         background && { backgroundColor: colors[background] },
+        variant === 'secondary' && { borderWidth: 1, borderColor: colors.border },
         style,
       ]}
     >

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FIXED_COLORS, SPACING, type Tone, useColors } from '@/theme';
+import { SPACING, type Tone } from '@/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Section } from './Section';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -89,20 +90,19 @@ export function SwitchRow({
   onChange,
   ...contentProps
 }: SwitchRowProps): ReactNode {
-  const colors = useColors();
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={contentProps.label}
+      accessibilityHint={contentProps.description}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowContent {...contentProps} />
-      <Switch
-        aria-label={contentProps.label}
-        value={isOn}
-        disabled={isDisabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.border, true: colors.matcha }}
-        thumbColor={FIXED_COLORS.paper}
-        ios_backgroundColor={colors.border}
-      />
-    </View>
+      <SwitchIndicator isOn={isOn} />
+    </Touchable>
   );
 }
 

@@ -31,6 +31,7 @@ export function TextField({
   hint,
   error,
   limit,
+  value,
   style,
   onFocus,
   onBlur,
@@ -41,10 +42,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
 
+  const isInSheet = use(IsInSheetContext);
+  // A sheet's portal delivers `value` one render late, so a controlled input would drop keystrokes.
+  const valueProps = isInSheet ? { defaultValue: value } : { value };
   // BottomSheetTextInput lifts its sheet above the keyboard, and throws on blur in a browser.
   const Input: ElementType<TextInputProps> =
-    use(IsInSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
-  const length = countCodePoints(inputProps.value ?? '');
+    isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const length = countCodePoints(value ?? '');
   const hasCounter = limit !== undefined && length >= limit * COUNTER_THRESHOLD;
   const note = error || hint;
 
@@ -71,6 +75,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...valueProps}
           {...inputProps}
         />
       </View>
