@@ -1,0 +1,33 @@
+import { formatJapanTime, type Instant } from '@/services/japanTime';
+import type { AllowanceStatus, EntitlementKind, UnlimitedAccess } from '@/store/api/generatedApi';
+
+export const ENTITLEMENT_NAMES: Record<EntitlementKind, string> = {
+  week: 'Week unlimited',
+  month: 'Month unlimited',
+  monthly_sub: 'Monthly subscription',
+  invite_trial: '7 days free',
+};
+
+export function formatAccessDate(instant: Instant): string {
+  return formatJapanTime(instant, 'd MMM');
+}
+
+export function formatAccessEnd(instant: Instant): string {
+  return formatJapanTime(instant, "EEE d MMM 'at' HH:mm");
+}
+
+/** One sentence on when `access` renews or ends. */
+export function describeAccess({ endsAt, subscription }: UnlimitedAccess): string {
+  if (subscription?.willRenew && !subscription.isInGracePeriod) {
+    return `Renews on ${formatJapanTime(subscription.periodEndsAt, 'EEE d MMM')}.`;
+  }
+  return `Unlimited until ${formatAccessEnd(endsAt)}.`;
+}
+
+/** Such as "Back to 10 free at midnight, in 6 h 12 min." */
+export function describeReset({ dailyLimit, resetsAt }: AllowanceStatus, now: number): string {
+  const totalMinutes = Math.max(1, Math.ceil((Date.parse(resetsAt) - now) / 60_000));
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  const countdown = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  return `Back to ${dailyLimit} free at midnight, in ${countdown}.`;
+}
