@@ -19,3 +19,9 @@ async def sign_in_staff(client, *, factory, settings, staff):
     client.cookies.set(SESSION_COOKIE, token)
     client.post_form = post_form
     return client
+
+
+async def decide_report(staff_client, report, decision, note="Checked the chat"):
+    return await staff_client.post_form(
+        f"/console/reports/{report.id}", decision=decision, note=note
+    )

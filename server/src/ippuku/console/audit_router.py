@@ -11,7 +11,7 @@ from ippuku.core.text import NormalizedText
 from ippuku.moderation.audit import get_audit_entries
 from ippuku.moderation.models import AuditAction, AuditEntry
 from ippuku.moderation.staff import list_staff_members
-from ippuku.safety.cursors import PAGE_SIZE
+from ippuku.core.cursors import PAGE_SIZE
 
 MAX_BIGINT = 2**63 - 1
 

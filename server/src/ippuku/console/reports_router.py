@@ -27,7 +27,7 @@ from ippuku.moderation.report_queries import (
 )
 from ippuku.moderation.transcripts import TRANSCRIPT_PAGE_SIZE, get_transcript_page
 from ippuku.photos.models import Photo
-from ippuku.safety.cursors import CursorDep
+from ippuku.core.cursors import CursorDep
 from ippuku.safety.models import Report, ReportReason, ReportState
 from ippuku.safety.reports import build_profile_snapshot
 

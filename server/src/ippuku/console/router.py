@@ -5,6 +5,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import RedirectResponse
 
 from ippuku.console.audit_router import router as audit_router
+from ippuku.console.codes_router import router as codes_router
 from ippuku.console.dependencies import CurrentStaff
 from ippuku.console.members_router import router as members_router
 from ippuku.console.reports_router import router as reports_router
@@ -17,6 +18,7 @@ router = APIRouter()
 router.include_router(sign_in_router)
 router.include_router(reports_router)
 router.include_router(members_router)
+router.include_router(codes_router)
 router.include_router(audit_router)
 
 

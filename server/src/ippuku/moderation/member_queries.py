@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from ippuku.core.errors import NotFoundError
 from ippuku.core.text import fold_text
-from ippuku.safety.cursors import PAGE_SIZE
+from ippuku.core.cursors import PAGE_SIZE
 from ippuku.users.models import User
 
 

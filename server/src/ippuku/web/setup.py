@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from functools import partial
+from typing import cast
 
 from fastapi import FastAPI, Request, Response
 from fastapi.staticfiles import StaticFiles
@@ -16,7 +17,9 @@ renderer = PageRenderer("ippuku.web")
 def register_web_pages(app: FastAPI) -> None:
     """Call after `register_error_handlers`, whose handlers decide each error's status."""
     app.mount("/static", StaticFiles(packages=[("ippuku.web", "static")]))
-    for error_class, json_handler in list(app.exception_handlers.items()):
+    for error_class, handler in list(app.exception_handlers.items()):
+        # Starlette's type also allows synchronous handlers, of which the app has none.
+        json_handler = cast(JsonErrorHandler, handler)
         app.add_exception_handler(error_class, partial(handle_error, json_handler))
 
 

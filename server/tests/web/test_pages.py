@@ -1,0 +1,32 @@
+import pytest
+
+BROWSER_HEADERS = {"Accept": "text/html"}
+
+
+async def test_page_forbids_scripts_and_framing(anonymous_client):
+    response = await anonymous_client.get("/console/sign-in")
+
+    directives = set(response.headers["Content-Security-Policy"].split("; "))
+    assert {"default-src 'self'", "script-src 'none'", "frame-ancestors 'none'"} <= directives
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_type"), [("/missing", "text/html"), ("/api/missing", "application/json")]
+)
+async def test_browser_gets_error_page_outside_api(anonymous_client, path, expected_type):
+    response = await anonymous_client.get(path, headers=BROWSER_HEADERS)
+
+    assert response.status_code == 404
+    assert response.headers["Content-Type"].startswith(expected_type)
+
+
+async def test_browser_follows_redirect_to_sign_in(anonymous_client):
+    response = await anonymous_client.get("/console", headers=BROWSER_HEADERS)
+
+    assert response.headers["Location"] == "/console/sign-in"
+
+
+async def test_font_is_served(anonymous_client):
+    response = await anonymous_client.get("/static/fonts/nunito-500.woff2")
+
+    assert response.content.startswith(b"wOF2")
