@@ -146,9 +146,7 @@ async def test_detail_links_related_reports(staff_client, factory, member, targe
         "/console/audit",
     ],
 )
-async def test_markup_is_shown_as_text(
-    staff_client, client, factory, target, reported_match, path
-):
+async def test_markup_is_shown_as_text(staff_client, client, factory, target, reported_match, path):
     await factory.update_row(target, first_name=MARKUP, bio=MARKUP)
     await create_messages(factory, reported_match, sender=target)
     await factory.update_row(await factory.fetch_one(select(Message)), body=MARKUP)

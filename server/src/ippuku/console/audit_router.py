@@ -6,12 +6,12 @@ from fastapi import APIRouter, Query, Request, Response
 from ippuku.console.dependencies import CurrentStaff
 from ippuku.console.forms import EmptyAsNone
 from ippuku.console.rendering import render_console_page
+from ippuku.core.cursors import PAGE_SIZE
 from ippuku.core.database import SessionDep
 from ippuku.core.text import NormalizedText
 from ippuku.moderation.audit import get_audit_entries
 from ippuku.moderation.models import AuditAction, AuditEntry
 from ippuku.moderation.staff import list_staff_members
-from ippuku.core.cursors import PAGE_SIZE
 
 MAX_BIGINT = 2**63 - 1
 

@@ -10,6 +10,7 @@ from ippuku.console.dependencies import CurrentStaff, ModerationContextDep
 from ippuku.console.forms import EmptyAsNone, NoteField, get_note_error
 from ippuku.console.rendering import redirect_with_notice, render_console_page
 from ippuku.core.clock import NowDep, get_japan_date
+from ippuku.core.cursors import CursorDep
 from ippuku.core.database import SessionDep
 from ippuku.moderation.actions import Decision, review_report
 from ippuku.moderation.audit import get_audit_entries
@@ -27,7 +28,6 @@ from ippuku.moderation.report_queries import (
 )
 from ippuku.moderation.transcripts import TRANSCRIPT_PAGE_SIZE, get_transcript_page
 from ippuku.photos.models import Photo
-from ippuku.core.cursors import CursorDep
 from ippuku.safety.models import Report, ReportReason, ReportState
 from ippuku.safety.reports import build_profile_snapshot
 

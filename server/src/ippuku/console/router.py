@@ -8,6 +8,7 @@ from ippuku.console.audit_router import router as audit_router
 from ippuku.console.codes_router import router as codes_router
 from ippuku.console.dependencies import CurrentStaff
 from ippuku.console.members_router import router as members_router
+from ippuku.console.places_router import router as places_router
 from ippuku.console.reports_router import router as reports_router
 from ippuku.console.sign_in_router import router as sign_in_router
 from ippuku.photos.responses import build_photo_response
@@ -19,6 +20,7 @@ router.include_router(sign_in_router)
 router.include_router(reports_router)
 router.include_router(members_router)
 router.include_router(codes_router)
+router.include_router(places_router)
 router.include_router(audit_router)
 
 

@@ -7,9 +7,9 @@ from sqlalchemy import ColumnElement, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from ippuku.core.cursors import PAGE_SIZE
 from ippuku.core.errors import NotFoundError
 from ippuku.core.text import fold_text
-from ippuku.core.cursors import PAGE_SIZE
 from ippuku.users.models import User
 
 

@@ -8,8 +8,8 @@ from sqlalchemy import ColumnElement, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from ippuku.core.errors import NotFoundError
 from ippuku.core.cursors import PAGE_SIZE, Cursor, split_page
+from ippuku.core.errors import NotFoundError
 from ippuku.safety.models import Report, ReportReason, ReportState
 from ippuku.users.models import User, UserStatus
 

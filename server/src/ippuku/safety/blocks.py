@@ -7,10 +7,10 @@ from sqlalchemy import delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ippuku.core.cursors import PAGE_SIZE, Cursor, split_page
 from ippuku.matches.events import BlockEvent
 from ippuku.matches.service import close_match, find_match
 from ippuku.notifications.notifier import Notifier
-from ippuku.core.cursors import PAGE_SIZE, Cursor, split_page
 from ippuku.safety.models import Block
 from ippuku.safety.schemas import BlockedUser, BlockedUserPage
 from ippuku.safety.targets import get_target_id

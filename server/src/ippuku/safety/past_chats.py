@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ippuku.matches.models import Match
 from ippuku.core.cursors import PAGE_SIZE, Cursor, split_page
+from ippuku.matches.models import Match
 from ippuku.safety.schemas import PastChat, PastChatPage
 from ippuku.users.match_access import has_participant, is_other_participant, is_readable_by
 from ippuku.users.models import User

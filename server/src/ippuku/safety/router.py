@@ -4,11 +4,11 @@ from fastapi import APIRouter
 
 from ippuku.auth.dependencies import CurrentMember, CurrentUser
 from ippuku.core.clock import NowDep
+from ippuku.core.cursors import CursorDep
 from ippuku.core.database import SessionDep
 from ippuku.core.settings import SettingsDep
 from ippuku.notifications.notifier import NotifierDep
 from ippuku.safety.blocks import create_block, delete_block, get_blocked_user_page
-from ippuku.core.cursors import CursorDep
 from ippuku.safety.past_chats import get_past_chat_page
 from ippuku.safety.reports import file_report
 from ippuku.safety.schemas import BlockedUserPage, PastChatPage, ReportCreate, WarningNotice
