@@ -1,5 +1,13 @@
+import { buildMatch } from '../../factories/chat';
 import type { Handlers } from '../types';
 
 export function createChatHandlers(): Handlers {
-  return {};
+  return {
+    listMatches: () => ({ matches: [], nextCursor: null }),
+    getMatch: ({ params }) => buildMatch({ id: String(params.matchId ?? params.match_id) }),
+    closeMatch: () => null,
+    listMessages: () => ({ messages: [], hasMore: false }),
+    updateReadMarker: () => null,
+    getUnreadTotal: () => ({ unreadCount: 0 }),
+  };
 }

@@ -75,11 +75,9 @@ def select_unread_count(user_id: UUID) -> ScalarSelect[int]:
 
 
 async def count_unread_messages(session: AsyncSession, *, user_id: UUID) -> int:
-    # A match whose read marker lags has an unread message, so this many matches reach the maximum.
-    unread_counts = await session.scalars(
-        select(select_unread_count(user_id))
+    total = await session.scalar(
+        select(func.sum(select_unread_count(user_id)))
         .join_from(Match, User, is_other_participant(user_id))
         .where(is_readable_by(user_id), Match.last_sequence > select_read_sequence(user_id))
-        .limit(MAX_UNREAD_COUNT)
     )
-    return min(sum(unread_counts), MAX_UNREAD_COUNT)
+    return min(int(total or 0), MAX_UNREAD_COUNT)
