@@ -1,0 +1,72 @@
+import type { FormikProps } from 'formik';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ErrorNotice, IconTile, OptionRow, Text, TextField } from '@/components';
+import { SPACING } from '@/theme';
+
+import { MAX_NOTE_LENGTH, type ReportValues } from '../hooks/useReportForm';
+import type { ReportReasonOption } from '../reportReasons';
+
+interface ReportDetailsProps {
+  form: FormikProps<ReportValues>;
+  option: ReportReasonOption;
+  name: string;
+  isOnline: boolean;
+}
+
+export function ReportDetails({ form, option, name, isOnline }: ReportDetailsProps): ReactNode {
+  const { note, shouldBlock } = form.values;
+
+  function clearReason(): void {
+    form.setStatus(undefined);
+    void form.setFieldValue('reason', null);
+  }
+
+  return (
+    <>
+      <View style={styles.reason}>
+        <IconTile name={option.icon} tone="danger" />
+        <Text variant="bodyStrong" style={styles.reasonLabel}>
+          {option.label}
+        </Text>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Change"
+          accessibilityLabel="Change reason"
+          onPress={clearReason}
+        />
+      </View>
+      <TextField
+        multiline
+        label="What happened? (optional)"
+        hint="A moderator will see their profile, and can read your whole chat and plans with them."
+        value={note}
+        limit={MAX_NOTE_LENGTH}
+        error={form.errors.note}
+        onChangeText={form.handleChange('note')}
+      />
+      <OptionRow
+        role="checkbox"
+        title={`Also block ${name}`}
+        description="You won’t see each other again."
+        isSelected={shouldBlock}
+        onPress={() => form.setFieldValue('shouldBlock', !shouldBlock)}
+      />
+      <ErrorNotice text={isOnline ? form.status : null} />
+      <Button
+        variant="danger"
+        label="Send report"
+        isLoading={form.isSubmitting}
+        isDisabled={!isOnline}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  reasonLabel: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { type FormikProps, useFormik } from 'formik';
+import { object } from 'yup';
+
+import { type ErrorTexts, getErrorText } from '@/modules/shared/errorText';
+import { createTextSchema } from '@/modules/shared/validation';
+import type { ReportReason } from '@/store/api/generatedApi';
+import { MAX_LENGTHS } from '@/store/api/generatedLimits';
+import { useCreateReportMutation } from '@/store/safety/api';
+
+export interface ReportValues {
+  reason: ReportReason | null;
+  note: string;
+  shouldBlock: boolean;
+}
+
+export const MAX_NOTE_LENGTH = MAX_LENGTHS.ReportCreate.note;
+
+const INITIAL_VALUES: ReportValues = { reason: null, note: '', shouldBlock: false };
+
+const REPORT_SCHEMA = object({ note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }) });
+
+const ERROR_TEXTS: ErrorTexts = {
+  underage_already_reported:
+    'You’ve already told us that they’re under 18. To tell us more, choose another reason.',
+};
+
+/** A refused report keeps its values, and `status` holds the text that explains why. */
+export function useReportForm(
+  targetId: string,
+  onSent: (values: ReportValues) => void,
+): FormikProps<ReportValues> {
+  const [createReport] = useCreateReportMutation();
+
+  return useFormik({
+    initialValues: INITIAL_VALUES,
+    validationSchema: REPORT_SCHEMA,
+    onSubmit: async (values, { resetForm, setStatus }) => {
+      const { reason, note, shouldBlock } = values;
+      if (!reason) return;
+      setStatus(undefined);
+      const { error } = await createReport({
+        reportCreate: { targetId, reason, note, shouldBlock },
+      });
+      if (error) {
+        setStatus(getErrorText(error, ERROR_TEXTS));
+        return;
+      }
+      resetForm();
+      onSent(values);
+    },
+  });
+}
