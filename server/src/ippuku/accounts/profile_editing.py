@@ -12,13 +12,13 @@ from ippuku.auth.sessions import require_active_status
 from ippuku.codes.redemptions import enter_code
 from ippuku.codes.service import create_invite_code
 from ippuku.core.clock import get_japan_date
-from ippuku.core.errors import ConflictError, InvalidFieldError, UnauthenticatedError
+from ippuku.core.errors import ConflictError, InvalidFieldError
 from ippuku.locations.models import Station
 from ippuku.notifications.notifier import Notifier
 from ippuku.photos.models import Photo, PhotoReference
 from ippuku.photos.service import remove_photos
 from ippuku.photos.storage import PhotoStorage
-from ippuku.users.models import User, UserStatus
+from ippuku.users.models import User
 
 MAX_STAY_DURATION = timedelta(days=3660)
 
@@ -66,8 +66,6 @@ async def lock_active_user(session: AsyncSession, *, user: User) -> None:
         .with_for_update(of=User, key_share=True)
         .execution_options(populate_existing=True)
     )
-    if user.status == UserStatus.DELETED:
-        raise UnauthenticatedError(f"user_id={user.id} is deleted")
     require_active_status(user)
 
 
