@@ -7,4 +7,15 @@ export const accountApi = generatedApi.enhanceEndpoints({
   },
 });
 
-export const { useGetMeQuery } = accountApi;
+export const {
+  useCreateAppleNonceMutation,
+  useCreateDataExportLinkMutation,
+  useDeleteAccountMutation,
+  useGetConfigQuery,
+  useGetMeQuery,
+  useSendSignInCodeMutation,
+  useSetBirthDateMutation,
+  useSignInWithAppleMutation,
+  useSignInWithEmailMutation,
+  useUpdatePreferencesMutation,
+} = accountApi;
