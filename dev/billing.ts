@@ -1,5 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Billing } from '@/services/billing';
 
-export function createDevBilling(): Billing | null {
-  return null;
+import { FakeBilling } from './FakeBilling';
+import { promptForOutcome } from './FakeStorePrompt';
+
+export function createDevBilling(): Billing {
+  return new FakeBilling(AsyncStorage, promptForOutcome);
 }

@@ -24,10 +24,14 @@ export function describeAccess({ endsAt, subscription }: UnlimitedAccess): strin
   return `Unlimited until ${formatAccessEnd(endsAt)}.`;
 }
 
-/** Such as "Back to 10 free at midnight, in 6 h 12 min." */
-export function describeReset({ dailyLimit, resetsAt }: AllowanceStatus, now: number): string {
+/** Such as "10 more at midnight, in 6 h 12 min." */
+export function describeReset(allowance: AllowanceStatus, now: number): string {
+  const { dailyLimit, remainingToday, resetsAt } = allowance;
+  if (remainingToday === dailyLimit) return `You have all ${dailyLimit} of today’s free matchas.`;
   const totalMinutes = Math.max(1, Math.ceil((Date.parse(resetsAt) - now) / 60_000));
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
   const countdown = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
-  return `Back to ${dailyLimit} free at midnight, in ${countdown}.`;
+  return remainingToday === 0
+    ? `${dailyLimit} more at midnight, in ${countdown}.`
+    : `${remainingToday} left today. Back to ${dailyLimit} in ${countdown}.`;
 }

@@ -1,7 +1,98 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '@/components';
+import { Button, DetailHeader, Row, RowGroup, Screen, ScrollScreen } from '@/components';
+import { QueryFallback } from '@/modules/shared/components/QueryFallback';
+import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
+import type { StoreName } from '@/store/api/generatedApi';
+import { useGetAllowanceQuery } from '@/store/billing/api';
+import type { ScreenProps } from '@/types/navigation';
 
-export function SubscriptionScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Subscription" />}>{null}</Screen>;
+import { ENTITLEMENT_NAMES, formatAccessDate } from '../accessText';
+import { AccessCard } from '../components/AccessCard';
+import { UnconfirmedPurchaseNotice } from '../components/PurchaseNotices';
+
+const STORES: Record<StoreName, { name: string; subscriptionsUrl: string }> = {
+  app_store: {
+    name: 'the App Store',
+    subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
+  },
+  google_play: {
+    name: 'Google Play',
+    subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
+  },
+};
+
+export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>): ReactNode {
+  const openUrl = useOpenUrl();
+  const query = useGetAllowanceQuery();
+  const header = <DetailHeader title="Subscription" />;
+
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+
+  const { access, bonusBalance, dailyLimit, remainingToday } = query.data;
+  const isRenewing = access?.subscription?.willRenew ?? false;
+  const store = access?.subscription && STORES[access.subscription.store];
+  const footer = !isRenewing && (
+    <Button
+      label={access ? 'Add more days' : 'Go unlimited'}
+      variant="matcha"
+      onPress={() => navigation.navigate('Paywall', { trigger: 'upgrade' })}
+    />
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <UnconfirmedPurchaseNotice />
+      <AccessCard allowance={query.data} />
+      {access && access.queuedPeriods.length > 0 && (
+        <RowGroup title="Up next">
+          {access.queuedPeriods.map(({ kind, startsAt, endsAt }) => (
+            <Row
+              key={startsAt}
+              icon={kind === 'invite_trial' ? 'gift' : 'calendar'}
+              label={ENTITLEMENT_NAMES[kind]}
+              description={
+                isRenewing
+                  ? 'Saved for when your subscription ends'
+                  : `${formatAccessDate(startsAt)} to ${formatAccessDate(endsAt)}`
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup title="Matchas">
+        {!access && (
+          <Row
+            icon="sunny"
+            label="Left today"
+            description="Resets at midnight, Japan time"
+            value={`${remainingToday} of ${dailyLimit}`}
+          />
+        )}
+        <Row
+          icon="sparkles"
+          label="Bonus matchas"
+          description={access ? 'Kept while you’re unlimited' : 'Used once today’s run out'}
+          value={String(bonusBalance)}
+        />
+      </RowGroup>
+      {store && (
+        <RowGroup title="Billing">
+          <Row
+            icon="card"
+            label="Manage subscription"
+            description={`Change or cancel it in ${store.name}`}
+            trailingIcon="open-outline"
+            onPress={() => openUrl(store.subscriptionsUrl)}
+          />
+        </RowGroup>
+      )}
+    </ScrollScreen>
+  );
 }
