@@ -12,10 +12,17 @@ interface ReportDetailsProps {
   form: FormikProps<ReportValues>;
   option: ReportReasonOption;
   name: string;
+  canBlock: boolean;
   isOnline: boolean;
 }
 
-export function ReportDetails({ form, option, name, isOnline }: ReportDetailsProps): ReactNode {
+export function ReportDetails({
+  form,
+  option,
+  name,
+  canBlock,
+  isOnline,
+}: ReportDetailsProps): ReactNode {
   const { note, shouldBlock } = form.values;
 
   function clearReason(): void {
@@ -47,13 +54,15 @@ export function ReportDetails({ form, option, name, isOnline }: ReportDetailsPro
         error={form.errors.note}
         onChangeText={form.handleChange('note')}
       />
-      <OptionRow
-        role="checkbox"
-        title={`Also block ${name}`}
-        description="You won’t see each other again."
-        isSelected={shouldBlock}
-        onPress={() => form.setFieldValue('shouldBlock', !shouldBlock)}
-      />
+      {canBlock && (
+        <OptionRow
+          role="checkbox"
+          title={`Also block ${name}`}
+          description="You won’t see each other again."
+          isSelected={shouldBlock}
+          onPress={() => form.setFieldValue('shouldBlock', !shouldBlock)}
+        />
+      )}
       <ErrorNotice text={isOnline ? form.status : null} />
       <Button
         variant="danger"

@@ -9,6 +9,11 @@ import type { SafetyOverlayProps } from '../overlayProps';
 import { REPORT_REASON_OPTIONS } from '../reportReasons';
 import { ReportDetails } from './ReportDetails';
 
+interface ReportSheetProps extends SafetyOverlayProps {
+  /** Omits the offer to block. */
+  isBlocked?: boolean;
+}
+
 /** Asks for a reason, then for details. Closing the sheet keeps the draft. */
 export function ReportSheet({
   isOpen,
@@ -16,7 +21,8 @@ export function ReportSheet({
   firstName,
   onClose,
   onBlocked,
-}: SafetyOverlayProps): ReactNode {
+  isBlocked = false,
+}: ReportSheetProps): ReactNode {
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const form = useReportForm(userId, ({ shouldBlock }) => {
@@ -38,7 +44,13 @@ export function ReportSheet({
         />
       )}
       {selectedOption ? (
-        <ReportDetails form={form} option={selectedOption} name={name} isOnline={isOnline} />
+        <ReportDetails
+          form={form}
+          option={selectedOption}
+          name={name}
+          canBlock={!isBlocked}
+          isOnline={isOnline}
+        />
       ) : (
         <View>
           <Text color="textSecondary">What’s wrong? We never say who reported them.</Text>

@@ -1,7 +1,64 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '@/components';
+import { Button, DetailHeader, EmptyState, IconButton, Screen } from '@/components';
+import { formatJapanTime } from '@/services/japanTime';
+import type { BlockedUser } from '@/store/api/generatedApi';
+import { useListBlockedUserPagesInfiniteQuery } from '@/store/safety/api';
+
+import { getPersonName, PersonList } from '../components/PersonList';
+import { ReportSheet } from '../components/ReportSheet';
+import { UnblockDialog } from '../components/UnblockDialog';
+import { ParasolIllustration } from '../components/illustrations';
+import { useSelection } from '../hooks/useSelection';
 
 export function BlockedUsersScreen(): ReactNode {
-  return <Screen header={<TabHeader title="BlockedUsers" />}>{null}</Screen>;
+  const query = useListBlockedUserPagesInfiniteQuery();
+  const unblocking = useSelection<BlockedUser>();
+  const reporting = useSelection<BlockedUser>();
+
+  return (
+    <Screen header={<DetailHeader title="Blocked users" />}>
+      <PersonList
+        query={query}
+        introduction="You and these people can’t see or message each other. They aren’t told."
+        getDescription={({ blockedAt }) => `Since ${formatJapanTime(blockedAt, 'd MMM yyyy')}`}
+        renderActions={(user) => (
+          <>
+            <IconButton
+              icon="flag-outline"
+              color="textSecondary"
+              label={`Report ${getPersonName(user)}`}
+              onPress={() => reporting.open(user)}
+            />
+            <Button
+              isCompact
+              variant="secondary"
+              label="Unblock"
+              accessibilityLabel={`Unblock ${getPersonName(user)}`}
+              onPress={() => unblocking.open(user)}
+            />
+          </>
+        )}
+        emptyState={
+          <EmptyState
+            illustration={<ParasolIllustration />}
+            title="You haven’t blocked anyone"
+            message="You can block someone from their profile or your chat. They won’t be told."
+          />
+        }
+      />
+      {unblocking.item && (
+        <UnblockDialog {...unblocking.item} isOpen={unblocking.isOpen} onClose={unblocking.close} />
+      )}
+      {reporting.item && (
+        <ReportSheet
+          key={reporting.item.userId}
+          {...reporting.item}
+          isBlocked
+          isOpen={reporting.isOpen}
+          onClose={reporting.close}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,7 +1,50 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '@/components';
+import { Button, DetailHeader, EmptyState, Screen } from '@/components';
+import { formatJapanTime } from '@/services/japanTime';
+import type { PastChat } from '@/store/api/generatedApi';
+import { useListPastChatPagesInfiniteQuery } from '@/store/safety/api';
+
+import { getPersonName, PersonList } from '../components/PersonList';
+import { ReportSheet } from '../components/ReportSheet';
+import { SpeechBubblesIllustration } from '../components/illustrations';
+import { useSelection } from '../hooks/useSelection';
 
 export function PastChatsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="PastChats" />}>{null}</Screen>;
+  const query = useListPastChatPagesInfiniteQuery();
+  const reporting = useSelection<PastChat>();
+
+  return (
+    <Screen header={<DetailHeader title="Report a past chat" />}>
+      <PersonList
+        query={query}
+        introduction="You can report someone even after your chat has gone. A moderator can still read it."
+        getDescription={({ matchedAt }) => `Matched ${formatJapanTime(matchedAt, 'd MMM yyyy')}`}
+        renderActions={(chat) => (
+          <Button
+            isCompact
+            variant="secondary"
+            label="Report"
+            accessibilityLabel={`Report ${getPersonName(chat)}`}
+            onPress={() => reporting.open(chat)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            illustration={<SpeechBubblesIllustration />}
+            title="No past chats"
+            message="Chats that end are listed here. To report a current one, open its menu."
+          />
+        }
+      />
+      {reporting.item && (
+        <ReportSheet
+          key={reporting.item.userId}
+          {...reporting.item}
+          isOpen={reporting.isOpen}
+          onClose={reporting.close}
+        />
+      )}
+    </Screen>
+  );
 }
