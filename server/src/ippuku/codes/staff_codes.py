@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select, tuple_, update
+from sqlalchemy import literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -56,7 +56,8 @@ async def list_staff_codes(
     if after_code:
         cursor = aliased(Code)
         cursor_time = select(cursor.created_at).where(cursor.code == after_code).scalar_subquery()
-        statement = statement.where(tuple_(Code.created_at, Code.code) < (cursor_time, after_code))
+        cursor_key = tuple_(cursor_time, literal(after_code))
+        statement = statement.where(tuple_(Code.created_at, Code.code) < cursor_key)
     return (await session.scalars(statement)).all()
 
 
