@@ -1,7 +1,91 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, TabHeader } from '@/components';
+import { Button, Row, RowGroup, ScrollScreen, Text, useBackHandler } from '@/components';
+import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { dismissRejection } from '@/store/session/slice';
+import { SPACING, type Tone } from '@/theme';
+
+import { NorenIllustration } from '../components/NorenIllustration';
+import { SupportRow } from '../components/SupportRow';
+
+interface Restriction {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+function getRestriction(rejectionCode: string | null): Restriction {
+  switch (rejectionCode) {
+    case 'account_underage':
+      return {
+        tone: 'neutral',
+        title: 'This app is for adults 18+',
+        message: 'Sorry, you can’t use Ippuku. If you entered the wrong date, please write to us.',
+      };
+    case 'account_banned':
+      return {
+        tone: 'danger',
+        title: 'Your account is banned',
+        message:
+          'A moderator found that it broke our community standards. If you think that’s a mistake, please write to us.',
+      };
+    default:
+      return {
+        tone: 'treat',
+        title: 'Your account is suspended',
+        message:
+          'After a report, your profile and chats are hidden for now. We’ll email you if a moderator lifts the suspension.',
+      };
+  }
+}
 
 export function AccountRestrictedScreen(): ReactNode {
-  return <Screen header={<TabHeader title="AccountRestricted" />}>{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const openUrl = useOpenUrl();
+  const rejectionCode = useAppSelector((state) => state.session.rejectionCode);
+  // The text must not change while the screen animates out.
+  const [{ tone, title, message }] = useState(getRestriction(rejectionCode));
+
+  function returnToSignIn(): void {
+    dispatch(dismissRejection());
+  }
+
+  useBackHandler(true, returnToSignIn);
+
+  return (
+    <ScrollScreen footer={<Button label="Back to sign-in" onPress={returnToSignIn} />}>
+      <View style={styles.summary}>
+        <NorenIllustration tone={tone} />
+        <Text role="heading" variant="heading" align="center" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      <RowGroup>
+        <SupportRow />
+        <Row
+          icon="heart"
+          label="Community standards"
+          trailingIcon="open-outline"
+          onPress={() => openUrl('/community')}
+        />
+        <Row
+          icon="trash"
+          tone="danger"
+          label="Delete account"
+          trailingIcon="open-outline"
+          onPress={() => openUrl('/delete-account')}
+        />
+      </RowGroup>
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  title: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,60 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { TextField } from '@/components';
+import { SPACING } from '@/theme';
+
+import type { BirthDateFields } from '../birthDate';
+import { extractDigits } from '../digits';
+
+const PARTS = [
+  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
+  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+] as const;
+
+interface BirthDateFieldProps {
+  fields: BirthDateFields;
+  onChange: (name: keyof BirthDateFields, digits: string) => void;
+  onSubmit: () => void;
+}
+
+/** Day, month and year. Filling one moves the focus to the next. */
+export function BirthDateField({ fields, onChange, onSubmit }: BirthDateFieldProps): ReactNode {
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  return (
+    <View style={styles.row}>
+      {PARTS.map(({ name, ...inputProps }, index) => {
+        const digitCount = inputProps.placeholder.length;
+        return (
+          <View key={name} style={name === 'year' ? styles.year : styles.dayOrMonth}>
+            <TextField
+              {...inputProps}
+              ref={(input) => {
+                inputsRef.current[index] = input;
+              }}
+              value={fields[name]}
+              onChangeText={(text) => {
+                const digits = extractDigits(text).slice(0, digitCount);
+                onChange(name, digits);
+                if (digits.length === digitCount) inputsRef.current[index + 1]?.focus();
+              }}
+              onSubmitEditing={onSubmit}
+              autoFocus={index === 0}
+              inputMode="numeric"
+              selectTextOnFocus
+              style={styles.input}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  dayOrMonth: { flex: 2 },
+  year: { flex: 3 },
+  input: { textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components';
+import { useNow } from '@/modules/shared/hooks/useNow';
+
+// Mail can take a while to arrive, and an address gets only five codes an hour.
+const RESEND_DELAY_SECONDS = 30;
+
+/** `onResend` resolves to whether a new code was sent. */
+export function ResendCodeButton({ onResend }: { onResend: () => Promise<boolean> }): ReactNode {
+  const now = useNow(1000);
+  const [sentAt, setSentAt] = useState(now);
+  const elapsedSeconds = Math.max(0, Math.round((now - sentAt) / 1000));
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+
+  async function resendCode(): Promise<void> {
+    if (await onResend()) setSentAt(Date.now());
+  }
+
+  return (
+    <Button
+      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      variant="plain"
+      isDisabled={remainingSeconds > 0}
+      onPress={resendCode}
+    />
+  );
+}

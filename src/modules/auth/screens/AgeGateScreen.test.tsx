@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildMe } from '@test/factories';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
+
+async function submitDate(day, month, year) {
+  const server = new InMemoryServer({ getMe: () => buildMe({ birthDate: null, profile: null }) });
+  const app = await renderApp({ server });
+  fireEvent.changeText(screen.getByLabelText('Day'), day);
+  fireEvent.changeText(screen.getByLabelText('Month'), month);
+  fireEvent.changeText(screen.getByLabelText('Year'), year);
+  await app.user.press(screen.getByRole('button', { name: 'Continue' }));
+  await advanceTime();
+  return app;
+}
+
+async function confirmAge(user) {
+  await user.press(screen.getByRole('button', { name: 'Yes, that’s right' }));
+  await advanceTime();
+}
+
+test('the age is confirmed before anything is sent', async () => {
+  const { server } = await submitDate('15', '6', '1999');
+
+  expect(screen.getByText('You’re 27, right?')).toBeOnTheScreen();
+  expect(server.getRequests('setBirthDate')).toHaveLength(0);
+});
+
+test('a confirmed date is sent and ends the age gate', async () => {
+  const { user, server } = await submitDate('5', '６', '1999');
+
+  await confirmAge(user);
+
+  expect(server.getRequests('setBirthDate')[0].body).toEqual({ birthDate: '1999-06-05' });
+  expect(screen.queryByText('When were you born?')).not.toBeOnTheScreen();
+});
+
+test('an impossible date is explained', async () => {
+  await submitDate('31', '2', '1999');
+
+  expect(screen.getByText(/That date doesn’t exist/)).toBeOnTheScreen();
+});
+
+test('a refused age shows the adults-only screen', async () => {
+  const { user, server } = await submitDate('1', '1', '2010');
+  server.setError('setBirthDate', 403, 'account_underage');
+
+  await confirmAge(user);
+
+  expect(screen.getByText('This app is for adults 18+')).toBeOnTheScreen();
+});
+
+test('a lost connection keeps the date', async () => {
+  const { user, setOnline } = await submitDate('15', '6', '1999');
+  await setOnline(false);
+
+  await confirmAge(user);
+
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Year')).toHaveDisplayValue('1999');
+});
