@@ -9,6 +9,7 @@ import { type Adapters, createNativeAdapters } from '@/services/adapters';
 
 import { TestLogins } from './TestLogins';
 import { createDevBilling } from './billing';
+import { FakeStorePrompt } from './FakeStorePrompt';
 import { createPreviewAdapters } from './previewAdapters';
 
 /** Set by `npm run dev`. The exported preview has none, and is served by the API itself. */
@@ -27,5 +28,10 @@ const adapters: Adapters = {
 };
 
 registerRootComponent(() =>
-  createElement(App, { adapters }, apiPort ? createElement(TestLogins) : null),
+  createElement(
+    App,
+    { adapters },
+    createElement(FakeStorePrompt),
+    apiPort ? createElement(TestLogins) : null,
+  ),
 );
