@@ -1,7 +1,10 @@
 export function createFakeCalendar() {
-  return {};
+  return { openEventForm: jest.fn(async () => undefined) };
 }
 
 export function createFakeReminders() {
-  return {};
+  return {
+    replaceReminders: jest.fn(async () => undefined),
+    subscribeToPresses: jest.fn(() => () => undefined),
+  };
 }

@@ -1,37 +1,52 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    sendSignInCode: build.mutation<SendSignInCodeApiResponse, SendSignInCodeApiArg>({
+    sendSignInCode: build.mutation<
+      SendSignInCodeApiResponse,
+      SendSignInCodeApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/auth/email/code`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.signInCodeRequest,
       }),
     }),
-    createAppleNonce: build.mutation<CreateAppleNonceApiResponse, CreateAppleNonceApiArg>({
-      query: () => ({ url: `/api/auth/apple/nonce`, method: 'POST' }),
+    createAppleNonce: build.mutation<
+      CreateAppleNonceApiResponse,
+      CreateAppleNonceApiArg
+    >({
+      query: () => ({ url: `/api/auth/apple/nonce`, method: "POST" }),
     }),
-    registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+    registerPushToken: build.mutation<
+      RegisterPushTokenApiResponse,
+      RegisterPushTokenApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/auth/push-token`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.pushTokenUpdate,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
+      query: () => ({ url: `/api/auth/session`, method: "DELETE" }),
     }),
-    signInWithEmail: build.mutation<SignInWithEmailApiResponse, SignInWithEmailApiArg>({
+    signInWithEmail: build.mutation<
+      SignInWithEmailApiResponse,
+      SignInWithEmailApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/auth/email/session`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.emailSignIn,
       }),
     }),
-    signInWithApple: build.mutation<SignInWithAppleApiResponse, SignInWithAppleApiArg>({
+    signInWithApple: build.mutation<
+      SignInWithAppleApiResponse,
+      SignInWithAppleApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/auth/apple/session`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.appleSignIn,
       }),
     }),
@@ -41,20 +56,26 @@ const injectedRtkApi = api.injectEndpoints({
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/api/me` }),
     }),
-    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
-      query: () => ({ url: `/api/me`, method: 'DELETE' }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/api/me`, method: "DELETE" }),
     }),
     setBirthDate: build.mutation<SetBirthDateApiResponse, SetBirthDateApiArg>({
       query: (queryArg) => ({
         url: `/api/me/birth-date`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.birthDateUpdate,
       }),
     }),
-    updatePreferences: build.mutation<UpdatePreferencesApiResponse, UpdatePreferencesApiArg>({
+    updatePreferences: build.mutation<
+      UpdatePreferencesApiResponse,
+      UpdatePreferencesApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/me/preferences`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.preferencesUpdate,
       }),
     }),
@@ -62,26 +83,32 @@ const injectedRtkApi = api.injectEndpoints({
       CreateDataExportLinkApiResponse,
       CreateDataExportLinkApiArg
     >({
-      query: () => ({ url: `/api/me/data-export-link`, method: 'POST' }),
+      query: () => ({ url: `/api/me/data-export-link`, method: "POST" }),
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/api/photos`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
-    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/me/profile`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.profileInput,
       }),
     }),
-    completeProfile: build.mutation<CompleteProfileApiResponse, CompleteProfileApiArg>({
+    completeProfile: build.mutation<
+      CompleteProfileApiResponse,
+      CompleteProfileApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/me/profile`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.profileSetupInput,
       }),
     }),
@@ -101,21 +128,21 @@ const injectedRtkApi = api.injectEndpoints({
     getDeckPage: build.mutation<GetDeckPageApiResponse, GetDeckPageApiArg>({
       query: (queryArg) => ({
         url: `/api/deck`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.deckPageRequest,
       }),
     }),
     createSwipe: build.mutation<CreateSwipeApiResponse, CreateSwipeApiArg>({
       query: (queryArg) => ({
         url: `/api/swipes`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.swipeRequest,
       }),
     }),
     undoPass: build.mutation<UndoPassApiResponse, UndoPassApiArg>({
       query: (queryArg) => ({
         url: `/api/swipes/${encodeURIComponent(String(queryArg.targetId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     getIncomingSwipeSummary: build.query<
@@ -124,7 +151,10 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/api/incoming-swipes/summary` }),
     }),
-    listIncomingSwipes: build.query<ListIncomingSwipesApiResponse, ListIncomingSwipesApiArg>({
+    listIncomingSwipes: build.query<
+      ListIncomingSwipesApiResponse,
+      ListIncomingSwipesApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/incoming-swipes`,
         params: {
@@ -151,7 +181,7 @@ const injectedRtkApi = api.injectEndpoints({
     closeMatch: build.mutation<CloseMatchApiResponse, CloseMatchApiArg>({
       query: (queryArg) => ({
         url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/close`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
@@ -164,30 +194,100 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    updateReadMarker: build.mutation<UpdateReadMarkerApiResponse, UpdateReadMarkerApiArg>({
+    updateReadMarker: build.mutation<
+      UpdateReadMarkerApiResponse,
+      UpdateReadMarkerApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/read-marker`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.readMarker,
       }),
     }),
-    getUnreadTotal: build.query<GetUnreadTotalApiResponse, GetUnreadTotalApiArg>({
+    getUnreadTotal: build.query<
+      GetUnreadTotalApiResponse,
+      GetUnreadTotalApiArg
+    >({
       query: () => ({ url: `/api/unread-total` }),
+    }),
+    getPlaceSuggestions: build.query<
+      GetPlaceSuggestionsApiResponse,
+      GetPlaceSuggestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/place-suggestions`,
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/places`,
+        params: {
+          query: queryArg.query,
+        },
+      }),
+    }),
+    listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+      query: (queryArg) => ({
+        url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/plans`,
+        params: {
+          before: queryArg.before,
+        },
+      }),
+    }),
+    proposePlan: build.mutation<ProposePlanApiResponse, ProposePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/plans`,
+        method: "POST",
+        body: queryArg.planProposal,
+      }),
+    }),
+    acceptPlan: build.mutation<AcceptPlanApiResponse, AcceptPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/api/plans/${encodeURIComponent(String(queryArg.planId))}/accept`,
+        method: "POST",
+      }),
+    }),
+    declinePlan: build.mutation<DeclinePlanApiResponse, DeclinePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/api/plans/${encodeURIComponent(String(queryArg.planId))}/decline`,
+        method: "POST",
+      }),
+    }),
+    cancelPlan: build.mutation<CancelPlanApiResponse, CancelPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/api/plans/${encodeURIComponent(String(queryArg.planId))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    getPlanAgenda: build.query<GetPlanAgendaApiResponse, GetPlanAgendaApiArg>({
+      query: () => ({ url: `/api/plan-agenda` }),
+    }),
+    dismissPlanNotice: build.mutation<
+      DismissPlanNoticeApiResponse,
+      DismissPlanNoticeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/plan-notices/${encodeURIComponent(String(queryArg.planId))}`,
+        method: "DELETE",
+      }),
     }),
     getAllowance: build.query<GetAllowanceApiResponse, GetAllowanceApiArg>({
       query: () => ({ url: `/api/allowance` }),
     }),
-    verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
+    verifyPurchase: build.mutation<
+      VerifyPurchaseApiResponse,
+      VerifyPurchaseApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/purchases`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.purchaseReceipt,
       }),
     }),
     checkCode: build.mutation<CheckCodeApiResponse, CheckCodeApiArg>({
       query: (queryArg) => ({
         url: `/api/codes/check`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeInput,
       }),
     }),
@@ -197,14 +297,17 @@ const injectedRtkApi = api.injectEndpoints({
     claimCoupon: build.mutation<ClaimCouponApiResponse, ClaimCouponApiArg>({
       query: (queryArg) => ({
         url: `/api/coupons/claim`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeInput,
       }),
     }),
     getInvite: build.query<GetInviteApiResponse, GetInviteApiArg>({
       query: () => ({ url: `/api/invite` }),
     }),
-    listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+    listBlockedUsers: build.query<
+      ListBlockedUsersApiResponse,
+      ListBlockedUsersApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/blocks`,
         params: {
@@ -215,19 +318,19 @@ const injectedRtkApi = api.injectEndpoints({
     blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
       query: (queryArg) => ({
         url: `/api/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-        method: 'PUT',
+        method: "PUT",
       }),
     }),
     unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
       query: (queryArg) => ({
         url: `/api/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
       query: (queryArg) => ({
         url: `/api/reports`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.reportCreate,
       }),
     }),
@@ -242,10 +345,13 @@ const injectedRtkApi = api.injectEndpoints({
     listWarnings: build.query<ListWarningsApiResponse, ListWarningsApiArg>({
       query: () => ({ url: `/api/warnings` }),
     }),
-    acknowledgeWarning: build.mutation<AcknowledgeWarningApiResponse, AcknowledgeWarningApiArg>({
+    acknowledgeWarning: build.mutation<
+      AcknowledgeWarningApiResponse,
+      AcknowledgeWarningApiArg
+    >({
       query: (queryArg) => ({
         url: `/api/warnings/${encodeURIComponent(String(queryArg.warningId))}/acknowledge`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
   }),
@@ -256,7 +362,8 @@ export type SendSignInCodeApiResponse = unknown;
 export type SendSignInCodeApiArg = {
   signInCodeRequest: SignInCodeRequest;
 };
-export type CreateAppleNonceApiResponse = /** status 200 Successful Response */ IssuedAppleNonce;
+export type CreateAppleNonceApiResponse =
+  /** status 200 Successful Response */ IssuedAppleNonce;
 export type CreateAppleNonceApiArg = void;
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -264,15 +371,18 @@ export type RegisterPushTokenApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type SignInWithEmailApiResponse = /** status 200 Successful Response */ SignInResult;
+export type SignInWithEmailApiResponse =
+  /** status 200 Successful Response */ SignInResult;
 export type SignInWithEmailApiArg = {
   emailSignIn: EmailSignIn;
 };
-export type SignInWithAppleApiResponse = /** status 200 Successful Response */ SignInResult;
+export type SignInWithAppleApiResponse =
+  /** status 200 Successful Response */ SignInResult;
 export type SignInWithAppleApiArg = {
   appleSignIn: AppleSignIn;
 };
-export type GetConfigApiResponse = /** status 200 Successful Response */ PublicConfig;
+export type GetConfigApiResponse =
+  /** status 200 Successful Response */ PublicConfig;
 export type GetConfigApiArg = void;
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
@@ -282,13 +392,16 @@ export type SetBirthDateApiResponse = /** status 200 Successful Response */ Me;
 export type SetBirthDateApiArg = {
   birthDateUpdate: BirthDateUpdate;
 };
-export type UpdatePreferencesApiResponse = /** status 200 Successful Response */ Me;
+export type UpdatePreferencesApiResponse =
+  /** status 200 Successful Response */ Me;
 export type UpdatePreferencesApiArg = {
   preferencesUpdate: PreferencesUpdate;
 };
-export type CreateDataExportLinkApiResponse = /** status 200 Successful Response */ DataExportLink;
+export type CreateDataExportLinkApiResponse =
+  /** status 200 Successful Response */ DataExportLink;
 export type CreateDataExportLinkApiArg = void;
-export type UploadPhotoApiResponse = /** status 201 Successful Response */ ProfilePhoto;
+export type UploadPhotoApiResponse =
+  /** status 201 Successful Response */ ProfilePhoto;
 export type UploadPhotoApiArg = {
   body: Blob;
 };
@@ -296,23 +409,28 @@ export type UpdateProfileApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateProfileApiArg = {
   profileInput: ProfileInput;
 };
-export type CompleteProfileApiResponse = /** status 200 Successful Response */ Me;
+export type CompleteProfileApiResponse =
+  /** status 200 Successful Response */ Me;
 export type CompleteProfileApiArg = {
   profileSetupInput: ProfileSetupInput;
 };
-export type GetProfileApiResponse = /** status 200 Successful Response */ ProfileView;
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ ProfileView;
 export type GetProfileApiArg = {
   userId: string;
 };
-export type ListStationsApiResponse = /** status 200 Successful Response */ StationList;
+export type ListStationsApiResponse =
+  /** status 200 Successful Response */ StationList;
 export type ListStationsApiArg = {
   city: City;
 };
-export type GetDeckPageApiResponse = /** status 200 Successful Response */ DeckPage;
+export type GetDeckPageApiResponse =
+  /** status 200 Successful Response */ DeckPage;
 export type GetDeckPageApiArg = {
   deckPageRequest: DeckPageRequest;
 };
-export type CreateSwipeApiResponse = /** status 200 Successful Response */ SwipeResult;
+export type CreateSwipeApiResponse =
+  /** status 200 Successful Response */ SwipeResult;
 export type CreateSwipeApiArg = {
   swipeRequest: SwipeRequest;
 };
@@ -323,18 +441,21 @@ export type UndoPassApiArg = {
 export type GetIncomingSwipeSummaryApiResponse =
   /** status 200 Successful Response */ IncomingSwipeSummary;
 export type GetIncomingSwipeSummaryApiArg = void;
-export type ListIncomingSwipesApiResponse = /** status 200 Successful Response */ IncomingSwipePage;
+export type ListIncomingSwipesApiResponse =
+  /** status 200 Successful Response */ IncomingSwipePage;
 export type ListIncomingSwipesApiArg = {
   beforeSentAt?: string;
   beforeId?: string;
 };
-export type ListMatchesApiResponse = /** status 200 Successful Response */ MatchPage;
+export type ListMatchesApiResponse =
+  /** status 200 Successful Response */ MatchPage;
 export type ListMatchesApiArg = {
   stage?: MatchStage | null;
   cursor?: string | null;
   limit?: number;
 };
-export type GetMatchApiResponse = /** status 200 Successful Response */ MatchDetails;
+export type GetMatchApiResponse =
+  /** status 200 Successful Response */ MatchDetails;
 export type GetMatchApiArg = {
   matchId: string;
 };
@@ -342,7 +463,8 @@ export type CloseMatchApiResponse = unknown;
 export type CloseMatchApiArg = {
   matchId: string;
 };
-export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiResponse =
+  /** status 200 Successful Response */ MessagePage;
 export type ListMessagesApiArg = {
   matchId: string;
   beforeSequence?: number | null;
@@ -354,27 +476,79 @@ export type UpdateReadMarkerApiArg = {
   matchId: string;
   readMarker: ReadMarker;
 };
-export type GetUnreadTotalApiResponse = /** status 200 Successful Response */ UnreadTotal;
+export type GetUnreadTotalApiResponse =
+  /** status 200 Successful Response */ UnreadTotal;
 export type GetUnreadTotalApiArg = void;
-export type GetAllowanceApiResponse = /** status 200 Successful Response */ AllowanceStatus;
+export type GetPlaceSuggestionsApiResponse =
+  /** status 200 Successful Response */ PlaceSuggestions;
+export type GetPlaceSuggestionsApiArg = {
+  matchId: string;
+};
+export type SearchPlacesApiResponse =
+  /** status 200 Successful Response */ MeetingPlace[];
+export type SearchPlacesApiArg = {
+  query: string;
+};
+export type ListPlansApiResponse =
+  /** status 200 Successful Response */ PlanPage;
+export type ListPlansApiArg = {
+  matchId: string;
+  before?: string | null;
+};
+export type ProposePlanApiResponse =
+  /** status 201 Successful Response */ PlanDetails;
+export type ProposePlanApiArg = {
+  matchId: string;
+  planProposal: PlanProposal;
+};
+export type AcceptPlanApiResponse =
+  /** status 200 Successful Response */ PlanDetails;
+export type AcceptPlanApiArg = {
+  planId: string;
+};
+export type DeclinePlanApiResponse =
+  /** status 200 Successful Response */ PlanDetails;
+export type DeclinePlanApiArg = {
+  planId: string;
+};
+export type CancelPlanApiResponse =
+  /** status 200 Successful Response */ PlanDetails;
+export type CancelPlanApiArg = {
+  planId: string;
+};
+export type GetPlanAgendaApiResponse =
+  /** status 200 Successful Response */ PlanAgenda;
+export type GetPlanAgendaApiArg = void;
+export type DismissPlanNoticeApiResponse = unknown;
+export type DismissPlanNoticeApiArg = {
+  planId: string;
+};
+export type GetAllowanceApiResponse =
+  /** status 200 Successful Response */ AllowanceStatus;
 export type GetAllowanceApiArg = void;
-export type VerifyPurchaseApiResponse = /** status 200 Successful Response */ PurchaseVerification;
+export type VerifyPurchaseApiResponse =
+  /** status 200 Successful Response */ PurchaseVerification;
 export type VerifyPurchaseApiArg = {
   purchaseReceipt: PurchaseReceipt;
 };
-export type CheckCodeApiResponse = /** status 200 Successful Response */ CodeOffer;
+export type CheckCodeApiResponse =
+  /** status 200 Successful Response */ CodeOffer;
 export type CheckCodeApiArg = {
   codeInput: CodeInput;
 };
-export type ListCouponsApiResponse = /** status 200 Successful Response */ CouponList;
+export type ListCouponsApiResponse =
+  /** status 200 Successful Response */ CouponList;
 export type ListCouponsApiArg = void;
-export type ClaimCouponApiResponse = /** status 200 Successful Response */ Coupon;
+export type ClaimCouponApiResponse =
+  /** status 200 Successful Response */ Coupon;
 export type ClaimCouponApiArg = {
   codeInput: CodeInput;
 };
-export type GetInviteApiResponse = /** status 200 Successful Response */ InviteSummary;
+export type GetInviteApiResponse =
+  /** status 200 Successful Response */ InviteSummary;
 export type GetInviteApiArg = void;
-export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ BlockedUserPage;
+export type ListBlockedUsersApiResponse =
+  /** status 200 Successful Response */ BlockedUserPage;
 export type ListBlockedUsersApiArg = {
   after?: string | null;
 };
@@ -390,11 +564,13 @@ export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
   reportCreate: ReportCreate;
 };
-export type ListPastChatsApiResponse = /** status 200 Successful Response */ PastChatPage;
+export type ListPastChatsApiResponse =
+  /** status 200 Successful Response */ PastChatPage;
 export type ListPastChatsApiArg = {
   after?: string | null;
 };
-export type ListWarningsApiResponse = /** status 200 Successful Response */ WarningNotice[];
+export type ListWarningsApiResponse =
+  /** status 200 Successful Response */ WarningNotice[];
 export type ListWarningsApiArg = void;
 export type AcknowledgeWarningApiResponse = unknown;
 export type AcknowledgeWarningApiArg = {
@@ -416,21 +592,22 @@ export type IssuedAppleNonce = {
 export type PushTokenUpdate = {
   token: string;
 };
-export type Gender = 'woman' | 'man' | 'nonbinary';
-export type StayReason = 'visiting' | 'working_holiday' | 'studying' | 'living';
+export type Gender = "woman" | "man" | "nonbinary";
+export type StayReason = "visiting" | "working_holiday" | "studying" | "living";
 export type ProfilePhoto = {
   id: string;
   cardUrl: string;
   thumbnailUrl: string;
   blurhash: string;
 };
-export type City = 'tokyo' | 'osaka' | 'kyoto';
+export type City = "tokyo" | "osaka" | "kyoto";
 export type StationSummary = {
   id: string;
   name: string;
   city: City;
 };
-export type DistanceBand = 'under_2_km' | 'from_2_to_5_km' | 'from_5_to_10_km' | 'farther';
+export type DistanceBand =
+  "under_2_km" | "from_2_to_5_km" | "from_5_to_10_km" | "farther";
 export type Profile = {
   id: string;
   firstName: string;
@@ -443,7 +620,7 @@ export type Profile = {
   distanceBand: DistanceBand;
   daysLeft: number | null;
 };
-export type GenderFilter = 'everyone' | 'same';
+export type GenderFilter = "everyone" | "same";
 export type Me = {
   id: string;
   email: string | null;
@@ -504,7 +681,7 @@ export type ProfileSetupInput = {
   stationId: string;
   code?: string | null;
 };
-export type SwipeKind = 'pass' | 'matcha' | 'treat';
+export type SwipeKind = "pass" | "matcha" | "treat";
 export type ProfileView = {
   profile: Profile;
   matchId: string | null;
@@ -533,8 +710,8 @@ export type DeckPage = {
 export type DeckPageRequest = {
   excludedIds: string[];
 };
-export type EntitlementKind = 'week' | 'month' | 'monthly_sub' | 'invite_trial';
-export type StoreName = 'app_store' | 'google_play';
+export type EntitlementKind = "week" | "month" | "monthly_sub" | "invite_trial";
+export type StoreName = "app_store" | "google_play";
 export type SubscriptionStatus = {
   store: StoreName;
   periodEndsAt: string;
@@ -591,7 +768,7 @@ export type ChatMessage = {
   body: string;
   sentAt: string;
 };
-export type PlaceKind = 'cafe' | 'tea_house' | 'other';
+export type PlaceKind = "cafe" | "tea_house" | "other";
 export type MeetingPlace = {
   id: string;
   name: string;
@@ -603,8 +780,9 @@ export type MeetingPlace = {
   stationName: string;
   walkingMinutes: number;
 };
-export type Drink = 'matcha' | 'coffee' | 'anything';
-export type PlanState = 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'expired';
+export type Drink = "matcha" | "coffee" | "anything";
+export type PlanState =
+  "proposed" | "accepted" | "declined" | "cancelled" | "expired";
 export type PlanDetails = {
   id: string;
   matchId: string;
@@ -631,7 +809,7 @@ export type MatchPage = {
   matches: MatchDetails[];
   nextCursor: string | null;
 };
-export type MatchStage = 'new' | 'conversation';
+export type MatchStage = "new" | "conversation";
 export type MessagePage = {
   messages: ChatMessage[];
   hasMore: boolean;
@@ -642,18 +820,47 @@ export type ReadMarker = {
 export type UnreadTotal = {
   unreadCount: number;
 };
+export type PlaceSuggestions = {
+  nearMe: MeetingPlace[];
+  halfway: MeetingPlace[] | null;
+  nearOther: MeetingPlace[];
+};
+export type PlanPage = {
+  plans: PlanDetails[];
+  hasMore: boolean;
+};
+export type PlanProposal = {
+  placeId?: string | null;
+  stationId?: string | null;
+  placeText?: string | null;
+  startsAt: string;
+  drink: Drink;
+};
+export type UpcomingPlan = {
+  plan: PlanDetails;
+  otherFirstName: string;
+  otherPhoto: ProfilePhoto | null;
+};
+export type PlanNoticeDetails = {
+  planId: string;
+  startsAt: string;
+};
+export type PlanAgenda = {
+  upcomingPlans: UpcomingPlan[];
+  notices: PlanNoticeDetails[];
+};
 export type PurchaseVerification = {
   isActive: boolean;
   allowance: AllowanceStatus;
 };
 export type ProductId =
-  'matcha_pack' | 'week_unlimited' | 'month_unlimited' | 'monthly_subscription';
+  "matcha_pack" | "week_unlimited" | "month_unlimited" | "monthly_subscription";
 export type PurchaseReceipt = {
   store: StoreName;
   productId: ProductId;
   token: string;
 };
-export type CodeKind = 'coupon' | 'referral';
+export type CodeKind = "coupon" | "referral";
 export type CodeOffer = {
   code: string;
   kind: CodeKind;
@@ -690,7 +897,8 @@ export type BlockedUserPage = {
   items: BlockedUser[];
   nextCursor: string | null;
 };
-export type ReportReason = 'fake' | 'harassment' | 'underage' | 'spam' | 'other';
+export type ReportReason =
+  "fake" | "harassment" | "underage" | "spam" | "other";
 export type ReportCreate = {
   targetId: string;
   reason: ReportReason;
@@ -740,6 +948,15 @@ export const {
   useListMessagesQuery,
   useUpdateReadMarkerMutation,
   useGetUnreadTotalQuery,
+  useGetPlaceSuggestionsQuery,
+  useSearchPlacesQuery,
+  useListPlansQuery,
+  useProposePlanMutation,
+  useAcceptPlanMutation,
+  useDeclinePlanMutation,
+  useCancelPlanMutation,
+  useGetPlanAgendaQuery,
+  useDismissPlanNoticeMutation,
   useGetAllowanceQuery,
   useVerifyPurchaseMutation,
   useCheckCodeMutation,

@@ -7,6 +7,7 @@ export const MAX_LENGTHS = {
   DeckPageRequest: { excludedIds: 200 },
   EmailSignIn: { code: 32 },
   MessageSendRequest: { body: 1000 },
+  PlanProposal: { placeId: 100, stationId: 100, placeText: 120 },
   ProfileInput: { firstName: 40, bio: 300, photoIds: 6, stationId: 100 },
   ProfileSetupInput: { firstName: 40, bio: 300, photoIds: 6, stationId: 100, code: 20 },
   PurchaseReceipt: { token: 16000 },

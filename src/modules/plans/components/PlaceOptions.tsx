@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { type IconName, OptionRow } from '@/components';
+import type { MeetingPlace, PlaceKind } from '@/store/api/generatedApi';
+
+import { MapButton } from './MapButton';
+import { describePlaceOption } from '../planText';
+
+const KIND_ICONS: Record<PlaceKind, IconName> = {
+  cafe: 'cafe',
+  tea_house: 'leaf',
+  other: 'storefront',
+};
+
+interface PlaceOptionsProps {
+  places: MeetingPlace[];
+  selectedPlace: MeetingPlace | null;
+  onSelect: (place: MeetingPlace) => void;
+}
+
+export function PlaceOptions({ places, selectedPlace, onSelect }: PlaceOptionsProps): ReactNode {
+  return places.map((place) => (
+    <OptionRow
+      key={place.id}
+      icon={KIND_ICONS[place.kind]}
+      title={place.name}
+      titleNote={place.nameJa}
+      description={describePlaceOption(place)}
+      accessory={<MapButton place={place} />}
+      isSelected={place.id === selectedPlace?.id}
+      onPress={() => onSelect(place)}
+    />
+  ));
+}

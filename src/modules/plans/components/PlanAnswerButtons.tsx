@@ -1,0 +1,60 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ErrorNotice, Notice } from '@/components';
+import { getErrorText } from '@/modules/shared/errorText';
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import { useAcceptPlanMutation, useDeclinePlanMutation } from '@/store/plans/api';
+import { SPACING } from '@/theme';
+
+import { PLAN_ERROR_TEXTS } from '../planText';
+
+export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
+  const isOnline = useIsOnline();
+  const [acceptPlan, acceptance] = useAcceptPlanMutation();
+  const [declinePlan, refusal] = useDeclinePlanMutation();
+  const error = acceptance.error ?? refusal.error;
+
+  async function handleAccept(): Promise<void> {
+    refusal.reset();
+    const { data } = await acceptPlan({ planId });
+    if (data) void notificationAsync(NotificationFeedbackType.Success);
+  }
+
+  async function handleDecline(): Promise<void> {
+    acceptance.reset();
+    await declinePlan({ planId });
+  }
+
+  return (
+    <>
+      {isOnline ? (
+        <ErrorNotice text={error && getErrorText(error, PLAN_ERROR_TEXTS)} />
+      ) : (
+        <Notice icon="cloud-offline" text="Answering needs a connection." />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label="Not this time"
+          variant="secondary"
+          isDisabled={!isOnline || acceptance.isLoading}
+          onPress={handleDecline}
+          style={styles.button}
+        />
+        <Button
+          label="I’m in"
+          variant="matcha"
+          isDisabled={!isOnline || refusal.isLoading}
+          onPress={handleAccept}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
+});

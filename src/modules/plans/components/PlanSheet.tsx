@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+
+import { Button, ChoiceChips, ErrorNotice, Notice, Section, Sheet } from '@/components';
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import type { Drink, PlanDetails, Profile } from '@/store/api/generatedApi';
+import { useGetPlaceSuggestionsQuery } from '@/store/plans/api';
+
+import { PlaceSection } from './PlaceSection';
+import { TimeSection } from './TimeSection';
+import { usePlanContext } from '../hooks/usePlanContext';
+import { usePlanForm } from '../hooks/usePlanForm';
+import { usePlans } from '../hooks/usePlans';
+import { getPlanStatus, isAwaitingAnswer } from '../planStatus';
+import { DRINK_LABELS, PLAN_ERROR_TEXTS } from '../planText';
+
+const DRINKS: Drink[] = ['matcha', 'coffee', 'anything'];
+const DRINK_CHOICES = DRINKS.map((drink) => ({ value: drink, label: DRINK_LABELS[drink] }));
+
+interface PlanSheetProps {
+  matchId: string;
+  otherProfile: Profile;
+  isOpen: boolean;
+  /** The plan whose place, time and drink prefill the form. */
+  previousPlan: PlanDetails | null;
+  onClose: () => void;
+}
+
+/** The draft lasts as long as this component is mounted, also while the sheet is closed. */
+export function PlanSheet({
+  matchId,
+  otherProfile,
+  isOpen,
+  previousPlan,
+  onClose,
+}: PlanSheetProps): ReactNode {
+  const form = usePlanForm({ matchId, previousPlan, onSent: onClose });
+  // Loaded with the chat, so that the sheet opens at its full height with its places.
+  const suggestionsQuery = useGetPlaceSuggestionsQuery({ matchId });
+  const { plans } = usePlans(matchId);
+  const context = usePlanContext();
+  const hasOpenProposal = plans.some((plan) => isAwaitingAnswer(getPlanStatus(plan, context)));
+  const isOnline = useIsOnline();
+
+  return (
+    <Sheet isOpen={isOpen} title={`Make a plan with ${otherProfile.firstName}`} onClose={onClose}>
+      {!isOnline && <Notice icon="cloud-offline" text="Sending a plan needs a connection." />}
+      {hasOpenProposal && isOpen && !form.isSubmitting && (
+        <Notice icon="time" tone="treat" text={PLAN_ERROR_TEXTS.plan_already_open} />
+      )}
+      <PlaceSection
+        form={form}
+        suggestionsQuery={suggestionsQuery}
+        otherFirstName={otherProfile.firstName}
+      />
+      <TimeSection form={form} otherProfile={otherProfile} now={context.now} />
+      <Section title="Drink">
+        <ChoiceChips
+          label="Drink"
+          choices={DRINK_CHOICES}
+          value={form.values.drink}
+          onChange={(drink) => form.setFieldValue('drink', drink)}
+        />
+      </Section>
+      <ErrorNotice text={form.status} />
+      <Button
+        label="Send plan"
+        variant="matcha"
+        isDisabled={!isOnline || hasOpenProposal}
+        onPress={async () => form.submitForm()}
+      />
+    </Sheet>
+  );
+}
