@@ -6,6 +6,7 @@ import {
   type MatchPage,
   type MatchStage,
 } from '../api/generatedApi';
+import type { AppDispatch } from '../types';
 import { catchUpThread } from './history';
 
 /** Invalidating the bare type, 'Matches', covers all of these. */
@@ -47,7 +48,7 @@ export const chatApi = generatedApi
       /** As a query, the catch-up repeats on reconnect and foreground while a chat is open. */
       syncThread: build.query<null, string>({
         queryFn: (matchId, { dispatch }) =>
-          dispatch(catchUpThread(matchId)).then(
+          (dispatch as AppDispatch)(catchUpThread(matchId)).then(
             () => ({ data: null }),
             (error: ApiError) => ({ error }),
           ),

@@ -4,7 +4,7 @@ import type { Handlers } from '../types';
 export function createChatHandlers(): Handlers {
   return {
     listMatches: () => ({ matches: [], nextCursor: null }),
-    getMatch: ({ params }) => buildMatch({ id: String(params.matchId ?? params.match_id) }),
+    getMatch: ({ params }) => buildMatch({ id: String(params.match_id) }),
     closeMatch: () => null,
     listMessages: () => ({ messages: [], hasMore: false }),
     updateReadMarker: () => null,
