@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 
 import { useMe } from '@/modules/shared/hooks/useMe';
@@ -36,12 +36,13 @@ export function usePurchaseFlow(): PurchaseFlow {
   // A pending purchase, or one that the server could not confirm at once, is settled later.
   useEffect(() => {
     if (isBusy) return;
-    return dispatch(
-      addListener({
-        actionCreator: settleReceipt,
-        effect: ({ payload }) => setStatus(getPurchaseStatus(payload.verdict)),
-      }),
-    );
+    const listener = {
+      actionCreator: settleReceipt,
+      effect: ({ payload }: ReturnType<typeof settleReceipt>) =>
+        setStatus(getPurchaseStatus(payload.verdict)),
+    };
+    dispatch(addListener(listener));
+    return () => void dispatch(removeListener(listener));
   }, [dispatch, isBusy]);
 
   async function purchaseProduct(billing: Billing, productId: ProductId): Promise<void> {

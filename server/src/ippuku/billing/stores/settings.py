@@ -17,6 +17,6 @@ class GooglePlaySettings(BaseModel):
     api_url: str = "https://androidpublisher.googleapis.com"
 
 
-class StoreSettings(BaseSettings, env_nested_delimiter="__"):
+class StoreSettings(BaseSettings, env_nested_delimiter="__", env_ignore_empty=True):
     app_store: AppStoreSettings | None = None
     google_play: GooglePlaySettings | None = None
