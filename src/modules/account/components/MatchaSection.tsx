@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Row, RowGroup, Text } from '@/components';
-import { generatedApi } from '@/store/api/generatedApi';
 import { useGetAllowanceQuery } from '@/store/billing/api';
+import { useGetInviteQuery, useListCouponsQuery } from '@/store/codes/api';
 import { SPACING } from '@/theme';
 
 /** The member's figures, and the rows that lead to more matchas. The rows work without data. */
 export function MatchaSection(): ReactNode {
   const navigation = useNavigation();
   const { data: allowance } = useGetAllowanceQuery();
-  const { data: couponList } = generatedApi.useListCouponsQuery();
-  const { data: invite } = generatedApi.useGetInviteQuery();
+  const { data: couponList } = useListCouponsQuery();
+  const { data: invite } = useGetInviteQuery();
   const claimableCount = couponList?.coupons.filter((coupon) => coupon.isClaimable).length;
   const inviteeCount = invite?.completedInviteeCount;
 
