@@ -8,12 +8,15 @@ import asyncio
 import logging
 import socket
 import sys
+from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import typer
 import uvicorn
 from sqlalchemy import URL
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from dev import control
 from dev.application import open_development_app
@@ -23,6 +26,19 @@ from ippuku.core.uvicorn_options import UVICORN_OPTIONS
 from ippuku.migrations.runner import migrate_database
 
 
+@dataclass
+class PreviewPageMiddleware:
+    """Serves the app to the tabs of `openApp`, whose paths overlap those of the public pages."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        headers = Headers(raw=scope.get("headers", []))
+        if "X-Preview" in headers and headers.get("Accept", "").startswith("text/html"):
+            scope = {**scope, "path": "/index.html"}
+        await self.app(scope, receive, send)
+
+
 async def serve_app(database_url: URL, *, photo_directory: Path, preview_directory: Path) -> None:
     listener = socket.create_server(("127.0.0.1", 0))
     origin = f"http://127.0.0.1:{listener.getsockname()[1]}"
@@ -30,7 +46,8 @@ async def serve_app(database_url: URL, *, photo_directory: Path, preview_directo
         database_url=database_url, photo_directory=photo_directory, origins=[origin]
     ) as app:
         app.include_router(control.router, prefix="/dev")
-        app.frontend("/", directory=preview_directory, fallback="index.html")
+        app.frontend("/", directory=preview_directory, fallback=None)
+        app.add_middleware(PreviewPageMiddleware)
         server = uvicorn.Server(uvicorn.Config(app, **UVICORN_OPTIONS))
         serving = asyncio.create_task(server.serve([listener]))
         print(origin, flush=True)

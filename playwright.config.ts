@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
+import { PHONE } from './e2e/support/devices';
+
+const SCREENSHOT_TITLE = /screenshot: /;
+
+export default defineConfig({
+  testDir: 'e2e',
+  // A scene in screens/ declares two tests: `accessibility: …` and `screenshot: …`.
+  testMatch: ['*.spec.ts', 'screens/*.ts'],
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Tokyo',
+    viewport: PHONE.viewport,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', grepInvert: SCREENSHOT_TITLE },
+    {
+      name: 'screenshots',
+      grep: SCREENSHOT_TITLE,
+      use: { deviceScaleFactor: 2 },
+      teardown: 'contact-sheets',
+    },
+    { name: 'contact-sheets', testMatch: 'support/contactSheets.ts' },
+  ],
+});
