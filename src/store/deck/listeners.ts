@@ -1,3 +1,19 @@
-import type { StartListening } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-export function registerDeckListeners(_startListening: StartListening): void {}
+import { socketEvents } from '../connection/socketEvents';
+import type { StartListening } from '../types';
+import { deckApi } from './api';
+
+export function registerDeckListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(
+      socketEvents['deck:update'],
+      socketEvents['account:update'],
+      socketEvents.block,
+      deckApi.endpoints.updatePreferences.matchFulfilled,
+    ),
+    effect: (_, { dispatch }) => {
+      dispatch(deckApi.util.invalidateTags(['IncomingSwipes']));
+    },
+  });
+}

@@ -1,7 +1,62 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, TabHeader } from '@/components';
+import { IconButton, Screen, TabHeader, useAnnouncement } from '@/components';
+import { useMe } from '@/modules/shared/hooks/useMe';
+import { CITY_LABELS } from '@/modules/shared/profileText';
+import { useAppSelector } from '@/store/hooks';
+import { SPACING } from '@/theme';
+
+import { formatCardLabel } from '../cardText';
+import { AllowanceCounter } from '../components/AllowanceCounter';
+import { CardStack } from '../components/CardStack';
+import { DeckControls } from '../components/DeckControls';
+import { DeckFallback } from '../components/DeckFallback';
+import { DeckNotice } from '../components/DeckNotice';
+import { FilterSheet } from '../components/FilterSheet';
+import { useDeckLoading } from '../hooks/useDeckLoading';
 
 export function DeckScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Deck" />}>{null}</Screen>;
+  const me = useMe();
+  const isFocused = useIsFocused();
+  const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const city = me?.profile?.station.city;
+  const isFiltered = me?.genderFilter === 'same';
+  useDeckLoading();
+  useAnnouncement(isFocused && topCard ? formatCardLabel(topCard, city) : null);
+
+  const header = (
+    <TabHeader title={city && CITY_LABELS[city]}>
+      <AllowanceCounter />
+      <IconButton
+        icon={isFiltered ? 'options' : 'options-outline'}
+        label="Filters"
+        variant="raised"
+        color={isFiltered ? 'matcha' : 'text'}
+        onPress={() => setIsFilterOpen(true)}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <View style={styles.content}>
+        <DeckNotice />
+        <View style={styles.stack}>
+          {!topCard && <DeckFallback onOpenFilters={() => setIsFilterOpen(true)} />}
+          <CardStack />
+        </View>
+      </View>
+      <DeckControls />
+      <FilterSheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // A dragged card passes over the header and the buttons.
+  content: { flex: 1, zIndex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  stack: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, useShowToast } from '@/components';
+import { getErrorText } from '@/modules/shared/errorText';
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import { undoLastPass } from '@/store/deck/thunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { SIZE, SPACING } from '@/theme';
+
+import { useSwipe } from '../hooks/useSwipe';
+import { SwipeButtons } from './SwipeButtons';
+
+const UNDO_ERROR_TEXTS = { not_found: 'That profile is no longer available.' };
+
+export function DeckControls(): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const swipe = useSwipe();
+  const isOnline = useIsOnline();
+  const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
+  const hasPassToUndo = useAppSelector((state) => state.deck.lastPassedCard !== null);
+  const [isUndoing, setIsUndoing] = useState(false);
+
+  function handleUndo(): void {
+    setIsUndoing(true);
+    dispatch(undoLastPass())
+      .catch((error) =>
+        showToast({ icon: 'alert-circle', text: getErrorText(error, UNDO_ERROR_TEXTS) }),
+      )
+      .finally(() => setIsUndoing(false));
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.side}>
+        <IconButton
+          icon="arrow-undo"
+          label="Undo last pass"
+          variant="raised"
+          color="primary"
+          isDisabled={!hasPassToUndo || !isOnline || isUndoing}
+          onPress={handleUndo}
+        />
+      </View>
+      <SwipeButtons
+        isDisabled={!topCard || !isOnline}
+        onSwipe={(kind) => topCard && void swipe(topCard.profile, kind)}
+      />
+      <View style={styles.side} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  // The margin is the height of the other buttons' captions, which aligns the circles.
+  side: { width: SIZE.touchTarget, marginBottom: 20 },
+});

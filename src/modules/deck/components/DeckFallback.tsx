@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState, Skeleton, SkeletonBlock } from '@/components';
+import { QueryFallback } from '@/modules/shared/components/QueryFallback';
+import { useMe } from '@/modules/shared/hooks/useMe';
+import { loadDeckPage } from '@/store/deck/thunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
+
+import { EmptyBenchIllustration } from './illustrations';
+
+/** What the deck shows without a card: the skeleton, or the empty, offline or error state. */
+export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const isFiltered = useMe()?.genderFilter === 'same';
+  const { stored, pageRequest, pageError } = useAppSelector((state) => state.deck);
+  const refetch = (): Promise<void> => dispatch(loadDeckPage('refresh'));
+
+  if (stored.hasMore || pageError) {
+    const query = { error: pageError, isFetching: pageRequest !== null, refetch };
+    return <QueryFallback query={query} skeleton={<CardSkeleton />} />;
+  }
+  return (
+    <EmptyState
+      illustration={<EmptyBenchIllustration />}
+      title="No one new near you — check back later."
+      message={
+        isFiltered
+          ? 'You’re only seeing people of your own gender.'
+          : 'People land in Japan every day.'
+      }
+      action={
+        isFiltered
+          ? { label: 'Change filter', onPress: onOpenFilters }
+          : { label: 'Check again', onPress: refetch }
+      }
+    />
+  );
+}
+
+function CardSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.card}>
+      <View style={styles.photo} />
+      <View style={styles.lines}>
+        <SkeletonBlock width="45%" height={28} />
+        <SkeletonBlock width="60%" height={14} />
+        <View style={styles.chips}>
+          <SkeletonBlock width={92} height={28} radius={RADIUS.full} />
+          <SkeletonBlock width={116} height={28} radius={RADIUS.full} />
+        </View>
+      </View>
+    </Skeleton>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flex: 1,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  photo: { flex: 1, backgroundColor: colors.border },
+  lines: { gap: SPACING.md, padding: SPACING.lg },
+  chips: { flexDirection: 'row', gap: SPACING.sm },
+}));

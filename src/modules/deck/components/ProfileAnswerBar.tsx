@@ -1,0 +1,30 @@
+import { type ReactNode, useRef } from 'react';
+
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import type { Profile, SwipeKind } from '@/store/api/generatedApi';
+
+import { useSwipe } from '../hooks/useSwipe';
+import { SwipeButtons } from './SwipeButtons';
+
+interface ProfileAnswerBarProps {
+  profile: Profile;
+  /** Called at once, without waiting for the server. */
+  onAnswered: () => void;
+}
+
+/** The deck's three buttons, for the footer of a profile. */
+export function ProfileAnswerBar({ profile, onAnswered }: ProfileAnswerBarProps): ReactNode {
+  const swipe = useSwipe();
+  const isOnline = useIsOnline();
+  // The buttons can still be pressed while the screen slides away.
+  const isAnsweredRef = useRef(false);
+
+  function handleSwipe(kind: SwipeKind): void {
+    if (isAnsweredRef.current) return;
+    isAnsweredRef.current = true;
+    onAnswered();
+    void swipe(profile, kind);
+  }
+
+  return <SwipeButtons isDisabled={!isOnline} onSwipe={handleSwipe} />;
+}

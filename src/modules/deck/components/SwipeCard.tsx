@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import type { DeckCard, SwipeKind } from '@/store/api/generatedApi';
+import { type CardMotion, deckActions } from '@/store/deck/slice';
+import { useAppDispatch } from '@/store/hooks';
+import { CARD_SHADOW, createThemedStyles, RADIUS } from '@/theme';
+
+import { useCardGesture } from '../hooks/useCardGesture';
+import { useSwipe } from '../hooks/useSwipe';
+import { SWIPE_KINDS } from '../swipeKinds';
+import { CardDetails } from './CardDetails';
+import { CardPhotos } from './CardPhotos';
+import { SwipeStamp } from './SwipeStamp';
+
+const TILT_DEGREES_PER_POINT = 0.055;
+const NEXT_CARD_SCALE = 0.94;
+const NEXT_CARD_DROP = 7;
+const PROMOTION_SPRING = { mass: 1, stiffness: 260, damping: 26 };
+
+export type CardPosition = 'top' | 'next' | 'leaving';
+
+interface SwipeCardProps {
+  card: DeckCard;
+  position: CardPosition;
+  motion: CardMotion | undefined;
+  isOnline: boolean;
+}
+
+export function SwipeCard({ card, position, motion, isOnline }: SwipeCardProps): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const swipe = useSwipe();
+  const { profile } = card;
+  const isTop = position === 'top';
+  const handleSwipe = (kind: SwipeKind): void => void swipe(profile, kind);
+
+  const { gesture, offset } = useCardGesture({
+    userId: profile.id,
+    isEnabled: isTop && isOnline,
+    motion,
+    onSwipe: handleSwipe,
+    onExited: () => dispatch(deckActions.finishExit(profile.id)),
+  });
+
+  const targetDepth = position === 'next' ? 1 : 0;
+  const depth = useSharedValue(targetDepth);
+  useEffect(() => depth.set(withSpring(targetDepth, PROMOTION_SPRING)), [depth, targetDepth]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y + depth.get() * NEXT_CARD_DROP },
+      { rotate: `${offset.get().x * TILT_DEGREES_PER_POINT}deg` },
+      { scale: 1 - depth.get() * (1 - NEXT_CARD_SCALE) },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={`${position}-card`}
+        aria-hidden={!isTop}
+        style={[StyleSheet.absoluteFill, styles.card, !isTop && styles.inert, animatedStyle]}
+      >
+        <View style={styles.content}>
+          <CardPhotos card={card} />
+          <CardDetails
+            card={card}
+            canSwipe={isOnline}
+            onSwipe={handleSwipe}
+            onOpenProfile={() => navigation.navigate('Profile', { profile, source: 'deck' })}
+          />
+        </View>
+        {SWIPE_KINDS.map((kind) => (
+          <SwipeStamp key={kind} kind={kind} offset={offset} />
+        ))}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    transformOrigin: 'bottom',
+    ...CARD_SHADOW,
+  },
+  inert: { pointerEvents: 'none' },
+  content: { flex: 1, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+}));
