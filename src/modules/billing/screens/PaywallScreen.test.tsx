@@ -1,0 +1,247 @@
+import { screen } from '@testing-library/react-native';
+
+import { MY_USER_ID } from '@test/factories';
+import { buildAccess, buildAllowance, buildSubscriptionAccess } from '@test/factories/billing';
+import { createFakeBilling } from '@test/fakes/billing';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
+
+import { PENDING_DURATION_MS } from '../../../../dev/FakeBilling';
+
+const BUY_WEEK = 'Get a week for ¥600';
+const UNCONFIRMED_TEXT = /Your purchase is saved/;
+
+async function pressButton(user, name) {
+  await user.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function renderPaywall({ handlers = {}, billing = createFakeBilling() } = {}) {
+  const app = await renderApp({ server: new InMemoryServer(handlers), adapters: { billing } });
+  await app.user.press(screen.getByLabelText('You'));
+  await pressButton(app.user, /^Subscription/);
+  await pressButton(app.user, /Go unlimited|Add more days/);
+  return app;
+}
+
+async function createBillingWithFinishedWeek() {
+  const billing = createFakeBilling();
+  const { receipt } = await billing.purchaseProduct('week_unlimited', MY_USER_ID);
+  await billing.finishPurchase(receipt);
+  return billing;
+}
+
+describe('offer', () => {
+  test('a free member sees the four products at the store’s prices', async () => {
+    await renderPaywall();
+
+    expect(screen.getAllByRole('radio')).toHaveLength(4);
+    expect(screen.getByRole('radio', { name: /Month unlimited/ })).toHaveTextContent(/¥1,800/);
+  });
+
+  test('the countdown to midnight in Japan advances', async () => {
+    const getAllowance = () => buildAllowance({ remainingToday: 0 });
+    await renderPaywall({ handlers: { getAllowance } });
+
+    await advanceTime(90_000);
+
+    expect(screen.getByText('10 more at midnight, in 11 h 59 min.')).toBeOnTheScreen();
+  });
+
+  test('the subscription states its renewal terms', async () => {
+    const { user } = await renderPaywall();
+
+    await user.press(screen.getByRole('radio', { name: /Monthly subscription/ }));
+
+    expect(screen.getByText(/Renews at ¥1,500 every month unless you cancel/)).toBeOnTheScreen();
+  });
+
+  test('a cancelled subscriber is offered only days', async () => {
+    const access = buildSubscriptionAccess({ willRenew: false });
+
+    await renderPaywall({ handlers: { getAllowance: () => buildAllowance({ access }) } });
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
+  test('a skeleton shows while the prices load', async () => {
+    const billing = createFakeBilling();
+    jest.spyOn(billing, 'getProducts').mockReturnValue(new Promise(() => undefined));
+
+    await renderPaywall({ billing });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('prices that failed to load can be retried', async () => {
+    const billing = createFakeBilling();
+    jest.spyOn(billing, 'getProducts').mockRejectedValueOnce(new Error('Store unavailable'));
+    const { user } = await renderPaywall({ billing });
+
+    await pressButton(user, 'Try again');
+
+    expect(screen.getByRole('button', { name: BUY_WEEK })).toBeOnTheScreen();
+  });
+
+  test('buying is disabled offline', async () => {
+    const { setOnline } = await renderPaywall();
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: BUY_WEEK })).toBeDisabled();
+    expect(screen.getByText('Purchases need a connection.')).toBeOnTheScreen();
+  });
+
+  test('without a Billing adapter it offers the invite', async () => {
+    await renderPaywall({ billing: null });
+
+    expect(screen.getByText(/Purchases are unavailable/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Invite a friend for 7 days free' })).toBeEnabled();
+  });
+});
+
+describe('purchase', () => {
+  test('a verified purchase shows the new access', async () => {
+    const { user } = await renderPaywall();
+
+    await pressButton(user, BUY_WEEK);
+
+    expect(screen.getByText('You’re all set')).toBeOnTheScreen();
+    expect(screen.getByText('Unlimited until Mon 18 Jan at 12:00.')).toBeOnTheScreen();
+  });
+
+  test('the selected product is bought for the member’s account', async () => {
+    const { user, server } = await renderPaywall();
+    await user.press(screen.getByRole('radio', { name: /Matcha pack/ }));
+
+    await pressButton(user, 'Get 20 matchas for ¥300');
+
+    expect(server.getRequests('verifyPurchase').map(({ body }) => body)).toMatchObject([
+      { productId: 'matcha_pack', token: expect.stringContaining(MY_USER_ID) },
+    ]);
+  });
+
+  test('the button is busy until the server answers', async () => {
+    const { user, server } = await renderPaywall();
+    server.setUnresponsive('verifyPurchase');
+
+    await pressButton(user, BUY_WEEK);
+
+    expect(screen.getByRole('button', { name: BUY_WEEK })).toBeBusy();
+  });
+
+  test.each([
+    ['cancel', 'Purchase cancelled. You weren’t charged.'],
+    ['failure', 'The purchase didn’t go through. Nothing has changed.'],
+    ['pending', /Your payment is pending/],
+  ])('outcome %s shows its message and submits nothing', async (outcome, message) => {
+    const { user, server } = await renderPaywall({ billing: createFakeBilling(outcome) });
+
+    await pressButton(user, BUY_WEEK);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(server.getRequests('verifyPurchase')).toEqual([]);
+  });
+
+  test('a pending purchase succeeds once the store approves it', async () => {
+    const { user } = await renderPaywall({ billing: createFakeBilling('pending') });
+    await pressButton(user, BUY_WEEK);
+
+    await advanceTime(PENDING_DURATION_MS);
+
+    expect(screen.getByText('You’re all set')).toBeOnTheScreen();
+  });
+
+  test('a rejected receipt is explained and not submitted again', async () => {
+    const { user, server, setAppState } = await renderPaywall();
+    server.setError('verifyPurchase', 400, 'receipt_rejected');
+    await pressButton(user, BUY_WEEK);
+
+    await setAppState('active');
+
+    expect(screen.getByText(/We couldn’t confirm this purchase/)).toBeOnTheScreen();
+    expect(server.getRequests('verifyPurchase')).toHaveLength(1);
+  });
+});
+
+describe('unconfirmed receipt', () => {
+  async function buyDuringOutage() {
+    const billing = createFakeBilling();
+    // Only the app's own copy of the receipt is under test.
+    jest.spyOn(billing, 'subscribeToReceipts').mockReturnValue(() => undefined);
+    jest.spyOn(billing, 'finishPurchase');
+    const app = await renderPaywall({ billing });
+    app.server.setError('verifyPurchase', 503, 'store_unavailable');
+    await pressButton(app.user, BUY_WEEK);
+    app.server.setHandler('verifyPurchase', () => ({
+      isActive: true,
+      allowance: buildAllowance({ access: buildAccess() }),
+    }));
+    return app;
+  }
+
+  test('the product cannot be bought again meanwhile', async () => {
+    await buyDuringOutage();
+
+    expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: BUY_WEEK })).toBeDisabled();
+  });
+
+  test('it is resubmitted after a delay', async () => {
+    await buyDuringOutage();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('You’re all set')).toBeOnTheScreen();
+  });
+
+  test('it is finished in the store only after a restart has resubmitted it', async () => {
+    const { adapters, restartApp } = await buyDuringOutage();
+    expect(adapters.billing.finishPurchase).not.toHaveBeenCalled();
+
+    await restartApp();
+
+    expect(adapters.billing.finishPurchase).toHaveBeenCalled();
+  });
+
+  test('a receipt that the app never saw is submitted at launch', async () => {
+    const billing = createFakeBilling();
+    const { receipt } = await billing.purchaseProduct('matcha_pack', MY_USER_ID);
+
+    const { server } = await renderApp({ adapters: { billing } });
+
+    expect(server.getRequests('verifyPurchase')[0].body).toEqual(receipt);
+  });
+});
+
+describe('restore', () => {
+  test('live access is restored', async () => {
+    const { user } = await renderPaywall({ billing: await createBillingWithFinishedWeek() });
+
+    await pressButton(user, 'Restore');
+
+    expect(screen.getByText('Purchases restored')).toBeOnTheScreen();
+  });
+
+  test('a purchase that has run out leaves nothing to restore', async () => {
+    const { user } = await renderPaywall({
+      billing: await createBillingWithFinishedWeek(),
+      handlers: { verifyPurchase: () => ({ isActive: false, allowance: buildAllowance() }) },
+    });
+
+    await pressButton(user, 'Restore');
+
+    expect(screen.getByText('There’s nothing to restore.')).toBeOnTheScreen();
+  });
+
+  test('another account’s purchase is explained', async () => {
+    const { user, server } = await renderPaywall({
+      billing: await createBillingWithFinishedWeek(),
+    });
+    server.setError('verifyPurchase', 409, 'purchase_owned_by_other_account');
+
+    await pressButton(user, 'Restore');
+
+    expect(screen.getByText(/belongs to another Ippuku account/)).toBeOnTheScreen();
+  });
+});
