@@ -17,6 +17,8 @@ export async function installSocketProxy(page: Page): Promise<void> {
   socketProxies.set(page, proxy);
   await page.routeWebSocket(/\/socket\.io\//, async (socket: WebSocketRoute) => {
     if (proxy.isBlocked) {
+      // A routed socket cannot fail to open. An invalid packet raises the same `connect_error`.
+      socket.send('invalid');
       await socket.close();
       return;
     }

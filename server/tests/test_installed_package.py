@@ -1,7 +1,6 @@
 """Installs the package in a new virtual environment, and runs its command outside the checkout."""
 
 import signal
-import socket
 import subprocess
 import venv
 from pathlib import Path
@@ -10,6 +9,7 @@ import httpx
 import pytest
 
 from dev.databases import create_temporary_database
+from dev.processes import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 STARTUP_RETRY_COUNT = 8
@@ -48,11 +48,6 @@ def run_command(install_directory, name, *arguments, env):
         capture_output=True,
         text=True,
     )
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 @pytest.fixture

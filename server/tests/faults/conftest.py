@@ -7,8 +7,8 @@ from pathlib import Path
 
 import pytest
 
+from dev.processes import build_environment, find_free_port, run_process, run_redis_server
 from tests.faults.tcp_proxy import TcpProxy
-from tests.processes import build_environment, find_free_port, run_process, run_redis_server
 
 SERVER_COUNT = 2
 
