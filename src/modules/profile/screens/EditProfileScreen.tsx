@@ -1,7 +1,104 @@
-import type { ReactNode } from 'react';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, TabHeader } from '@/components';
+import {
+  Button,
+  DetailHeader,
+  Dialog,
+  ErrorNotice,
+  ScrollScreen,
+  Section,
+  useShowToast,
+} from '@/components';
+import { useMe } from '@/modules/shared/hooks/useMe';
+import { useUpdateProfileMutation } from '@/store/profile/api';
+import type { ProfileDraft } from '@/store/setup/slice';
+import { SPACING } from '@/theme';
+
+import { PhotoGrid } from '../components/PhotoGrid';
+import { BioField, IdentityFields, StayFields } from '../components/ProfileFields';
+import { StationField } from '../components/StationField';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { buildProfileDraft, buildProfileInput } from '../profileForm';
+import { SETUP_STEPS } from '../setupSteps';
+
+const ALL_FIELDS = SETUP_STEPS.flatMap((step) => step.fields);
 
 export function EditProfileScreen(): ReactNode {
-  return <Screen header={<TabHeader title="EditProfile" />}>{null}</Screen>;
+  const me = useMe();
+  return me?.profile ? <ProfileEditor savedDraft={buildProfileDraft(me.profile, me)} /> : null;
 }
+
+function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const form = useProfileForm(savedDraft);
+  const [updateProfile, { isSuccess: isSaved }] = useUpdateProfileMutation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  // Leaving waits for the render in which `usePreventRemove` no longer prevents it.
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast({ icon: 'checkmark-circle', text: 'Profile saved' });
+    navigation.goBack();
+  }, [isSaved, navigation, showToast]);
+
+  async function saveProfile(): Promise<void> {
+    if (!(await form.validateFields(ALL_FIELDS))) return;
+    const { error } = await updateProfile({ profileInput: buildProfileInput(form.values) });
+    if (error) form.showRequestError(error);
+  }
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  // The field at fault can be scrolled out of view.
+  const hasFieldError = Object.keys(form.errors).length > 0;
+  return (
+    <ScrollScreen
+      header={<DetailHeader title="Edit profile" />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <ErrorNotice
+            text={hasFieldError ? 'Not saved yet. Check what’s marked in red.' : form.requestError}
+          />
+          <Button label="Save" isDisabled={!form.isDirty} onPress={saveProfile} />
+        </>
+      }
+    >
+      <Section title="Photos">
+        <PhotoGrid form={form} />
+      </Section>
+      <Section title="About you">
+        <View style={styles.fields}>
+          <IdentityFields form={form} />
+          <BioField form={form} />
+        </View>
+      </Section>
+      <Section title="Your time in Japan">
+        <View style={styles.fields}>
+          <StayFields form={form} />
+          <StationField form={form} />
+        </View>
+      </Section>
+      <Dialog
+        isOpen={blockedAction !== null}
+        icon="create"
+        tone="danger"
+        title="Discard your changes?"
+        message="Your profile will stay as it was."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={discardChanges}
+        onCancel={() => setBlockedAction(null)}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.xl }, fields: { gap: SPACING.lg } });

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { Button, Notice, useAnnouncement } from '@/components';
+import { describeOffer } from '@/modules/codes/codeText';
+import { CodeField } from '@/modules/codes/components/CodeField';
+import { useCheckCodeMutation } from '@/store/codes/api';
+
+import type { FieldProps } from '../hooks/useProfileForm';
+
+/** Checking shows what a code gives. Finishing setup enters it, checked or not. */
+export function CodeStep({ form }: FieldProps): ReactNode {
+  const [checkCode, { data: offer, originalArgs }] = useCheckCodeMutation();
+  const { code } = form.values;
+  const isOfferCurrent = originalArgs?.codeInput.code === code && !form.errors.code;
+  const offerText = offer && isOfferCurrent ? describeOffer(offer) : null;
+  useAnnouncement(offerText);
+
+  async function submitCode(): Promise<void> {
+    if (!code.trim()) return;
+    await checkCode({ codeInput: { code } }).unwrap().catch(form.showRequestError);
+  }
+
+  return (
+    <>
+      <CodeField
+        label="Invite or coupon code (optional)"
+        value={code}
+        error={form.errors.code}
+        onChangeText={(text) => form.setValue('code', text)}
+        onSubmit={submitCode}
+      />
+      {offerText ? (
+        <Notice icon="checkmark-circle" tone="matcha" text={offerText} />
+      ) : (
+        <Button
+          label="Check code"
+          variant="secondary"
+          isDisabled={!code.trim()}
+          onPress={submitCode}
+        />
+      )}
+    </>
+  );
+}

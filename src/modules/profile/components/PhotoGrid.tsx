@@ -1,0 +1,115 @@
+import { openSettings } from 'expo-linking';
+import { type ReactNode, useState } from 'react';
+import Sortable from 'react-native-sortables';
+
+import { Button, ErrorNotice, Notice } from '@/components';
+import { type PickResult, pickPhotos } from '@/services/photoLibrary';
+import type { ProfilePhoto } from '@/store/api/generatedApi';
+import { SPACING } from '@/theme';
+
+import { FieldGroup } from './FieldGroup';
+import { PhotoActionsSheet } from './PhotoActionsSheet';
+import { EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
+import type { PhotoUpload } from '../hooks/usePhotoUploads';
+import type { FieldProps } from '../hooks/useProfileForm';
+import { PROFILE_LIMITS } from '../profileForm';
+
+const COLUMN_COUNT = 3;
+
+interface Slot {
+  id: string;
+  photo?: ProfilePhoto;
+  upload?: PhotoUpload;
+}
+
+/** Six slots: the photos, which can be dragged, then the uploads, then the free ones. */
+export function PhotoGrid({ form }: FieldProps): ReactNode {
+  const { photos } = form.values;
+  const { items: uploads, addUpload, retryUpload, removeUpload } = form.uploads;
+  const [pickStatus, setPickStatus] = useState<PickResult['status']>('picked');
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+
+  const usedCount = photos.length + uploads.length;
+  const freeCount = PROFILE_LIMITS.photoIds - usedCount;
+  const slots: Slot[] = [
+    ...photos.map((photo) => ({ id: photo.id, photo })),
+    ...uploads.map((upload) => ({ id: upload.id, upload })),
+    ...Array.from({ length: freeCount }, (_, index) => ({ id: `free-${usedCount + index}` })),
+  ];
+
+  async function addPhotos(): Promise<void> {
+    const result = await pickPhotos(freeCount);
+    setPickStatus(result.status);
+    if (result.status === 'picked') result.photos.forEach(addUpload);
+  }
+
+  function movePhoto(fromIndex: number, toIndex: number): void {
+    const reordered = [...photos];
+    reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+    form.setValue('photos', reordered);
+  }
+
+  function removePhoto(removedIndex: number): void {
+    form.setValue(
+      'photos',
+      photos.filter((_, index) => index !== removedIndex),
+    );
+  }
+
+  function renderTile({ photo, upload }: Slot, index: number): ReactNode {
+    if (photo) return <PhotoTile photo={photo} index={index} onPress={() => setOpenIndex(index)} />;
+    if (!upload)
+      return <EmptyTile index={index} isNext={index === usedCount} onPress={addPhotos} />;
+    return (
+      <UploadTile
+        upload={upload}
+        index={index}
+        onRetry={() => retryUpload(upload)}
+        onRemove={() => removeUpload(upload.id)}
+      />
+    );
+  }
+
+  return (
+    <FieldGroup
+      hint={photos.length > 0 ? 'Hold and drag to reorder. Tap a photo for more.' : undefined}
+      error={form.errors.photos}
+    >
+      <Sortable.Grid
+        data={slots}
+        columns={COLUMN_COUNT}
+        columnGap={SPACING.sm}
+        rowGap={SPACING.sm}
+        customHandle
+        hapticsEnabled
+        itemEntering={null}
+        itemExiting={null}
+        renderItem={({ item, index }) => (
+          <Sortable.Handle mode={item.photo ? 'draggable' : 'fixed-order'}>
+            {renderTile(item, index)}
+          </Sortable.Handle>
+        )}
+        onDragEnd={({ fromIndex, toIndex }) => movePhoto(fromIndex, toIndex)}
+      />
+      <ErrorNotice text={uploads.find((upload) => upload.error)?.error} />
+      {pickStatus === 'failed' && (
+        <ErrorNotice text="We couldn’t open that photo. Try another one." />
+      )}
+      {pickStatus === 'denied' && (
+        <Notice
+          icon="lock-closed"
+          tone="treat"
+          text="Ippuku isn’t allowed to open your photos. You can change that in Settings."
+          action={<Button label="Settings" variant="plain" isCompact onPress={openSettings} />}
+        />
+      )}
+      <PhotoActionsSheet
+        index={openIndex}
+        photoCount={photos.length}
+        onMove={movePhoto}
+        onRemove={removePhoto}
+        onClose={() => setOpenIndex(null)}
+      />
+    </FieldGroup>
+  );
+}

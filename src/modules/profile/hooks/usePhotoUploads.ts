@@ -1,0 +1,78 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useRef, useState } from 'react';
+
+import { getErrorText } from '@/modules/shared/errorText';
+import { convertToJpeg, type PickedPhoto } from '@/services/photoLibrary';
+import { isApiError } from '@/store/api/errors';
+import type { ProfilePhoto } from '@/store/api/generatedApi';
+import { useUploadJpegMutation } from '@/store/profile/api';
+
+const UNREADABLE_TEXT = 'We couldn’t read that photo. Try another one.';
+
+export interface PhotoUpload {
+  id: string;
+  source: PickedPhoto;
+  /** From 0 to 1. */
+  progress: number;
+  error: string | null;
+}
+
+export interface PhotoUploads {
+  /** The photos that are waiting, uploading or have failed. */
+  items: PhotoUpload[];
+  addUpload: (source: PickedPhoto) => void;
+  retryUpload: (upload: PhotoUpload) => void;
+  removeUpload: (id: string) => void;
+}
+
+/** Uploads one photo at a time, which keeps the picked order and suits a slow connection. */
+export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): PhotoUploads {
+  const [uploadJpeg] = useUploadJpegMutation();
+  const [items, setItems] = useState<PhotoUpload[]>([]);
+  const queueRef = useRef(Promise.resolve());
+  const removedIdsRef = useRef(new Set<string>());
+
+  function updateUpload(id: string, changes: Partial<PhotoUpload>): void {
+    setItems((current) => current.map((item) => (item.id === id ? { ...item, ...changes } : item)));
+  }
+
+  function removeUpload(id: string): void {
+    removedIdsRef.current.add(id);
+    setItems((current) => current.filter((item) => item.id !== id));
+  }
+
+  async function sendUpload({ id, source }: PhotoUpload): Promise<void> {
+    if (removedIdsRef.current.has(id)) return;
+    try {
+      const photo = await uploadJpeg({
+        content: await convertToJpeg(source),
+        onProgress: (progress) => updateUpload(id, { progress }),
+      }).unwrap();
+      if (!removedIdsRef.current.has(id)) onUploaded(photo);
+      removeUpload(id);
+    } catch (error) {
+      const text = isApiError(error)
+        ? getErrorText(error, { invalid_photo: UNREADABLE_TEXT })
+        : UNREADABLE_TEXT;
+      updateUpload(id, { error: text });
+    }
+  }
+
+  function enqueueUpload(upload: PhotoUpload): void {
+    queueRef.current = queueRef.current.then(() => sendUpload(upload));
+  }
+
+  return {
+    items,
+    removeUpload,
+    addUpload(source) {
+      const upload = { id: nanoid(), source, progress: 0, error: null };
+      setItems((current) => [...current, upload]);
+      enqueueUpload(upload);
+    },
+    retryUpload(upload) {
+      updateUpload(upload.id, { progress: 0, error: null });
+      enqueueUpload(upload);
+    },
+  };
+}

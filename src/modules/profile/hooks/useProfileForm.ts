@@ -1,0 +1,90 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+import { getErrorText } from '@/modules/shared/errorText';
+import type { ProfileDraft } from '@/store/setup/slice';
+
+import { type PhotoUploads, usePhotoUploads } from './usePhotoUploads';
+import {
+  getProfileErrors,
+  PROFILE_SCHEMA,
+  type ProfileErrors,
+  type ProfileField,
+} from '../profileForm';
+
+export interface ProfileForm {
+  values: ProfileDraft;
+  errors: ProfileErrors;
+  /** Why the last request failed, if no field is at fault. */
+  requestError: string | null;
+  isDirty: boolean;
+  uploads: PhotoUploads;
+  setValue: <Field extends ProfileField>(field: Field, value: ProfileDraft[Field]) => void;
+  /** Shows the errors of `fields` alone, and returns whether there are none. */
+  validateFields: (fields: readonly ProfileField[]) => Promise<boolean>;
+  /** Shows a failed request beside its fields, and returns their errors. */
+  showRequestError: (error: unknown) => ProfileErrors;
+}
+
+export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
+  const [requestError, setRequestError] = useState<string | null>(null);
+  const [errors, setErrors] = useState<ProfileErrors>({});
+  const { values, dirty, setFormikState, validateForm } = useFormik({
+    initialValues,
+    validationSchema: PROFILE_SCHEMA,
+    validateOnChange: false,
+    // Setup validates a step at a time, so each screen submits after `validateFields`.
+    onSubmit: () => undefined,
+  });
+
+  function updateValue<Field extends ProfileField>(
+    field: Field,
+    getValue: (current: ProfileDraft) => ProfileDraft[Field],
+  ): void {
+    // `setValues` sees the last render, so it would lose one of two uploads that end together.
+    setFormikState((state) => ({
+      ...state,
+      values: { ...state.values, [field]: getValue(state.values) },
+    }));
+    setErrors(({ [field]: _cleared, ...others }) => others);
+    setRequestError(null);
+  }
+
+  const uploads = usePhotoUploads((photo) =>
+    updateValue('photos', ({ photos }) => [...photos, photo]),
+  );
+
+  return {
+    values,
+    errors,
+    requestError,
+    isDirty: dirty || uploads.items.length > 0,
+    uploads,
+
+    setValue: (field, value) => updateValue(field, () => value),
+
+    async validateFields(fields) {
+      const allErrors = { ...(await validateForm()) };
+      if (uploads.items.length > 0) {
+        allErrors.photos = uploads.items.some((upload) => upload.error)
+          ? 'A photo didn’t upload. Try it again, or remove it.'
+          : 'Just a moment, your photos are still uploading.';
+      }
+      const invalidFields = fields.filter((field) => allErrors[field]);
+      setErrors(Object.fromEntries(invalidFields.map((field) => [field, allErrors[field]])));
+      setRequestError(null);
+      return invalidFields.length === 0;
+    },
+
+    showRequestError(error) {
+      const fieldErrors = getProfileErrors(error);
+      setErrors(fieldErrors);
+      setRequestError(Object.keys(fieldErrors).length === 0 ? getErrorText(error) : null);
+      return fieldErrors;
+    },
+  };
+}
+
+export interface FieldProps {
+  form: ProfileForm;
+}

@@ -1,0 +1,79 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import { Notice } from '@/components';
+
+import { CodeStep } from './components/CodeStep';
+import { PhotoGrid } from './components/PhotoGrid';
+import { BioField, IdentityFields, StayFields } from './components/ProfileFields';
+import { StationPicker } from './components/StationPicker';
+import type { FieldProps } from './hooks/useProfileForm';
+import type { ProfileField } from './profileForm';
+
+interface SetupStep {
+  title: string;
+  subtitle: string;
+  fields: ProfileField[];
+  Content: ComponentType<FieldProps>;
+}
+
+export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
+  {
+    title: 'What’s your name?',
+    subtitle: 'Just your first name. It goes on your card.',
+    fields: ['firstName', 'gender'],
+    Content: IdentityFields,
+  },
+  {
+    title: 'Add your photos',
+    subtitle: 'One is enough, six is the most. Make sure people could spot you in a café.',
+    fields: ['photos'],
+    Content: PhotoStep,
+  },
+  {
+    title: 'What brings you here?',
+    subtitle: 'It helps you find people on the same path.',
+    fields: ['reason', 'departureDate'],
+    Content: StayFields,
+  },
+  {
+    title: 'Where are you based?',
+    subtitle: 'Pick a station you know. Other members will see it. We never use GPS.',
+    fields: ['station'],
+    Content: StationStep,
+  },
+  {
+    title: 'Say a little hello',
+    subtitle: 'Where are you from, and what would you like company for?',
+    fields: ['bio'],
+    Content: BioField,
+  },
+  {
+    title: 'Have a code?',
+    subtitle: 'From a friend, a café or a creator. This is the only time you can add one.',
+    fields: ['code'],
+    Content: CodeStep,
+  },
+];
+
+function PhotoStep({ form }: FieldProps): ReactNode {
+  return (
+    <>
+      <PhotoGrid form={form} />
+      <Notice
+        icon="shield-checkmark"
+        tone="matcha"
+        text="We remove location data from every photo."
+      />
+    </>
+  );
+}
+
+function StationStep({ form }: FieldProps): ReactNode {
+  return (
+    <StationPicker
+      value={form.values.station}
+      error={form.errors.station}
+      onChange={(station) => form.setValue('station', station)}
+    />
+  );
+}
