@@ -10,7 +10,8 @@ from ippuku.core.cursors import PAGE_SIZE
 from ippuku.safety.models import Report, ReportReason, ReportState
 from tests.chat.factories import create_messages
 from tests.console.staff import decide_report
-from tests.safety.factories import create_accepted_plan, create_report, post_report
+from tests.plans.factories import create_plan
+from tests.safety.factories import create_report, post_report
 
 MARKUP = '<img src="x"><b>bold</b>'
 
@@ -103,13 +104,13 @@ async def test_detail_orders_plan_within_chat(
     staff_client, factory, target, reported_match, report
 ):
     await create_messages(factory, reported_match, sender=target)
-    await create_accepted_plan(factory, reported_match)
+    await create_plan(factory, reported_match, target, after_sequence=1)
     await create_messages(factory, reported_match, sender=target)
 
     response = await staff_client.get(f"/console/reports/{report.id}")
 
-    entries = re.findall(r"Message \d|Hoshino Coffee", response.text)
-    assert entries == ["Message 1", "Hoshino Coffee", "Message 2"]
+    entries = re.findall(r"Message \d|Hachiko statue", response.text)
+    assert entries == ["Message 1", "Hachiko statue", "Message 2"]
 
 
 async def test_detail_attributes_messages_after_target_joins_again(
@@ -150,7 +151,7 @@ async def test_markup_is_shown_as_text(staff_client, client, factory, target, re
     await factory.update_row(target, first_name=MARKUP, bio=MARKUP)
     await create_messages(factory, reported_match, sender=target)
     await factory.update_row(await factory.fetch_one(select(Message)), body=MARKUP)
-    await create_accepted_plan(factory, reported_match, place_name=MARKUP)
+    await create_plan(factory, reported_match, target, place_name=MARKUP)
     await post_report(client, target, note=MARKUP)
     report = await factory.fetch_one(select(Report))
     await decide_report(staff_client, report, "suspend", note=MARKUP)

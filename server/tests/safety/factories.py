@@ -1,10 +1,8 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from ippuku.core.clock import get_japan_date
-from ippuku.plans.models import Drink, Plan, PlanState
 from ippuku.safety.models import AccountWarning, Report, ReportReason
 from ippuku.safety.reports import build_profile_snapshot
 from ippuku.users.models import User
@@ -29,21 +27,6 @@ async def create_warning(factory, user):
             user_id=user.id, reason=ReportReason.SPAM, created_at=factory.clock.get_time()
         )
     )
-
-
-async def create_accepted_plan(factory, match, **values):
-    now = factory.clock.get_time()
-    defaults = {
-        "match_id": match.id,
-        "proposer_id": match.user_a_id,
-        "after_sequence": match.last_sequence,
-        "place_name": "Hoshino Coffee",
-        "starts_at": now + timedelta(days=1),
-        "drink": Drink.MATCHA,
-        "state": PlanState.ACCEPTED,
-        "created_at": now,
-    }
-    return await factory.insert_row(Plan(**defaults | values))
 
 
 async def post_report(client, target, reason="spam", **fields):

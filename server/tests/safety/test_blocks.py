@@ -9,7 +9,8 @@ from ippuku.notifications.sockets import get_user_room
 from ippuku.plans.models import PlanState
 from ippuku.safety.models import Block
 from tests.auth.email_sign_in import sign_in
-from tests.safety.factories import create_accepted_plan, reload_row
+from tests.plans.factories import create_plan
+from tests.safety.factories import reload_row
 
 
 async def list_blocked_names(client):
@@ -23,7 +24,7 @@ async def test_block_closes_match(client, factory, target, match):
 
 
 async def test_block_cancels_future_plan(client, factory, target, match):
-    plan = await create_accepted_plan(factory, match)
+    plan = await create_plan(factory, match, target)
 
     await client.put(f"/api/blocks/{target.id}")
 

@@ -8,8 +8,8 @@ from ippuku.matches.models import MatchState
 from ippuku.plans.models import PlanState
 from ippuku.safety.models import Block, Report
 from ippuku.users.models import UserStatus
+from tests.plans.factories import create_plan
 from tests.safety.factories import (
-    create_accepted_plan,
     create_report,
     get_status,
     post_report,
@@ -103,7 +103,7 @@ async def test_underage_report_mails_target_without_naming_reporter(client, targ
 
 
 async def test_underage_report_cancels_plan_and_keeps_match(client, factory, target, match):
-    plan = await create_accepted_plan(factory, match)
+    plan = await create_plan(factory, match, target)
 
     await post_report(client, target, "underage")
 

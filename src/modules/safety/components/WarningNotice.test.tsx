@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildWarning } from '@test/factories/safety';
+import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
+
+const TITLE = 'A warning about your account';
+
+function renderWarnedApp(warnings = [buildWarning()]) {
+  return renderApp({ server: new InMemoryServer({ listWarnings: () => warnings }) });
+}
+
+async function acknowledgeWarning(user) {
+  await user.press(screen.getByRole('button', { name: 'I understand' }));
+  await advanceTime();
+}
+
+test('a warning appears while the app is open', async () => {
+  const { server } = await renderApp();
+  server.setHandler('listWarnings', () => [buildWarning()]);
+
+  await runExternalEvent(() => server.socket.emitEvent('account:update'));
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+test('acknowledging a warning closes it', async () => {
+  const { user } = await renderWarnedApp();
+
+  await acknowledgeWarning(user);
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+test('a second warning follows the first', async () => {
+  const harassmentWarning = buildWarning({ id: 'warning-2', reason: 'harassment' });
+  const { user } = await renderWarnedApp([buildWarning(), harassmentWarning]);
+
+  await acknowledgeWarning(user);
+
+  expect(screen.getByText(/take no for an answer/)).toBeOnTheScreen();
+});
+
+test('a warning stays if the acknowledgement fails', async () => {
+  const { user, server } = await renderWarnedApp();
+  server.setError('acknowledgeWarning', 503, 'service_unavailable');
+
+  await acknowledgeWarning(user);
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+test('a warning does not cover the app while it is offline', async () => {
+  const { setOnline } = await renderWarnedApp();
+
+  await setOnline(false);
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
