@@ -118,8 +118,8 @@ describe('report sheet', () => {
   });
 
   test('closing the sheet keeps the draft', async () => {
-    const { user, pressAndroidBack } = await startReport();
-    await pressAndroidBack();
+    const { user } = await startReport();
+    await user.press(screen.getByRole('button', { name: 'Close' }));
 
     await user.press(screen.getByRole('button', { name: 'Report Noah' }));
 
