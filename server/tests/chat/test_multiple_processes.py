@@ -1,17 +1,15 @@
 """The app of the test and a second server process, which share a Redis that the test starts."""
 
-import asyncio
-import os
 import shutil
 import socket
 import sys
-from contextlib import asynccontextmanager, suppress
 from types import SimpleNamespace
 
 import pytest
 from pydantic import SecretStr
 from redis.asyncio import Redis
 
+from dev.processes import build_environment, run_process, run_redis_server
 from ippuku.notifications import socket_managers
 from ippuku.notifications.sockets import get_user_room
 
@@ -20,24 +18,9 @@ pytestmark = pytest.mark.skipif(
 )
 
 
-@asynccontextmanager
-async def run_process(*command, **options):
-    process = await asyncio.create_subprocess_exec(*command, **options)
-    try:
-        yield process
-    finally:
-        with suppress(ProcessLookupError):
-            process.kill()
-        await process.wait()
-
-
 @pytest.fixture
 async def redis_url(tmp_path):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    async with run_process(*command, cwd=tmp_path, stdout=asyncio.subprocess.PIPE) as process:
-        await process.stdout.readuntil(b"Ready to accept connections")
+    async with run_redis_server(tmp_path) as port:
         yield f"redis://127.0.0.1:{port}"
 
 
@@ -51,10 +34,7 @@ def settings(settings, redis_url, clock, monkeypatch):
 
 @pytest.fixture
 async def second_server(settings):
-    environment = os.environ | {
-        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
-        for name, value in settings.model_dump(exclude_unset=True).items()
-    }
+    environment = build_environment(settings)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         command = [
             sys.executable,

@@ -46,7 +46,7 @@ async def test_list_matches_pages_through_equal_times_once(client, factory, memb
     matches = [await factory.create_match(member, await factory.create_member()) for _ in range(4)]
 
     first_page = (await client.get("/api/matches", params={"limit": 2})).json()
-    params = {"limit": 2, "cursor": first_page["nextCursor"]}
+    params = {"limit": 2, "after": first_page["nextCursor"]}
     second_page = (await client.get("/api/matches", params=params)).json()
 
     listed_ids = [match["id"] for match in first_page["matches"] + second_page["matches"]]
@@ -87,7 +87,7 @@ async def test_list_matches_keeps_a_paused_member(client, factory, match, partne
 
 @pytest.mark.parametrize("cursor", ["next", "9" * 30 + "_" + "0" * 32])
 async def test_list_matches_refuses_a_malformed_cursor(client, cursor):
-    response = await client.get("/api/matches", params={"cursor": cursor})
+    response = await client.get("/api/matches", params={"after": cursor})
 
     assert response.status_code == 422
 

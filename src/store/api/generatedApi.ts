@@ -168,8 +168,8 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/matches`,
         params: {
           stage: queryArg.stage,
-          cursor: queryArg.cursor,
           limit: queryArg.limit,
+          after: queryArg.after,
         },
       }),
     }),
@@ -451,8 +451,8 @@ export type ListMatchesApiResponse =
   /** status 200 Successful Response */ MatchPage;
 export type ListMatchesApiArg = {
   stage?: MatchStage | null;
-  cursor?: string | null;
   limit?: number;
+  after?: string | null;
 };
 export type GetMatchApiResponse =
   /** status 200 Successful Response */ MatchDetails;

@@ -31,9 +31,9 @@ export const chatApi = generatedApi
   .injectEndpoints({
     endpoints: (build) => ({
       listMatchPages: build.infiniteQuery<MatchPage, MatchStage, string | null>({
-        query: ({ queryArg: stage, pageParam: cursor }) => ({
+        query: ({ queryArg: stage, pageParam: after }) => ({
           url: '/api/matches',
-          params: { stage, cursor } satisfies ListMatchesApiArg,
+          params: { stage, after } satisfies ListMatchesApiArg,
         }),
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -63,5 +63,4 @@ export const {
   useGetUnreadTotalQuery,
   useListMatchPagesInfiniteQuery,
   useSyncThreadQuery,
-  useUpdateReadMarkerMutation,
 } = chatApi;

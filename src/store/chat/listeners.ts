@@ -68,7 +68,7 @@ export function registerChatListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(socketEvents['plan:new'], socketEvents['plan:update']),
+    matcher: isAnyOf(socketEvents['plan:new'], socketEvents['plan:update'], socketEvents.block),
     effect: (_, { dispatch }) => {
       dispatch(chatApi.util.invalidateTags([MATCH_LISTS_TAG]));
     },

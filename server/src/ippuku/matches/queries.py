@@ -1,15 +1,16 @@
 """The chat list. A page takes three statements, whatever its length."""
 
 from collections.abc import Sequence
-from datetime import UTC, datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal, select, tuple_
+from sqlalchemy import ColumnElement, and_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from ippuku.chat.queries import get_last_messages, select_unread_count
 from ippuku.core.clock import get_japan_date
+from ippuku.core.cursors import Cursor, split_page
 from ippuku.matches.models import Match
 from ippuku.matches.schemas import MatchDetails, MatchPage, MatchStage
 from ippuku.plans.models import Plan
@@ -19,17 +20,13 @@ from ippuku.users.match_access import MatchNotFoundError, is_other_participant, 
 from ippuku.users.models import User, UserStatus
 from ippuku.users.profiles import build_profile
 
-CURSOR_PATTERN = r"^[0-9]{1,16}_[0-9a-f]{32}$"
-EPOCH = datetime.fromtimestamp(0, UTC)
-MICROSECOND = timedelta(microseconds=1)
-
 
 async def get_match_page(
     session: AsyncSession,
     *,
     user: User,
     stage: MatchStage | None,
-    cursor: str | None,
+    cursor: Cursor | None,
     limit: int,
     now: datetime,
 ) -> MatchPage:
@@ -37,12 +34,14 @@ async def get_match_page(
     if stage is not None:
         conditions.append(is_new_match() if stage == MatchStage.NEW else ~is_new_match())
     if cursor is not None:
-        conditions.append(is_after_cursor(cursor))
+        conditions.append(tuple_(Match.last_activity_at, Match.id) < tuple(cursor))
     matches = await query_matches(
         session, user=user, conditions=conditions, limit=limit + 1, now=now
     )
-    next_cursor = build_cursor(matches[limit - 1]) if len(matches) > limit else None
-    return MatchPage(matches=matches[:limit], next_cursor=next_cursor)
+    page, next_cursor = split_page(
+        matches, lambda match: Cursor(match.last_activity_at, match.id), limit
+    )
+    return MatchPage(matches=list(page), next_cursor=next_cursor)
 
 
 async def get_match_details(
@@ -60,16 +59,6 @@ def is_new_match() -> ColumnElement[bool]:
     # A scalar subquery probes the index for each match. EXISTS could be planned as a full scan.
     any_plan_id = select(Plan.id).where(Plan.match_id == Match.id).limit(1).scalar_subquery()
     return and_(Match.last_sequence == 0, any_plan_id.is_(None), User.status != UserStatus.DELETED)
-
-
-def build_cursor(match: MatchDetails) -> str:
-    return f"{(match.last_activity_at - EPOCH) // MICROSECOND}_{match.id.hex}"
-
-
-def is_after_cursor(cursor: str) -> ColumnElement[bool]:
-    microseconds, match_id = cursor.split("_")
-    position = tuple_(literal(EPOCH + int(microseconds) * MICROSECOND), literal(UUID(match_id)))
-    return tuple_(Match.last_activity_at, Match.id) < position
 
 
 async def query_matches(

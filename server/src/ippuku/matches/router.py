@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query
 
 from ippuku.auth.dependencies import CurrentMember
 from ippuku.core.clock import NowDep
+from ippuku.core.cursors import CursorDep
 from ippuku.core.database import SessionDep
-from ippuku.matches.queries import CURSOR_PATTERN, get_match_details, get_match_page
+from ippuku.matches.queries import get_match_details, get_match_page
 from ippuku.matches.schemas import MatchDetails, MatchPage, MatchStage
 from ippuku.matches.service import unmatch_user
 from ippuku.notifications.notifier import NotifierDep
@@ -19,8 +20,8 @@ async def list_matches(
     user: CurrentMember,
     session: SessionDep,
     now: NowDep,
+    cursor: CursorDep,
     stage: MatchStage | None = None,
-    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
     limit: Annotated[int, Query(ge=1, le=50)] = 20,
 ) -> MatchPage:
     return await get_match_page(

@@ -1,5 +1,6 @@
 """The Socket.IO server and its rooms."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
@@ -42,6 +43,9 @@ class SocketHub:
             # One client's events are handled in the order in which they arrive.
             async_handlers=False,
             client_manager=self._manager,
+            # The default loggers add a handler that repeats each line as plain text.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
 
     @asynccontextmanager
