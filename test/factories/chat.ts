@@ -33,3 +33,7 @@ export function buildMessage(sequence: number, overrides: Partial<ChatMessage> =
     ...overrides,
   };
 }
+
+export function buildMessages(count: number): ChatMessage[] {
+  return Array.from({ length: count }, (_, index) => buildMessage(index + 1));
+}

@@ -1,6 +1,12 @@
 import { buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
 
-import { addMessages, chatSlice, restartThread, STORED_MESSAGE_COUNT, STORED_THREAD_COUNT } from './slice';
+import {
+  addMessages,
+  chatSlice,
+  restartThread,
+  STORED_MESSAGE_COUNT,
+  STORED_THREAD_COUNT,
+} from './slice';
 
 function reduceActions(actions) {
   return actions.reduce(chatSlice.reducer, chatSlice.getInitialState());

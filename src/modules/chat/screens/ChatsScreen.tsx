@@ -1,7 +1,120 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Screen, TabHeader } from '@/components';
+import { EmptyState, Screen, Section, TabHeader } from '@/components';
+import { IncomingSwipesRow } from '@/modules/deck/components/IncomingSwipesRow';
+import { UpcomingPlans } from '@/modules/plans';
+import { QueryFallback } from '@/modules/shared/components/QueryFallback';
+import { useNow } from '@/modules/shared/hooks/useNow';
+import { useAppSelector } from '@/store/hooks';
+import { selectOutboxMessages } from '@/store/outbox/slice';
+import { SPACING } from '@/theme';
+
+import { CLOCK_INTERVAL_MS } from '../chatText';
+import { ChatIllustration } from '../components/ChatIllustration';
+import { ConversationRow } from '../components/ConversationRow';
+import { FailedMessage } from '../components/FailedMessage';
+import { NewMatchFaces } from '../components/NewMatchFaces';
+import { PageStatus } from '../components/PageStatus';
+import { type MatchList, useMatchList } from '../hooks/useMatchList';
 
 export function ChatsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Chats" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const newMatchList = useMatchList('new');
+  const conversationList = useMatchList('conversation');
+  const conversations = conversationList.matches ?? [];
+  const failedMessages = useAppSelector(selectOutboxMessages).filter(
+    ({ failureCode }) => failureCode,
+  );
+
+  const openChat = useCallback(
+    (matchId: string) => navigation.navigate('Chat', { matchId }),
+    [navigation],
+  );
+
+  return (
+    <Screen header={<TabHeader title="Chats" />}>
+      <FlatList
+        data={conversations}
+        renderItem={({ item, index }) => (
+          <ConversationRow
+            match={item}
+            now={now}
+            isFirst={index === 0}
+            isLast={index === conversations.length - 1}
+            onOpenChat={openChat}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <IncomingSwipesRow />
+            <UpcomingPlans onOpenChat={openChat} />
+            {failedMessages.map((message) => (
+              <FailedMessage key={message.clientId} message={message} />
+            ))}
+            <NewMatchFaces list={newMatchList} onOpenChat={openChat} />
+            {conversations.length > 0 && <Section title="Messages" />}
+          </View>
+        }
+        ListEmptyComponent={
+          <NoConversations newMatchList={newMatchList} conversationList={conversationList} />
+        }
+        ListFooterComponent={
+          <PageStatus
+            isLoading={conversationList.isFetchingNextPage}
+            hasFailed={conversationList.isFetchNextPageError}
+            retryLabel="Load more chats"
+            onRetry={conversationList.loadNextPage}
+          />
+        }
+        onEndReached={
+          conversationList.isFetchNextPageError ? undefined : conversationList.loadNextPage
+        }
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
 }
+
+interface NoConversationsProps {
+  newMatchList: MatchList;
+  conversationList: MatchList;
+}
+
+function NoConversations({ newMatchList, conversationList }: NoConversationsProps): ReactNode {
+  const navigation = useNavigation();
+  const lists = [conversationList, newMatchList];
+  const unloadedList = lists.find(({ matches }) => !matches);
+
+  if (unloadedList) {
+    const refetch = (): unknown => Promise.all(lists.map((list) => list.refetch()));
+    return <QueryFallback query={{ ...unloadedList, refetch }} />;
+  }
+  if (newMatchList.matches?.length) {
+    return (
+      <EmptyState
+        illustration={<ChatIllustration tone="matcha" />}
+        title="Say hello"
+        message="Tap a new match to start a chat or make a plan."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<ChatIllustration tone="matcha" />}
+      title="No chats yet"
+      message="When you both want to meet, your chat starts here."
+      action={{
+        label: 'Find people',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Deck' }),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: SPACING.lg },
+  header: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

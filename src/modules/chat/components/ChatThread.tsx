@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { EmptyState } from '@/components';
+import { usePlans } from '@/modules/plans';
+import { useNow } from '@/modules/shared/hooks/useNow';
+import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
+import type { Thread } from '@/store/chat/threads';
+
+import { ChatIllustration } from './ChatIllustration';
+import { EmptyThread } from './EmptyThread';
+import { ThreadList } from './ThreadList';
+import { CLOCK_INTERVAL_MS } from '../chatText';
+import { useOlderHistory } from '../hooks/useOlderHistory';
+import { useReadMarker } from '../hooks/useReadMarker';
+import { useUnsentMessages } from '../hooks/useUnsentMessages';
+import { buildThreadItems, isPlanInThread } from '../threadItems';
+
+interface ChatThreadProps {
+  match: MatchDetails;
+  messages: Thread;
+  /** Shown while there is nothing else, if the match has messages that are not loaded. */
+  fallback: ReactNode;
+  onSelectOpener: (text: string) => void;
+  onSuggestAnother: (plan: PlanDetails) => void;
+}
+
+export function ChatThread({
+  match,
+  messages,
+  fallback,
+  onSelectOpener,
+  onSuggestAnother,
+}: ChatThreadProps): ReactNode {
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const unsentMessages = useUnsentMessages(match.id);
+  const olderHistory = useOlderHistory(match.id, messages);
+  const { plans, hasOlderPlans, loadOlderPlans } = usePlans(match.id);
+  useReadMarker(match, messages);
+
+  const oldestPlan = plans.at(-1);
+  const needsOlderPlans = hasOlderPlans && !!oldestPlan && isPlanInThread(oldestPlan, messages);
+  useEffect(() => {
+    if (needsOlderPlans) loadOlderPlans();
+  }, [needsOlderPlans, oldestPlan, loadOlderPlans]);
+
+  const { otherUserId, otherProfile } = match;
+  const items = buildThreadItems({ messages, plans, unsentMessages, otherUserId, now });
+  if (items.length > 0) {
+    return (
+      <ThreadList
+        match={match}
+        items={items}
+        olderHistory={olderHistory}
+        onSuggestAnother={onSuggestAnother}
+      />
+    );
+  }
+  if (match.lastMessage) return fallback;
+  if (otherProfile)
+    return <EmptyThread otherProfile={otherProfile} onSelectOpener={onSelectOpener} />;
+  return (
+    <EmptyState
+      illustration={<ChatIllustration tone="neutral" />}
+      title="No messages"
+      message="You can remove this chat from its menu."
+    />
+  );
+}

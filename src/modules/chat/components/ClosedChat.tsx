@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState, useAnnouncement, useBottomInset } from '@/components';
+import { SPACING } from '@/theme';
+
+import { ChatIllustration } from './ChatIllustration';
+import { FailedMessage } from './FailedMessage';
+import { useReturnToChats } from '../hooks/useReturnToChats';
+import { useUnsentMessages } from '../hooks/useUnsentMessages';
+
+const TITLE = 'This chat has ended';
+
+/** The same for an unmatch, a block and a sanction, so that it reveals none of them. */
+export function ClosedChat({ matchId }: { matchId: string }): ReactNode {
+  const returnToChats = useReturnToChats();
+  const bottomInset = useBottomInset();
+  const failedMessages = useUnsentMessages(matchId).filter(({ failureCode }) => failureCode);
+  useAnnouncement(TITLE);
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
+    >
+      <EmptyState
+        illustration={<ChatIllustration tone="neutral" />}
+        title={TITLE}
+        message="You can’t send messages here any more."
+        action={{ label: 'Back to Chats', onPress: returnToChats }}
+      />
+      {failedMessages.map((message) => (
+        <FailedMessage key={message.clientId} message={message} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

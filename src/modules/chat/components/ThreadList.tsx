@@ -1,0 +1,88 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components';
+import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
+import { SPACING } from '@/theme';
+
+import { PageStatus } from './PageStatus';
+import { ThreadRow } from './ThreadRow';
+import type { OlderHistory } from '../hooks/useOlderHistory';
+import type { ThreadItem } from '../threadItems';
+
+// Within this distance of the latest message, the list follows new ones. Beyond it, it stays put.
+const FOLLOW_DISTANCE = 120;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+
+interface ThreadListProps {
+  match: MatchDetails;
+  items: ThreadItem[];
+  olderHistory: OlderHistory;
+  onSuggestAnother: (plan: PlanDetails) => void;
+}
+
+export function ThreadList({
+  match,
+  items,
+  olderHistory,
+  onSuggestAnother,
+}: ThreadListProps): ReactNode {
+  const listRef = useRef<FlatList<ThreadItem>>(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const latestUnsentKey = items[0]?.kind === 'unsent' ? items[0].key : null;
+
+  useEffect(() => {
+    if (latestUnsentKey) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [latestUnsentKey]);
+
+  return (
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        inverted
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        data={items}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <ThreadRow item={item} match={match} onSuggestAnother={onSuggestAnother} />
+          </View>
+        )}
+        initialNumToRender={20}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+        }
+        onEndReached={olderHistory.status === 'failed' ? undefined : olderHistory.loadPage}
+        ListFooterComponent={
+          <PageStatus
+            isLoading={olderHistory.status === 'loading'}
+            hasFailed={olderHistory.status === 'failed'}
+            retryLabel="Load earlier messages"
+            onRetry={olderHistory.loadPage}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledBack && (
+        <View style={styles.latestButton}>
+          <IconButton
+            icon="chevron-down"
+            label="Go to the latest message"
+            variant="raised"
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  row: { paddingVertical: 3 },
+  latestButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+});

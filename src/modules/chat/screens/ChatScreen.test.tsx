@@ -1,0 +1,202 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as textModule from '@/components/Text';
+import { renderChat } from '@test/chatScenario';
+import { buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
+import { runExternalEvent } from '@test/renderApp';
+
+const textSpy = jest.spyOn(textModule, 'Text');
+
+function getRenderedBodies() {
+  return textSpy.mock.calls.filter(([props]) => props.selectable).map(([props]) => props.children);
+}
+
+/** Oldest first. */
+function getVisibleBodies() {
+  return screen
+    .getAllByText(/^Message \d+$/)
+    .map((text) => text.props.children)
+    .reverse();
+}
+
+function emitMessage(server, sequence) {
+  return runExternalEvent(() =>
+    server.socket.emitEvent('message:new', { message: buildMessage(sequence) }),
+  );
+}
+
+describe('thread', () => {
+  test('typing renders no message row', async () => {
+    const { user } = await renderChat({ messages: buildMessages(3) });
+    textSpy.mockClear();
+
+    await user.type(screen.getByLabelText('Message'), 'Hello');
+
+    expect(getRenderedBodies()).toEqual([]);
+  });
+
+  test('a new message renders one row', async () => {
+    const { server } = await renderChat({ messages: buildMessages(3) });
+    textSpy.mockClear();
+
+    await emitMessage(server, 4);
+
+    expect(getRenderedBodies()).toEqual(['Message 4']);
+  });
+
+  test('messages sent before and after a reconnect each appear once', async () => {
+    const messages = buildMessages(1);
+    const { server } = await renderChat({ messages });
+    await runExternalEvent(() => server.setReachable(false));
+    messages.push(buildMessage(2), buildMessage(3));
+
+    await runExternalEvent(() => {
+      server.setReachable(true);
+      server.socket.emitEvent('message:new', { message: buildMessage(3) });
+    });
+
+    expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2', 'Message 3']);
+  });
+
+  test('a gap in the sequence numbers is fetched', async () => {
+    const messages = buildMessages(1);
+    const { server } = await renderChat({ messages });
+    messages.push(buildMessage(2), buildMessage(3));
+
+    await emitMessage(server, 3);
+
+    expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2', 'Message 3']);
+  });
+
+  test('returning to the foreground catches up', async () => {
+    const messages = buildMessages(1);
+    const { setAppState } = await renderChat({ messages });
+    await setAppState('background');
+    messages.push(buildMessage(2));
+
+    await setAppState('active');
+
+    expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
+  });
+
+  test('the top of the thread loads earlier messages', async () => {
+    const listMessages = ({ params }) => ({
+      messages: [buildMessage(params.beforeSequence === 2 ? 1 : 2)],
+      hasMore: false,
+    });
+    await renderChat({ handlers: { listMessages } });
+
+    await runExternalEvent(() => fireEvent(screen.getByLabelText('Messages'), 'endReached'));
+
+    expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
+  });
+
+  test('a message that arrives in the background stays unread', async () => {
+    const { server, setAppState } = await renderChat({ messages: buildMessages(1) });
+    await setAppState('background');
+
+    await emitMessage(server, 2);
+
+    expect(server.getRequests('updateReadMarker').map(({ body }) => body)).toEqual([
+      { sequence: 1 },
+    ]);
+  });
+});
+
+describe('composer', () => {
+  test('an opener fills the composer without sending', async () => {
+    const { pressButton, getSentBodies } = await renderChat();
+
+    await pressButton('Free for a matcha or a coffee this week?');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Free for a matcha or a coffee this week?',
+    );
+    expect(getSentBodies()).toEqual([]);
+  });
+
+  test('a draft survives a restart', async () => {
+    const app = await renderChat();
+    await app.user.paste(screen.getByLabelText('Message'), 'Half a thought');
+
+    await app.restartApp();
+    await app.openChatsTab();
+    await app.openChat();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('blank text cannot be sent', async () => {
+    const { user } = await renderChat();
+
+    await user.paste(screen.getByLabelText('Message'), ' \n');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('text past the limit is kept, counted and not sent', async () => {
+    const { sendMessage, getSentBodies } = await renderChat();
+
+    await sendMessage('🍵'.repeat(1001));
+
+    expect(screen.getByText(/^Too long.* 1001 \/ 1000$/)).toBeOnTheScreen();
+    expect(getSentBodies()).toEqual([]);
+  });
+
+  test('a deleted member’s chat is read-only', async () => {
+    await renderChat({ messages: buildMessages(1), match: { otherProfile: null } });
+
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+});
+
+describe('closing', () => {
+  async function closeMatch(server) {
+    server.setError('getMatch', 404, 'not_found');
+    server.setError('listMessages', 404, 'not_found');
+    await runExternalEvent(() => server.socket.emitEvent('match:closed', { matchId: MATCH_ID }));
+  }
+
+  test('a block while typing ends the chat without mentioning it', async () => {
+    const { server, user } = await renderChat({ messages: buildMessages(1) });
+    await user.paste(screen.getByLabelText('Message'), 'See you at');
+
+    await closeMatch(server);
+
+    expect(screen.getByText('This chat has ended')).toBeOnTheScreen();
+    expect(screen.queryByText(/block/i)).toBeNull();
+  });
+
+  test('a closed chat can still be reported', async () => {
+    const { server, pressButton } = await renderChat({ messages: buildMessages(1) });
+    await closeMatch(server);
+
+    await pressButton('Chat menu');
+    await pressButton('Report');
+
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+  });
+
+  test('a confirmed unmatch closes the match and returns to Chats', async () => {
+    const { server, pressButton } = await renderChat();
+    await pressButton('Chat menu');
+    await pressButton('Unmatch');
+
+    await pressButton('Unmatch');
+
+    expect(server.getRequests('closeMatch')).toHaveLength(1);
+    expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  });
+
+  test('an unmatch without a connection says so', async () => {
+    const { pressButton, setOnline } = await renderChat();
+    await setOnline(false);
+    await pressButton('Chat menu');
+    await pressButton('Unmatch');
+
+    await pressButton('Unmatch');
+
+    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,118 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+
+import { renderChats } from '@test/chatScenario';
+import { buildProfile, MY_USER_ID } from '@test/factories';
+import { buildMatch, buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
+import { runExternalEvent } from '@test/renderApp';
+import { ScriptedError } from '@test/server/types';
+
+const EMPTY_PAGE = { matches: [], nextCursor: null };
+const DIEGO_MATCH = buildMatch({
+  id: 'match-diego',
+  otherProfile: buildProfile({ firstName: 'Diego' }),
+});
+
+test('a conversation shows its last message and unread count', async () => {
+  await renderChats({ messages: buildMessages(2), match: { unreadCount: 2 } });
+
+  expect(screen.getByText('Message 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 unread')).toBeOnTheScreen();
+});
+
+test('the tab badge shows the unread total', async () => {
+  await renderChats({ handlers: { getUnreadTotal: () => ({ unreadCount: 3 }) } });
+
+  expect(screen.getByLabelText('Chats, 3 new')).toBeOnTheScreen();
+});
+
+test('an incoming message updates its row without a refetch of the list', async () => {
+  const { server } = await renderChats({ messages: [buildMessage(1, { senderId: MY_USER_ID })] });
+  const requestCount = server.getRequests('listMatches').length;
+
+  await runExternalEvent(() =>
+    server.socket.emitEvent('message:new', { message: buildMessage(2) }),
+  );
+
+  expect(screen.getByText('Message 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 unread')).toBeOnTheScreen();
+  expect(server.getRequests('listMatches')).toHaveLength(requestCount);
+});
+
+test('a repeated event counts as one unread message', async () => {
+  const { server } = await renderChats({ messages: buildMessages(1) });
+  const emitMessage = () => server.socket.emitEvent('message:new', { message: buildMessage(2) });
+
+  await runExternalEvent(emitMessage);
+  await runExternalEvent(emitMessage);
+
+  expect(screen.getByLabelText('1 unread')).toBeOnTheScreen();
+});
+
+test('reading a chat clears its unread count', async () => {
+  const { openChat, pressButton } = await renderChats({
+    messages: buildMessages(2),
+    match: { unreadCount: 2 },
+  });
+
+  await openChat();
+  await pressButton('Back');
+
+  expect(screen.queryByLabelText('2 unread')).toBeNull();
+});
+
+test('a new match joins its room and appears as a face', async () => {
+  const { server } = await renderChats();
+  server.setHandler('listMatches', ({ params }) =>
+    params.stage === 'new' ? { matches: [DIEGO_MATCH], nextCursor: null } : EMPTY_PAGE,
+  );
+
+  await runExternalEvent(() => server.socket.emitEvent('match:new', { matchId: DIEGO_MATCH.id }));
+
+  expect(server.socket.getSentPayloads('match:join')).toEqual([{ matchId: DIEGO_MATCH.id }]);
+  expect(screen.getByRole('button', { name: 'Diego, new match' })).toBeOnTheScreen();
+});
+
+test('a closed match leaves the list', async () => {
+  const { server } = await renderChats({ messages: buildMessages(1) });
+  server.setHandler('listMatches', () => EMPTY_PAGE);
+
+  await runExternalEvent(() => server.socket.emitEvent('match:closed', { matchId: MATCH_ID }));
+
+  expect(screen.getByText('No chats yet')).toBeOnTheScreen();
+});
+
+test('the end of the list loads the next page', async () => {
+  const listMatches = ({ params }) => {
+    if (params.stage === 'new') return EMPTY_PAGE;
+    return params.after === 'page-2'
+      ? { matches: [DIEGO_MATCH], nextCursor: null }
+      : { matches: [buildMatch()], nextCursor: 'page-2' };
+  };
+  await renderChats({ handlers: { listMatches } });
+
+  await runExternalEvent(() => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+
+  expect(screen.getByText('Diego')).toBeOnTheScreen();
+});
+
+test('a failed load offers a retry', async () => {
+  const listMatches = () => Promise.reject(new ScriptedError(503, 'service_unavailable'));
+  const { server, pressButton } = await renderChats({ handlers: { listMatches } });
+  server.setHandler('listMatches', () => EMPTY_PAGE);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('No chats yet')).toBeOnTheScreen();
+});
+
+test('a chat that was never opened is readable after an offline restart', async () => {
+  const app = await renderChats({ messages: buildMessages(2) });
+  await app.setOnline(false);
+
+  await app.restartApp();
+  await app.openChatsTab();
+  await app.openChat();
+
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+});
