@@ -1,0 +1,205 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+
+import * as TextModule from '@/components/Text';
+import { dragCard, DRAGS, getTopCard, startDrag } from '@test/deckGestures';
+import { buildDeckCard, buildDeckPage, buildSwipeResult } from '@test/factories/deck';
+import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
+
+jest.mock('expo-haptics');
+
+async function renderDeck() {
+  const server = new InMemoryServer({ getDeckPage: () => buildDeckPage(['Amara', 'Ben', 'Cleo']) });
+  const app = await renderApp({ server });
+  return {
+    ...app,
+    getSwipes: () => server.getRequests('createSwipe').map((request) => request.body),
+    async pressButton(name: string) {
+      await app.user.press(screen.getByRole('button', { name }));
+      await advanceTime();
+    },
+  };
+}
+
+test.each([
+  { direction: 'right', kind: 'matcha' },
+  { direction: 'left', kind: 'pass' },
+  { direction: 'up', kind: 'treat' },
+])('a drag $direction sends one $kind and moves one card', async ({ direction, kind }) => {
+  const { getSwipes } = await renderDeck();
+
+  await dragCard('user-amara', DRAGS[direction]);
+
+  expect(getSwipes()).toEqual([{ targetId: 'user-amara', kind }]);
+  expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+});
+
+test.each([
+  { name: 'Matcha', kind: 'matcha' },
+  { name: 'Pass', kind: 'pass' },
+  { name: 'My treat', kind: 'treat' },
+])('the $name button sends a $kind', async ({ name, kind }) => {
+  const { getSwipes, pressButton } = await renderDeck();
+
+  await pressButton(name);
+
+  expect(getSwipes()).toEqual([{ targetId: 'user-amara', kind }]);
+});
+
+test('a screen reader action sends a swipe', async () => {
+  const { getSwipes } = await renderDeck();
+
+  fireEvent(getTopCard().getByRole('button'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'treat' },
+  });
+  await advanceTime();
+
+  expect(getSwipes()).toEqual([{ targetId: 'user-amara', kind: 'treat' }]);
+});
+
+test('a short drag sends nothing', async () => {
+  const { getSwipes } = await renderDeck();
+
+  await dragCard('user-amara', DRAGS.short);
+
+  expect(getSwipes()).toEqual([]);
+});
+
+test('crossing the threshold shows the stamp with one haptic tick', async () => {
+  await renderDeck();
+
+  await startDrag('user-amara', DRAGS.right);
+
+  const stamp = getTopCard().getByTestId('stamp-matcha', { includeHiddenElements: true });
+  expect(stamp).toHaveAnimatedStyle({ opacity: 1 });
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a drag causes no render', async () => {
+  // Every part of a card, the stamps included, renders a Text.
+  const renderText = jest.spyOn(TextModule, 'Text');
+  await renderDeck();
+  expect(renderText).toHaveBeenCalled();
+  renderText.mockClear();
+
+  await startDrag('user-amara', DRAGS.right);
+
+  expect(renderText).not.toHaveBeenCalled();
+});
+
+test('two fast taps swipe the two cards that were visible, without waiting for the server', async () => {
+  const { getSwipes, server } = await renderDeck();
+  server.setUnresponsive('createSwipe');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Matcha' }));
+  await advanceTime(50);
+  fireEvent.press(screen.getByRole('button', { name: 'Matcha' }));
+  await advanceTime();
+
+  expect(getSwipes().map((swipe) => swipe.targetId)).toEqual(['user-amara', 'user-ben']);
+  expect(getTopCard().getByText('Cleo')).toBeOnTheScreen();
+});
+
+test('a treat that arrives during a drag goes next, and the swipe keeps its card', async () => {
+  const { getSwipes, server } = await renderDeck();
+  const release = await startDrag('user-amara', DRAGS.left);
+  server.setHandler('getDeckPage', () => ({
+    cards: [buildDeckCard({ firstName: 'Dev' }, true), ...buildDeckPage(['Amara', 'Ben']).cards],
+    hasMore: false,
+  }));
+
+  await runExternalEvent(() => server.socket.emitEvent('deck:update'));
+  await release();
+
+  expect(getSwipes()).toEqual([{ targetId: 'user-amara', kind: 'pass' }]);
+  expect(getTopCard().getByText('Dev')).toBeOnTheScreen();
+});
+
+test('the counter follows the response', async () => {
+  const { pressButton } = await renderDeck();
+
+  await pressButton('Matcha');
+
+  expect(screen.getByText('9 left today')).toBeOnTheScreen();
+});
+
+test('the limit opens the Paywall and returns the card', async () => {
+  const { pressButton, server } = await renderDeck();
+  server.setError('createSwipe', 402, 'allowance_exhausted');
+
+  await dragCard('user-amara', DRAGS.right);
+  await pressButton('Close');
+
+  expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+});
+
+test('a failed swipe returns its card and says why', async () => {
+  const { server } = await renderDeck();
+  server.setError('createSwipe', 503, 'service_unavailable');
+
+  await dragCard('user-amara', DRAGS.right);
+
+  expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+  expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
+});
+
+test('the deck moves on silently from a member who was banned after it loaded', async () => {
+  const { server } = await renderDeck();
+  server.setError('createSwipe', 404, 'not_found');
+
+  await dragCard('user-amara', DRAGS.right);
+
+  expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+  expect(screen.queryByText(/no longer available/)).toBeNull();
+});
+
+test('undo returns the last passed card', async () => {
+  const { pressButton, server } = await renderDeck();
+  await pressButton('Pass');
+
+  await pressButton('Undo last pass');
+
+  expect(server.getRequests('undoPass')).toMatchObject([{ params: { target_id: 'user-amara' } }]);
+  expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+});
+
+test('a matcha cannot be undone', async () => {
+  const { pressButton } = await renderDeck();
+
+  await pressButton('Matcha');
+
+  expect(screen.getByRole('button', { name: 'Undo last pass' })).toBeDisabled();
+});
+
+describe('a mutual swipe', () => {
+  async function renderMatch() {
+    const app = await renderDeck();
+    app.server.setHandler('createSwipe', () => buildSwipeResult({ matchId: 'match-1' }));
+    await app.pressButton('Matcha');
+    return app;
+  }
+
+  test('shows the match', async () => {
+    await renderMatch();
+
+    expect(screen.getByText('You and Amara both want to meet.')).toBeOnTheScreen();
+  });
+
+  test('leads to its chat', async () => {
+    const { pressButton, server } = await renderMatch();
+
+    await pressButton('Chat');
+
+    expect(server.getRequests('getMatch')[0].params).toEqual({ match_id: 'match-1' });
+  });
+
+  test('leads back to the deck', async () => {
+    const { pressButton, server } = await renderMatch();
+    server.setHandler('getDeckPage', () => buildDeckPage(['Ben']));
+
+    await pressButton('Keep swiping');
+
+    expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,221 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { dragCard, DRAGS, getTopCard, tapCard } from '@test/deckGestures';
+import { buildMe, buildPhoto } from '@test/factories';
+import { buildAccess, buildAllowance } from '@test/factories/billing';
+import { buildDeckCard, buildDeckPage } from '@test/factories/deck';
+import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
+import { type Handlers, ScriptedError } from '@test/server/types';
+
+const EMPTY_TEXT = 'No one new near you — check back later.';
+
+function renderDeck(handlers: Handlers = {}) {
+  const getDeckPage = () => buildDeckPage(['Amara', 'Ben']);
+  return renderApp({ server: new InMemoryServer({ getDeckPage, ...handlers }) });
+}
+
+function renderCard(...args: Parameters<typeof buildDeckCard>) {
+  return renderDeck({ getDeckPage: () => ({ cards: [buildDeckCard(...args)], hasMore: false }) });
+}
+
+describe('a card', () => {
+  test('shows the badge, the chips and a city that is not the viewer’s', async () => {
+    const station = { id: 'osaka-namba', name: 'Namba', city: 'osaka' };
+
+    await renderCard({ daysLeft: 12, station, distanceBand: 'farther' }, true);
+
+    for (const text of ['my treat', 'Visiting', '12 days left', 'Namba, Osaka · farther']) {
+      expect(getTopCard().getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('renders without a photo', async () => {
+    await renderCard({ photos: [] });
+
+    expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+  });
+
+  test('pages through its photos and stops at the last', async () => {
+    await renderCard({ photos: [buildPhoto('first'), buildPhoto('second')] });
+
+    await tapCard('next-photo-user-amara');
+    await tapCard('next-photo-user-amara');
+
+    expect(getTopCard().getByTestId('photo-2-of-2')).toBeOnTheScreen();
+  });
+
+  test('opens the profile from its text', async () => {
+    const { server } = await renderDeck();
+
+    await tapCard('details-user-amara');
+
+    expect(server.getRequests('getProfile')[0].params).toEqual({ user_id: 'user-amara' });
+  });
+
+  test('leaves the deck when its member is blocked', async () => {
+    const { server } = await renderDeck();
+
+    await runExternalEvent(() => server.socket.emitEvent('block', { userId: 'user-amara' }));
+
+    expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+  });
+});
+
+describe('loading', () => {
+  test('shows a skeleton before the first page', async () => {
+    await renderDeck({ getDeckPage: () => new Promise(() => undefined) });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('offers a retry after an error, and does not claim that the deck is empty', async () => {
+    const { server, user } = await renderDeck({
+      getDeckPage: () => Promise.reject(new ScriptedError(503, 'service_unavailable')),
+    });
+    server.setHandler('getDeckPage', () => buildDeckPage(['Amara']));
+
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime();
+
+    expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+  });
+
+  test('puts a live treat on top of an empty deck', async () => {
+    const { server } = await renderDeck({ getDeckPage: () => buildDeckPage() });
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+    server.setHandler('getDeckPage', () => ({ cards: [buildDeckCard({}, true)], hasMore: false }));
+
+    await runExternalEvent(() => server.socket.emitEvent('deck:update'));
+
+    expect(getTopCard().getByText('my treat')).toBeOnTheScreen();
+  });
+
+  test('asks for the next page early, excluding held cards and swipes in flight', async () => {
+    const names = [...'ABCDEFGHI'];
+    const { server } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
+    server.setUnresponsive('createSwipe');
+    server.setUnresponsive('getDeckPage');
+
+    await dragCard('user-a', DRAGS.left);
+
+    const { excludedIds } = server.getRequests('getDeckPage').at(-1).body;
+    expect(excludedIds.sort()).toEqual(names.map((name) => `user-${name.toLowerCase()}`));
+  });
+
+  test('prefetches the photos of the top card and the next three', async () => {
+    const prefetch = jest.spyOn(Image, 'prefetch');
+
+    await renderDeck({ getDeckPage: () => buildDeckPage([...'ABCDE']) });
+
+    expect(new Set(prefetch.mock.calls.flat())).toEqual(
+      new Set([...'abcd'].map((name) => `https://ippuku.test/photos/photo-${name}/card`)),
+    );
+  });
+
+  test('shows the cached deck on a cold start before any response', async () => {
+    const { server, restartApp } = await renderDeck();
+    server.setUnresponsive('getMe');
+    server.setUnresponsive('getDeckPage');
+
+    await restartApp();
+
+    expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+  });
+
+  test('keeps the cards and disables swipes offline', async () => {
+    const { setOnline } = await renderDeck();
+
+    await setOnline(false);
+
+    expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Matcha' })).toBeDisabled();
+    expect(getTopCard().getByRole('button').props.accessibilityActions).toHaveLength(1);
+  });
+
+  test('discards the cached cards when the station changes', async () => {
+    const { server, setAppState } = await renderDeck();
+    const me = buildMe();
+    me.profile.station = { id: 'osaka-namba', name: 'Namba', city: 'osaka' };
+    server.setHandler('getMe', () => me);
+    server.setUnresponsive('getDeckPage');
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(screen.queryByTestId('top-card')).toBeNull();
+  });
+});
+
+describe('the filter sheet', () => {
+  test('replaces the whole deck when the filter changes', async () => {
+    const { server, user } = await renderDeck({
+      updatePreferences: ({ body }) => buildMe(body),
+    });
+    server.setHandler('getDeckPage', () => buildDeckPage([...'NOPQRSTUVW'], true));
+
+    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await user.press(screen.getByRole('radio', { name: /Same gender/ }));
+    await user.press(screen.getByRole('button', { name: 'Done' }));
+    await advanceTime();
+
+    expect(getTopCard().getByText('N')).toBeOnTheScreen();
+  });
+
+  test('saves “Only show me to my gender”', async () => {
+    const { server, user } = await renderDeck();
+
+    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await user.press(screen.getByRole('switch', { name: /Only show me to my gender/ }));
+    await advanceTime();
+
+    expect(server.getRequests('updatePreferences')).toMatchObject([
+      { body: { isVisibleToSameGenderOnly: true } },
+    ]);
+  });
+
+  test('shows a failed save and keeps the old choice', async () => {
+    const { server, user } = await renderDeck();
+    server.setError('updatePreferences', 503, 'service_unavailable');
+
+    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await user.press(screen.getByRole('radio', { name: /Same gender/ }));
+    await advanceTime();
+
+    expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /Everyone/ })).toBeChecked();
+  });
+});
+
+test.each([
+  { allowance: { remainingToday: 7, bonusBalance: 5 }, expectedText: '7 left today +5' },
+  { allowance: { remainingToday: 0, bonusBalance: 5 }, expectedText: '5 bonus left' },
+  { allowance: { access: buildAccess() }, expectedText: 'Unlimited' },
+])('the counter shows "$expectedText"', async ({ allowance, expectedText }) => {
+  await renderDeck({ getAllowance: () => buildAllowance(allowance) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a paused member can resume from the deck', async () => {
+  const { user } = await renderDeck({
+    getMe: () => buildMe({ isPaused: true }),
+    updatePreferences: ({ body }) => buildMe({ isPaused: true, ...body }),
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Resume' }));
+  await advanceTime();
+
+  expect(screen.queryByText(/You’re paused/)).toBeNull();
+});
+
+test.each([
+  { departureDate: '2027-01-10', expectedCount: 1 },
+  { departureDate: '2027-01-11', expectedCount: 0 },
+])('departure on $departureDate gives $expectedCount prompts', async (testCase) => {
+  await renderDeck({ getMe: () => buildMe({ departureDate: testCase.departureDate }) });
+
+  const prompts = screen.queryAllByRole('button', { name: 'Update departure date' });
+  expect(prompts).toHaveLength(testCase.expectedCount);
+});
