@@ -107,7 +107,7 @@ def test_serve_names_missing_settings_in_one_line(install_directory, environment
     result = run_command(install_directory, "ippuku", "serve", env=environment | {"SMTP_HOST": ""})
 
     assert result.returncode == 1
-    assert result.stderr == "Missing or invalid settings: SMTP_HOST (Field required)\n"
+    assert result.stderr == "Missing or invalid Settings: SMTP_HOST (Field required)\n"
 
 
 def test_serve_refuses_several_workers_without_redis(install_directory, environment):

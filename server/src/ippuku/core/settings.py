@@ -4,7 +4,14 @@ from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator, Field, IPvAnyNetwork, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Item = TypeVar("Item")
@@ -14,6 +21,11 @@ def split_on_commas(value: object) -> object:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def remove_trailing_slash(url: str) -> str:
+    return url.removesuffix("/")
+
+
+Origin = Annotated[str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(remove_trailing_slash)]
 CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(split_on_commas)]
 
 
@@ -30,9 +42,9 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str = Field(pattern=r"^https?://[^/]+$")
-    """Origin at which phones and browsers reach this server, without a trailing slash."""
-    extra_origins: CommaSeparated[str] = []
+    public_url: Origin
+    """Origin at which phones and browsers reach this server."""
+    extra_origins: CommaSeparated[Origin] = []
     """Further origins that may call the API and open a socket."""
     trusted_proxies: CommaSeparated[IPvAnyNetwork] = []
     """Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed."""
@@ -60,7 +72,7 @@ def describe_settings_error(error: ValidationError) -> str:
         f"{'__'.join(map(str, problem['loc'])).upper() or error.title} ({problem['msg']})"
         for problem in error.errors()
     ]
-    return f"Missing or invalid settings: {', '.join(problems)}"
+    return f"Missing or invalid {error.title}: {', '.join(problems)}"
 
 
 async def get_settings(request: Request) -> Settings:

@@ -1,0 +1,19 @@
+import pytest
+from pydantic import ValidationError
+
+from ippuku.core.settings import Settings, describe_settings_error
+
+
+def test_public_url_can_end_with_a_slash(settings):
+    changed = Settings(**dict(settings) | {"public_url": "https://ippuku.test/"})
+
+    assert changed.allowed_origins == ["https://ippuku.test"]
+
+
+def test_error_names_the_variable_without_its_value(settings):
+    with pytest.raises(ValidationError) as caught:
+        Settings(**dict(settings) | {"secret_key": "hunter2"})
+
+    description = describe_settings_error(caught.value)
+    assert "SECRET_KEY" in description
+    assert "hunter2" not in description
