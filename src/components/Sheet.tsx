@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,16 +23,19 @@ interface SheetProps {
   onClose: () => void;
   /** Rendered at the root of the app, so contexts of the calling screen do not reach it. */
   children: ReactNode;
+  /** The main action, which stays visible while the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented would stop it from presenting again.
   const isPresentedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   useBackHandler(isOpen, onClose);
 
   useEffect(() => {
@@ -50,6 +53,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
   }
 
   const topInset = insets.top + SPACING.sm;
+  const bottomPadding = insets.bottom + SPACING.lg;
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -65,23 +69,39 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: footer ? footerHeight + SPACING.sm : bottomPadding },
+            ]}
+          >
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+            </View>
+            <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {footer ? (
+          // The sheet takes its height from the scroll content alone, so the footer overlaps its padding.
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 }
@@ -115,6 +135,13 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: SPACING.xs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
+  },
+  dialog: { flex: 1 },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.surface,
   },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   titleRow: {

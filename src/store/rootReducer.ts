@@ -7,7 +7,6 @@ import { connectionSlice } from './connection/slice';
 import { deckSlice } from './deck/slice';
 import { outboxSlice } from './outbox/slice';
 import { type MemberState, restoreMemberState, STORED_SLICE_NAMES } from './persistence/actions';
-import { plansSlice } from './plans/slice';
 import { clearCredentials, sessionSlice } from './session/slice';
 import { setupSlice } from './setup/slice';
 
@@ -18,7 +17,6 @@ const combinedReducer = combineSlices(
   connectionSlice,
   deckSlice,
   outboxSlice,
-  plansSlice,
   sessionSlice,
   setupSlice,
 );

@@ -1,7 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const plansSlice = createSlice({
-  name: 'plans',
-  initialState: { stored: {} },
-  reducers: {},
-});
