@@ -33,6 +33,7 @@ async def create_place(factory, **values):
         "lat": 35.658871,
         "lng": 139.701238,
         "source": "staff",
+        "edited_at": factory.clock.get_time() - timedelta(days=1),
     }
     return await factory.insert_row(Place(**defaults | values))
 

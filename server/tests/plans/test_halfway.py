@@ -7,6 +7,12 @@ from ippuku.locations.models import City, Place, Station
 from ippuku.locations.place_queries import find_halfway_station
 
 
+def has_place(station, points):
+    # A plain tuple keeps these millions of comparisons quick.
+    origin = Point(station.lat, station.lng)
+    return any(compute_distance_km(origin, point) <= 2 for point in points)
+
+
 def find_expected_station(first_station, second_station, *, stations_with_places):
     if compute_distance_km(first_station, second_station) > 60:
         return None
@@ -38,11 +44,7 @@ async def test_halfway_equals_brute_force_on_500_station_pairs(factory):
     async with factory.session_factory() as session:
         stations = (await session.scalars(select(Station).order_by(Station.id))).all()
         points = [Point(*row) for row in await session.execute(select(Place.lat, Place.lng))]
-        stations_with_places = [
-            station
-            for station in stations
-            if any(compute_distance_km(station, point) <= 2 for point in points)
-        ]
+        stations_with_places = [station for station in stations if has_place(station, points)]
         pairs = sample_station_pairs(stations, pair_count=500)
 
         actual_stations = [

@@ -1,6 +1,8 @@
 """The places that members are offered. A hidden place is never among them."""
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from functools import cache
+
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
@@ -17,7 +19,7 @@ MAX_HALFWAY_SEPARATION_KM = 60
 INTERCHANGE_TOLERANCE_KM = 0.5
 
 
-def is_offered_near(station: Station | type[Station]) -> ColumnElement[bool]:
+def is_offered_near(station: type[Station]) -> ColumnElement[bool]:
     return and_(
         ~Place.is_hidden,
         Place.lat.between(
@@ -30,21 +32,65 @@ def is_offered_near(station: Station | type[Station]) -> ColumnElement[bool]:
     )
 
 
-async def get_nearest_places(session: AsyncSession, *, station: Station) -> list[MeetingPlace]:
-    """Return the places nearest `station`, with only the nearest branch of a chain."""
-    distance_km = build_distance_km(station, Place.lat, Place.lng).label("distance_km")
+def has_places(station: type[Station]) -> ColumnElement[bool]:
+    return exists().where(is_offered_near(station)).correlate_except(Place)
+
+
+# Both statements are cached because building one takes longer than running it.
+@cache
+def build_nearest_places_statement() -> Select[Place]:
+    distance_km = build_distance_km(Station, Place.lat, Place.lng).label("distance_km")
     branches = (
         select(Place, distance_km)
         .ext(distinct_on(Place.search_key))
-        .where(is_offered_near(station))
+        .join_from(Station, Place, is_offered_near(Station))
+        .where(Station.id == bindparam("station_id"))
         .order_by(Place.search_key, distance_km, Place.id)
         .subquery()
     )
-    places = await session.scalars(
+    return (
         select(aliased(Place, branches))
         .order_by(branches.c.distance_km, branches.c.id)
         .limit(SUGGESTION_COUNT)
     )
+
+
+@cache
+def build_halfway_statement() -> Select[Station]:
+    first, second = aliased(Station), aliased(Station)
+    longer_km = func.greatest(
+        build_distance_km(first, Station.lat, Station.lng),
+        build_distance_km(second, Station.lat, Station.lng),
+    ).label("longer_km")
+    ranked = (
+        select(Station, longer_km)
+        .join_from(Station, first, first.id == bindparam("first_station_id"))
+        .join_from(Station, second, second.id == bindparam("second_station_id"))
+        .order_by(longer_km)
+        # This makes PostgreSQL sort first, and look for places only until one station has them.
+        .offset(0)
+        .subquery()
+    )
+    station = aliased(Station, ranked)
+    minimum_km = (
+        select(ranked.c.longer_km)
+        .where(has_places(station))
+        .order_by(ranked.c.longer_km)
+        .limit(1)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    return (
+        select(station)
+        .where(ranked.c.longer_km <= minimum_km + INTERCHANGE_TOLERANCE_KM, has_places(station))
+        .order_by(func.cardinality(station.lines).desc(), ranked.c.longer_km, station.id)
+        .limit(1)
+    )
+
+
+async def get_nearest_places(session: AsyncSession, *, station: Station) -> list[MeetingPlace]:
+    """Return the places nearest `station`, with only the nearest branch of a chain."""
+    places = await session.scalars(build_nearest_places_statement(), {"station_id": station.id})
     return [build_meeting_place(place, station=station) for place in places]
 
 
@@ -57,29 +103,8 @@ async def find_halfway_station(
     """
     if compute_distance_km(first_station, second_station) > MAX_HALFWAY_SEPARATION_KM:
         return None
-    longer_km = func.greatest(
-        build_distance_km(first_station, Station.lat, Station.lng),
-        build_distance_km(second_station, Station.lat, Station.lng),
-    ).label("longer_km")
-    # OFFSET 0 makes PostgreSQL sort first, so it looks for places only until one station has them.
-    ranked = select(Station, longer_km).order_by(longer_km).offset(0).subquery()
-    minimum_km = (
-        select(ranked.c.longer_km)
-        .where(has_places(aliased(Station, ranked)))
-        .order_by(ranked.c.longer_km)
-        .limit(1)
-        .scalar_subquery()
-    )
-    return await session.scalar(
-        select(Station)
-        .where(longer_km <= minimum_km + INTERCHANGE_TOLERANCE_KM, has_places(Station))
-        .order_by(func.cardinality(Station.lines).desc(), longer_km, Station.id)
-        .limit(1)
-    )
-
-
-def has_places(station: type[Station]) -> ColumnElement[bool]:
-    return exists().where(is_offered_near(station)).correlate_except(Place)
+    station_ids = {"first_station_id": first_station.id, "second_station_id": second_station.id}
+    return (await session.scalars(build_halfway_statement(), station_ids)).first()
 
 
 async def find_meeting_place(
