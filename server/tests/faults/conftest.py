@@ -1,13 +1,18 @@
 """Two `ippuku serve` processes and a Redis, each reached through a proxy that the test can cut."""
 
-import asyncio
 import sys
 from contextlib import AsyncExitStack
 from pathlib import Path
 
 import pytest
 
-from dev.processes import build_environment, find_free_port, run_process, run_redis_server
+from dev.processes import (
+    build_environment,
+    find_free_port,
+    run_process,
+    run_redis_server,
+    wait_until_listening,
+)
 from tests.faults.tcp_proxy import TcpProxy
 
 SERVER_COUNT = 2
@@ -25,21 +30,11 @@ class ServerProcess:
         self._process = await self._stack.enter_async_context(
             run_process(*command, env=self._environment)
         )
-        while not await self._is_listening():
-            assert self._process.returncode is None, "ippuku serve exited during startup"
-            await asyncio.sleep(0.1)
+        await wait_until_listening(self._process, self.port)
 
     async def kill_process(self):
         self._process.kill()
         await self._process.wait()
-
-    async def _is_listening(self):
-        try:
-            _, writer = await asyncio.open_connection("127.0.0.1", self.port)
-        except OSError:
-            return False
-        writer.close()
-        return True
 
 
 @pytest.fixture

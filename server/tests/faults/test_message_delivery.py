@@ -41,7 +41,6 @@ async def chat_clients(factory, servers):
 
 @pytest.fixture
 def faults(servers, database_proxy, redis_proxy):
-    """The last fault loses events that no later message would reveal as a gap."""
     first_server, second_server = servers
     return [
         partial(first_server.proxy.cause_outage, 0),

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { SPACING } from '@/theme';
 
-const BENEFITS = ['Unlimited matchas and treats', 'See who wants a matcha with you'];
+const UNLIMITED_BENEFITS = ['Unlimited matchas and treats', 'See who wants a matcha with you'];
+const PACK_BENEFITS = ['20 more matchas or treats', 'Used after your free ones each day'];
 
-export function BenefitList(): ReactNode {
+export function BenefitList({ isPack = false }: { isPack?: boolean }): ReactNode {
   return (
     <View style={styles.list}>
-      {BENEFITS.map((benefit) => (
+      {(isPack ? PACK_BENEFITS : UNLIMITED_BENEFITS).map((benefit) => (
         <View key={benefit} style={styles.row}>
           <Icon name="checkmark-circle" size={20} color="matcha" />
           <Text style={styles.text}>{benefit}</Text>

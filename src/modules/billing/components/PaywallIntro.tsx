@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TeaBowl, Text } from '@/components';
 import { useNow } from '@/modules/shared/hooks/useNow';
@@ -9,20 +9,20 @@ import type { PaywallTrigger } from '@/types/navigation';
 
 import { describeAccess, describeReset } from '../accessText';
 import { BenefitList } from './BenefitList';
+import { useIsTallScreen } from '../hooks/useIsTallScreen';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
-/** On a shorter phone, the logo would push the products out of view. */
-const MIN_HEIGHT_FOR_LOGO = 720;
 
 interface PaywallIntroProps {
   trigger: PaywallTrigger;
   allowance: AllowanceStatus;
+  isPackSelected?: boolean;
 }
 
-export function PaywallIntro({ trigger, allowance }: PaywallIntroProps): ReactNode {
+export function PaywallIntro({ trigger, allowance, isPackSelected }: PaywallIntroProps): ReactNode {
   const styles = useStyles();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const isTall = useIsTallScreen();
 
   return (
     <View style={styles.intro}>
@@ -37,7 +37,7 @@ export function PaywallIntro({ trigger, allowance }: PaywallIntroProps): ReactNo
       <Text color="textSecondary" align="center" style={styles.subtitle}>
         {allowance.access ? describeAccess(allowance.access) : describeReset(allowance, now)}
       </Text>
-      <BenefitList />
+      <BenefitList isPack={isPackSelected} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { useAppSelector } from '@/store/hooks';
 import { RADIUS, SPACING } from '@/theme';
 import type { PaywallTrigger } from '@/types/navigation';
 
+import { useIsTallScreen } from '../hooks/useIsTallScreen';
 import type { PurchaseFlow } from '../hooks/usePurchaseFlow';
 import { useStoreProducts } from '../hooks/useStoreProducts';
 import { PRODUCT_TEXTS, selectOfferedProducts } from '../products';
@@ -26,6 +27,7 @@ interface ProductOfferProps {
 
 export function ProductOffer({ billing, flow, trigger, allowance }: ProductOfferProps): ReactNode {
   const isOnline = useIsOnline();
+  const isTall = useIsTallScreen();
   const unconfirmedReceipts = useAppSelector(selectReceipts);
   const { products, hasFailed, retry } = useStoreProducts(billing);
   const [selectedId, setSelectedId] = useState<ProductId | null>(null);
@@ -65,14 +67,18 @@ export function ProductOffer({ billing, flow, trigger, allowance }: ProductOffer
             onPress={() => flow.purchaseProduct(billing, selected.id)}
           />
         )}
-        <InviteButton />
+        {isTall && <InviteButton />}
       </View>
     </>
   );
 
   return (
     <PaywallLayout headerAction={restoreButton} footer={footer}>
-      <PaywallIntro trigger={trigger} allowance={allowance} />
+      <PaywallIntro
+        trigger={trigger}
+        allowance={allowance}
+        isPackSelected={selected?.id === 'matcha_pack'}
+      />
       {offers.length > 0 && (
         <View role="radiogroup" aria-label="Products" style={styles.list}>
           {offers.map(({ id, price }) => (
@@ -97,6 +103,7 @@ export function ProductOffer({ billing, flow, trigger, allowance }: ProductOffer
         />
       )}
       {!products && !hasFailed && <ProductSkeleton />}
+      {!isTall && <InviteButton />}
     </PaywallLayout>
   );
 }

@@ -78,7 +78,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
         <Row
           icon="sparkles"
           label="Bonus matchas"
-          description={access ? 'Kept while you’re unlimited' : 'Used once today’s run out'}
+          description={access ? 'Kept while you’re unlimited' : 'Used after your free ones'}
           value={String(bonusBalance)}
         />
       </RowGroup>

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import { buyProduct, openPaywall, openSubscription } from '../pages/billing';
+import { defineScenes, failRequests, type Fixtures, goOffline } from '../support';
+
+/** Returns the steps that open a free member's Paywall, run `act`, and wait for `text`. */
+function reachPaywallState(act: (page: Page) => Promise<unknown>, text: string) {
+  return async ({ server, openApp }: Fixtures): Promise<Page> => {
+    const member = await server.createMember();
+    await server.setAllowance(member, { used: 3, bonusBalance: 5 });
+    const page = await openApp(member);
+    await openPaywall(page);
+    await act(page);
+    await page.getByText(text).waitFor();
+    return page;
+  };
+}
+
+defineScenes('billing', {
+  'paywall, daily limit': async ({ server, openApp }) => {
+    const tom = await server.createMember({ firstName: 'Tom' });
+    await server.createMember({ firstName: 'Amara' });
+    await server.setAllowance(tom, { used: 10 });
+    const page = await openApp(tom);
+    await page.getByRole('button', { name: /^Amara, / }).waitFor();
+    await page.getByRole('button', { name: 'Matcha', exact: true }).click();
+    await page.getByRole('radio').first().waitFor();
+    return page;
+  },
+  'paywall, renewal terms': reachPaywallState(
+    (page) => page.getByRole('radio', { name: 'Monthly subscription' }).click(),
+    'Renews at',
+  ),
+  'paywall, failed': reachPaywallState(
+    (page) => buyProduct(page, 'Week unlimited', 'failure'),
+    'didn’t go through',
+  ),
+  'paywall, pending': reachPaywallState(
+    (page) => buyProduct(page, 'Month unlimited', 'pending'),
+    'payment is pending',
+  ),
+  'paywall, unconfirmed': reachPaywallState(async (page) => {
+    await failRequests(page, '**/api/purchases');
+    await buyProduct(page, 'Matcha pack');
+  }, 'purchase is saved'),
+  'paywall, nothing to restore': reachPaywallState(
+    (page) => page.getByRole('button', { name: 'Restore' }).click(),
+    'nothing to restore',
+  ),
+  'paywall, offline': reachPaywallState(goOffline, 'Purchases need a connection'),
+  'paywall, success': reachPaywallState((page) => buyProduct(page, 'Week unlimited'), 'all set'),
+  'subscription, free': async ({ server, openApp }) => {
+    const member = await server.createMember();
+    await server.setAllowance(member, { used: 3, bonusBalance: 5 });
+    const page = await openApp(member);
+    await openSubscription(page);
+    await page.getByText('7 of 10').waitFor();
+    return page;
+  },
+  'subscription, renewing': async ({ server, openApp }) => {
+    const member = await server.createMember();
+    await server.createEntitlement(member, { kind: 'invite_trial' });
+    const page = await openApp(member);
+    await openSubscription(page);
+    await page.getByRole('button', { name: 'Add more days' }).click();
+    await buyProduct(page, 'Monthly subscription');
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await page.getByText('Manage subscription').waitFor();
+    return page;
+  },
+});
