@@ -17,3 +17,8 @@ def test_error_names_the_variable_without_its_value(settings):
     description = describe_settings_error(caught.value)
     assert "SECRET_KEY" in description
     assert "hunter2" not in description
+
+
+def test_database_url_of_another_system_is_rejected(settings):
+    with pytest.raises(ValidationError, match="must start with postgresql://"):
+        Settings(**dict(settings) | {"database_url": "mysql://db.test/ippuku"})

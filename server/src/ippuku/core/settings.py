@@ -1,5 +1,6 @@
 """Server settings, read from environment variables of the same name."""
 
+import re
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
@@ -21,6 +22,12 @@ def split_on_commas(value: object) -> object:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def require_postgresql_scheme(url: SecretStr) -> SecretStr:
+    if not re.match(r"postgres(ql)?(\+psycopg)?://", url.get_secret_value()):
+        raise ValueError("must start with postgresql://")
+    return url
+
+
 def remove_trailing_slash(url: str) -> str:
     return url.removesuffix("/")
 
@@ -34,7 +41,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: SecretStr
+    database_url: Annotated[SecretStr, AfterValidator(require_postgresql_scheme)]
     database_pool_size: int = 10
     database_pool_timeout_seconds: float = 5
     database_statement_timeout_seconds: float = 10
