@@ -43,10 +43,11 @@ function sendMessage(
 
 /** Sends the outbox in order, one message at a time, for as long as the socket is connected. */
 export function registerOutboxListeners(startListening: StartListening): void {
+  let isSending = false;
   startListening({
-    predicate: (_, state) => selectSendableMessage(state) !== undefined,
-    effect: async (_, { condition, dispatch, getState, subscribe, unsubscribe }) => {
-      unsubscribe();
+    predicate: (_, state) => !isSending && selectSendableMessage(state) !== undefined,
+    effect: async (_, { condition, dispatch, getState }) => {
+      isSending = true;
       try {
         let retryCount = 0;
         let message: OutboxMessage | undefined;
@@ -58,7 +59,7 @@ export function registerOutboxListeners(startListening: StartListening): void {
           }
         }
       } finally {
-        subscribe();
+        isSending = false;
       }
     },
   });
