@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { expect, type TestServer } from '../support';
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function expectHeading(page: Page, name: string): Promise<void> {
+  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function showNextSlide(page: Page, title: string): Promise<void> {
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
+}
+
+export async function requestCode(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await pressButton(page, 'Email me a code');
+  await expectHeading(page, 'Check your email');
+}
+
+export async function signIn(page: Page, server: TestServer, email: string): Promise<void> {
+  await requestCode(page, email);
+  await page.getByLabel('6-digit code').fill(await server.getEmailCode(email));
+}
+
+/** Types `digits` as DDMMYYYY. The focus moves from field to field by itself. */
+export async function submitBirthDate(page: Page, digits: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Day' }).pressSequentially(digits);
+  await pressButton(page, 'Continue');
+}
+
+export async function openYouTab(page: Page): Promise<void> {
+  await page.getByLabel('You', { exact: true }).click();
+  await expectHeading(page, 'You');
+}
+
+export async function requestDeletionCode(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email address').fill(email);
+  await pressButton(page, 'Email me a code');
+  await expectHeading(page, 'Enter your code');
+}
