@@ -36,7 +36,7 @@ async function completeSetup(page: Page): Promise<void> {
 
 test('acceptance 1: the tutorial shows on first open and never after Done', async ({ openApp }) => {
   const page = await openApp(null);
-  await expectHeading(page, 'Meet other newcomers');
+  await expectHeading(page, 'Find your people');
   await showNextSlide(page, 'Swipe up: my treat');
   await showNextSlide(page, 'Make a plan');
   await pressButton(page, 'Done');
@@ -45,7 +45,7 @@ test('acceptance 1: the tutorial shows on first open and never after Done', asyn
   await page.reload();
 
   await expectHeading(page, 'Ippuku');
-  await expect(page.getByText('Meet other newcomers')).toHaveCount(0);
+  await expect(page.getByText('Find your people')).toHaveCount(0);
 });
 
 test('acceptance 2: a 17-year-old is blocked and cannot reach the deck', async ({

@@ -53,7 +53,7 @@ async function openYou({ server, openApp }: Fixtures, ...buttonNames: (string | 
 defineScenes('onboarding', {
   'tutorial 1': async ({ openApp }) => {
     const page = await openApp(null);
-    await expectHeading(page, 'Meet other newcomers');
+    await expectHeading(page, 'Find your people');
     return page;
   },
   'tutorial 2': async ({ openApp }) => {

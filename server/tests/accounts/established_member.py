@@ -1,12 +1,10 @@
 """A member who joined through the API and has rows in most tables."""
 
-import io
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 import httpx
-from PIL import Image
 from sqlalchemy import select
 
 from ippuku.billing.models import Allowance
@@ -15,6 +13,7 @@ from ippuku.matches.models import Match
 from ippuku.plans.models import Drink, Plan, PlanState
 from ippuku.users.models import User
 from tests.auth.email_sign_in import sign_in
+from tests.photos.images import upload_photo
 
 FIRST_NAME = "Wilhelmina"
 BIO = "Collects ticket stubs"
@@ -31,15 +30,6 @@ class EstablishedMember:
     photo_id: UUID
 
 
-async def upload_photo(client):
-    buffer = io.BytesIO()
-    Image.new("RGB", (600, 800), "green").save(buffer, "JPEG")
-    response = await client.post(
-        "/api/photos", content=buffer.getvalue(), headers={"Content-Type": "image/jpeg"}
-    )
-    return response.raise_for_status().json()["id"]
-
-
 async def complete_setup(client, **fields):
     await client.put("/api/me/birth-date", json={"birthDate": BIRTH_DATE})
     profile = {
@@ -48,7 +38,7 @@ async def complete_setup(client, **fields):
         "reason": "studying",
         "departureDate": DEPARTURE_DATE,
         "bio": BIO,
-        "photoIds": [await upload_photo(client)],
+        "photoIds": [(await upload_photo(client))["id"]],
         "stationId": "tokyo-shibuya",
     }
     return await client.post("/api/me/profile", json=profile | fields)

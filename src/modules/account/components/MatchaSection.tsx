@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Row, RowGroup, Text } from '@/components';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import { useGetInviteQuery, useListCouponsQuery } from '@/store/codes/api';
 import { SPACING } from '@/theme';
+
+const MIN_FIGURE_WIDTH = 88;
 
 /** The member's figures, and the rows that lead to more matchas. The rows work without data. */
 export function MatchaSection(): ReactNode {
@@ -55,8 +57,9 @@ export function MatchaSection(): ReactNode {
 }
 
 function Figure({ value = '–', label }: { value?: number | string; label: string }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible style={styles.figure}>
+    <Card accessible style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}>
       <Text variant="heading">{value}</Text>
       <Text variant="small" color="textSecondary">
         {label}
@@ -67,5 +70,10 @@ function Figure({ value = '–', label }: { value?: number | string; label: stri
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, padding: SPACING.md },
+  figure: {
+    flexGrow: 1,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
 });

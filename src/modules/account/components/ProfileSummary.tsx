@@ -20,7 +20,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
         <Avatar photo={profile.photos[0]} size={AVATAR_SIZE} />
       </Touchable>
       <View style={styles.details}>
-        <Text variant="heading">{`${profile.firstName}, ${profile.age}`}</Text>
+        <Text variant="heading" numberOfLines={2}>{`${profile.firstName}, ${profile.age}`}</Text>
         <Text variant="small" color="textSecondary">
           {`${REASON_LABELS[profile.reason]} · ${profile.station.name}`}
         </Text>

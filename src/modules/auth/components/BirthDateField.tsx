@@ -42,7 +42,6 @@ export function BirthDateField({ fields, onChange, onSubmit }: BirthDateFieldPro
               onSubmitEditing={onSubmit}
               autoFocus={index === 0}
               inputMode="numeric"
-              selectTextOnFocus
               style={styles.input}
             />
           </View>

@@ -55,10 +55,10 @@ const useStyles = createThemedStyles((colors) => ({
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
     flex: 1,
-    minHeight: 62,
+    minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.small,
     borderWidth: 2,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components';
+import { Button, Text } from '@/components';
 import { useNow } from '@/modules/shared/hooks/useNow';
+import { SPACING } from '@/theme';
 
 // Mail can take a while to arrive, and an address gets only five codes an hour.
 const RESEND_DELAY_SECONDS = 30;
@@ -17,12 +19,14 @@ export function ResendCodeButton({ onResend }: { onResend: () => Promise<boolean
     if (await onResend()) setSentAt(Date.now());
   }
 
+  if (remainingSeconds <= 0) {
+    return <Button label="Send a new code" variant="plain" onPress={resendCode} />;
+  }
   return (
-    <Button
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      variant="plain"
-      isDisabled={remainingSeconds > 0}
-      onPress={resendCode}
-    />
+    <Text variant="small" color="textSecondary" align="center" style={styles.countdown}>
+      {`You can ask for a new code in ${remainingSeconds} s`}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: SPACING.lg } });

@@ -20,8 +20,8 @@ import { TreatArtwork } from '../components/TreatArtwork';
 const SLIDES = [
   {
     artwork: <SwipeArtwork />,
-    title: 'Meet other newcomers',
-    text: 'Swipe right to send a matcha, left to pass. If you both say yes, you can chat.',
+    title: 'Find your people',
+    text: 'Swipe right to send another newcomer a matcha. Swipe left to pass.',
   },
   {
     artwork: <TreatArtwork />,
