@@ -33,6 +33,8 @@ export function useBottomInset(): number {
 interface ScrollScreenProps extends ScreenProps {
   /** The main action, which stays above the home indicator and the keyboard. */
   footer?: ReactNode;
+  /** The height below the focused field that must also stay above the keyboard. */
+  keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ interface ScrollScreenProps extends ScreenProps {
 export function ScrollScreen({
   header,
   footer,
+  keyboardClearance = 0,
   contentStyle,
   children,
 }: ScrollScreenProps): ReactNode {
@@ -51,7 +54,7 @@ export function ScrollScreen({
     <Screen header={header}>
       <KeyboardAwareScrollView
         tabIndex={0}
-        bottomOffset={footerHeight + SPACING.xl}
+        bottomOffset={footerHeight + keyboardClearance + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
