@@ -18,9 +18,8 @@ NOTICE_COOKIE = "console_notice"
 def format_duration(duration: timedelta) -> str:
     hours, minutes = divmod(max(duration // timedelta(minutes=1), 0), 60)
     days, hours = divmod(hours, 24)
-    if days:
-        return f"{days} d {hours} h"
-    return f"{hours} h {minutes} min" if hours else f"{minutes} min"
+    parts = [(days, "d"), (hours, "h")] if days else [(hours, "h"), (minutes, "min")]
+    return " ".join(f"{count} {unit}" for count, unit in parts if count) or "under 1 min"
 
 
 renderer = PageRenderer("ippuku.console")

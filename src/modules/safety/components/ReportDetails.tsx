@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorNotice, IconTile, OptionRow, Text, TextField } from '@/components';
+import { Button, IconTile, OptionRow, Text, TextField } from '@/components';
 import { SPACING } from '@/theme';
 
 import { MAX_NOTE_LENGTH, type ReportValues } from '../hooks/useReportForm';
@@ -13,16 +13,9 @@ interface ReportDetailsProps {
   option: ReportReasonOption;
   name: string;
   canBlock: boolean;
-  isOnline: boolean;
 }
 
-export function ReportDetails({
-  form,
-  option,
-  name,
-  canBlock,
-  isOnline,
-}: ReportDetailsProps): ReactNode {
+export function ReportDetails({ form, option, name, canBlock }: ReportDetailsProps): ReactNode {
   const { note, shouldBlock } = form.values;
 
   function clearReason(): void {
@@ -63,14 +56,6 @@ export function ReportDetails({
           onPress={() => form.setFieldValue('shouldBlock', !shouldBlock)}
         />
       )}
-      <ErrorNotice text={isOnline ? form.status : null} />
-      <Button
-        variant="danger"
-        label="Send report"
-        isLoading={form.isSubmitting}
-        isDisabled={!isOnline}
-        onPress={form.submitForm}
-      />
     </>
   );
 }

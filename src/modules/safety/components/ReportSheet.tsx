@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Notice, Row, Sheet, Text, useShowToast } from '@/components';
+import { Button, ErrorNotice, Notice, Row, Sheet, Text, useShowToast } from '@/components';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 
 import { useReportForm } from '../hooks/useReportForm';
 import type { SafetyOverlayProps } from '../overlayProps';
 import { REPORT_REASON_OPTIONS } from '../reportReasons';
 import { ReportDetails } from './ReportDetails';
+
+const OFFLINE_NOTICE = (
+  <Notice icon="cloud-offline" tone="treat" text="Reporting needs a connection." />
+);
 
 interface ReportSheetProps extends SafetyOverlayProps {
   /** Omits the offer to block. */
@@ -34,23 +38,25 @@ export function ReportSheet({
   const name = firstName ?? 'this person';
   const selectedOption = REPORT_REASON_OPTIONS.find(({ reason }) => reason === form.values.reason);
 
+  const footer = selectedOption ? (
+    <>
+      {isOnline ? <ErrorNotice text={form.status} /> : OFFLINE_NOTICE}
+      <Button
+        variant="danger"
+        label="Send report"
+        isLoading={form.isSubmitting}
+        isDisabled={!isOnline}
+        onPress={form.submitForm}
+      />
+    </>
+  ) : (
+    !isOnline && OFFLINE_NOTICE
+  );
+
   return (
-    <Sheet isOpen={isOpen} title={`Report ${name}`} onClose={onClose}>
-      {!isOnline && (
-        <Notice
-          icon="cloud-offline"
-          tone="treat"
-          text="Reporting needs a connection. You can send this when you’re back online."
-        />
-      )}
+    <Sheet isOpen={isOpen} title={`Report ${name}`} footer={footer} onClose={onClose}>
       {selectedOption ? (
-        <ReportDetails
-          form={form}
-          option={selectedOption}
-          name={name}
-          canBlock={!isBlocked}
-          isOnline={isOnline}
-        />
+        <ReportDetails form={form} option={selectedOption} name={name} canBlock={!isBlocked} />
       ) : (
         <View>
           <Text color="textSecondary">What’s wrong? We never say who reported them.</Text>

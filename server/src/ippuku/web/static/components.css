@@ -57,6 +57,7 @@
 
 .button.secondary {
   background: var(--highlight);
+  box-shadow: inset 0 0 0 1px var(--border);
   color: var(--primary);
 }
 
@@ -71,6 +72,7 @@
 
 .button.danger.secondary {
   background: var(--danger-surface);
+  box-shadow: none;
   color: var(--danger);
 }
 
@@ -91,6 +93,7 @@
   color: var(--primary);
   font-size: 0.8125rem;
   font-weight: 700;
+  vertical-align: middle;
   white-space: nowrap;
 }
 
@@ -141,6 +144,17 @@
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+
+.field :focus-visible {
+  outline-width: 2px;
+  outline-offset: -1px;
+}
+
+.field select {
+  padding-right: 40px;
+  background: var(--surface) url('chevron-down.svg') right 14px center / 14px no-repeat;
+  appearance: none;
 }
 
 .field textarea {

@@ -175,20 +175,36 @@ td a:not(.button, :hover) {
   }
 
   .sidebar-content {
+    flex-flow: row wrap;
+    justify-content: space-between;
     gap: 8px;
     height: auto;
-    padding: 12px;
+    padding: 12px 8px 8px;
   }
 
-  .sidebar nav,
-  .sidebar form {
+  .sidebar nav {
     display: flex;
-    flex-wrap: wrap;
-    align-items: center;
+    gap: 0;
+    order: 1;
+    width: 100%;
   }
 
-  .nav-link {
+  .sidebar nav .nav-link {
+    flex: auto;
+    flex-direction: column;
+    gap: 2px;
     width: auto;
+    padding: 8px 4px;
+    font-size: 0.8125rem;
+  }
+
+  .sidebar form p {
+    display: none;
+  }
+
+  .filters .field {
+    flex: 1;
+    min-width: 130px;
   }
 
   .console > main {

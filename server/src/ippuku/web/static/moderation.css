@@ -7,6 +7,12 @@
   gap: 16px;
 }
 
+/* The decision stays in view beside a long chat. */
+.columns > :last-child {
+  position: sticky;
+  top: 16px;
+}
+
 .columns .card {
   gap: 12px;
 }
@@ -39,6 +45,7 @@
 }
 
 .pinned h2 {
+  flex-wrap: nowrap;
   gap: 8px;
   color: var(--treat);
 }
@@ -96,7 +103,7 @@ blockquote {
 
 .photo-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(120px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(120px, 45%), 1fr));
   gap: 12px;
   padding: 0;
   border: 0;

@@ -9,7 +9,7 @@
 <header class="page-header">
   <div>
     <h1>Reports</h1>
-    <p class="muted">{{ open_count }}{{ "+" if open_count == max_open_count else "" }} waiting, oldest first. Times are Japan time.</p>
+    <p class="muted">{{ open_count or "None" }}{{ "+" if open_count == max_open_count else "" }} waiting. Oldest first, in Japan time.</p>
   </div>
   {% if is_open_queue and reports %}
   <a class="button matcha" href="/console/reports/{{ reports[0].id }}{{ report_query }}">Start reviewing {{ icon("chevron-forward") }}</a>
