@@ -1,9 +1,11 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { test as baseTest, expect } from '@playwright/test';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
 import { storeSession } from './appStorage';
 import { LAPTOP } from './devices';
 import { installSocketProxy } from './network';
+import { installPageClock } from './pageClock';
 import { collectPageErrors } from './pageErrors';
 import { type Account, type Staff, TestServer } from './server';
 import { type ServerProcess, startServerProcess } from './serverProcess';
@@ -86,7 +88,7 @@ export const test = baseTest.extend<Fixtures & InternalFixtures, { serverProcess
       const context = await browser.newContext(options);
       contexts.push(context);
       collectPageErrors(context, errors);
-      await context.clock.install({ time: clock.getTime() });
+      await installPageClock(context, clock.getTime());
       return context;
     });
     expect(errors, 'console errors and uncaught exceptions').toEqual([]);
@@ -95,7 +97,8 @@ export const test = baseTest.extend<Fixtures & InternalFixtures, { serverProcess
   openApp: async ({ createContext }, provide) => {
     await provide(async (account, { path = '/', beforeLoad, ...contextOptions } = {}) => {
       const context = await createContext({
-        permissions: ['clipboard-read', 'clipboard-write'],
+        // Chromium treats a page that `goOffline` served as remote, and guards loopback from it.
+        permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
         ...contextOptions,
       });
       const page = await context.newPage();
