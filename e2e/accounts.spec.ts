@@ -164,6 +164,8 @@ test('meeting: export downloads one archive with the data and photos', async ({
   const page = await openApp(await server.createMember({ firstName: 'Tom' }));
   await openYouTab(page);
   await pressButton(page, 'Download my data');
+  // With the header that openApp sets, every navigation would load the app again.
+  await page.setExtraHTTPHeaders({});
 
   const downloadEvent = page.waitForEvent('download');
   await pressButton(page, 'Download');

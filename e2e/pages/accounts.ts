@@ -33,7 +33,7 @@ export async function submitBirthDate(page: Page, digits: string): Promise<void>
 }
 
 export async function openYouTab(page: Page): Promise<void> {
-  await page.getByLabel('You', { exact: true }).click();
+  await page.getByRole('tab', { name: 'You' }).click();
   await expectHeading(page, 'You');
 }
 

@@ -8,7 +8,7 @@ import { getErrorText } from '@/modules/shared/errorText';
 import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import { useSendSignInCodeMutation } from '@/store/account/api';
 import { useAppSelector } from '@/store/hooks';
-import { SPACING } from '@/theme';
+import { SIZE, SPACING } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AppleSignInButton } from '../components/AppleSignInButton';
@@ -41,7 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   });
 
   return (
-    <ScrollScreen>
+    <ScrollScreen keyboardClearance={SIZE.control + SPACING.xl}>
       <View style={styles.brand}>
         <Brand caption="New in Japan? Let’s get a matcha." />
       </View>
