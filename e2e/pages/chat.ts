@@ -1,0 +1,52 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Member, Row, TestServer } from '../support';
+
+export interface Chat {
+  tom: Member;
+  amara: Member;
+  match: Row;
+}
+
+export async function createChat(server: TestServer): Promise<Chat> {
+  const tom = await server.createMember({ firstName: 'Tom' });
+  const amara = await server.createMember({
+    firstName: 'Amara',
+    daysLeft: 12,
+    stationId: 'tokyo-shimo-kitazawa',
+  });
+  return { tom, amara, match: await server.createMatch(tom, amara, { minutesAgo: 60 }) };
+}
+
+export async function openChats(page: Page): Promise<Page> {
+  await page.getByRole('tab', { name: /Chats/ }).click();
+  return page;
+}
+
+/** `name` starts the accessible name of a conversation or a new match. */
+export async function openChat(page: Page, name: string): Promise<Page> {
+  await openChats(page);
+  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  await page.getByRole('button', { name: 'Chat menu' }).waitFor();
+  return page;
+}
+
+export function getComposer(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Message' });
+}
+
+/** Newest first. */
+export function getMessages(page: Page): Locator {
+  return page.getByRole('log').getByRole('group');
+}
+
+export async function sendMessage(page: Page, text: string): Promise<void> {
+  await getComposer(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+export async function openUnmatchDialog(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Chat menu' }).click();
+  await page.getByRole('button', { name: 'Unmatch' }).click();
+  await page.getByRole('heading', { name: /^Unmatch .+\?$/ }).waitFor();
+}
