@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 import type { AllowanceStatus, DeckPage } from '@/store/api/generatedApi';
 
 import { buyProduct, finishPurchase, openPaywall, startPurchase } from './pages/billing';
-import { expect, goOffline, type Member, restoreNetwork, test, type TestServer } from './support';
+import {
+  expect,
+  makeServerUnreachable,
+  type Member,
+  restoreNetwork,
+  test,
+  type TestServer,
+} from './support';
 
 function fetchAllowance(server: TestServer, member: Member): Promise<AllowanceStatus> {
   return server.callApi(member, 'GET', '/api/allowance');
@@ -108,7 +115,7 @@ test('billing: a receipt survives a lost connection and a restart', async ({ ser
   const page = await openApp(tom);
   await openPaywall(page);
   await startPurchase(page, 'Matcha pack');
-  await goOffline(page);
+  await makeServerUnreachable(page);
   await finishPurchase(page, 'success');
   await page.getByText('Your purchase is saved.').waitFor();
   // Without the fake store's history, only the app's own copy of the receipt is left.
