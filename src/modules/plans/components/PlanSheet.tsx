@@ -42,7 +42,22 @@ export function PlanSheet({
   const isOnline = useIsOnline();
 
   return (
-    <Sheet isOpen={isOpen} title={`Make a plan with ${otherProfile.firstName}`} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={`Make a plan with ${otherProfile.firstName}`}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice text={form.status} />
+          <Button
+            label="Send plan"
+            variant="matcha"
+            isDisabled={!isOnline || hasOpenProposal}
+            onPress={async () => form.submitForm()}
+          />
+        </>
+      }
+    >
       {!isOnline && <Notice icon="cloud-offline" text="Sending a plan needs a connection." />}
       {hasOpenProposal && isOpen && !form.isSubmitting && (
         <Notice icon="time" tone="treat" text={PLAN_ERROR_TEXTS.plan_already_open} />
@@ -61,13 +76,6 @@ export function PlanSheet({
           onChange={(drink) => form.setFieldValue('drink', drink)}
         />
       </Section>
-      <ErrorNotice text={form.status} />
-      <Button
-        label="Send plan"
-        variant="matcha"
-        isDisabled={!isOnline || hasOpenProposal}
-        onPress={async () => form.submitForm()}
-      />
     </Sheet>
   );
 }

@@ -1,0 +1,205 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '@test/factories';
+import { buildMatch } from '@test/factories/chat';
+import { buildPlace, buildPlan } from '@test/factories/plans';
+import { advanceTime } from '@test/renderApp';
+import { renderPlanChat } from '@test/renderPlanApp';
+
+async function renderSheet(...options: Parameters<typeof renderPlanChat>) {
+  const app = await renderPlanChat(...options);
+  await app.user.press(screen.getByRole('button', { name: 'Make plan' }));
+  return {
+    ...app,
+    choose: (name: string | RegExp) => app.user.press(screen.getByRole('radio', { name })),
+    typePlace: (text: string) => app.user.paste(screen.getByLabelText('Somewhere else'), text),
+    async sendPlan() {
+      await app.user.press(screen.getByRole('button', { name: 'Send plan' }));
+      await advanceTime();
+      return app.server.getRequests('proposePlan').at(-1)?.body;
+    },
+  };
+}
+
+describe('sending', () => {
+  test('sends the chosen place, Japan time and drink', async () => {
+    const { choose, sendPlan } = await renderSheet();
+
+    for (const name of [/Hoshino Coffee/, 'Sat 16', '19:00', 'Coffee']) await choose(name);
+
+    expect(await sendPlan()).toEqual({
+      placeId: 'place-hoshino',
+      stationId: 'tokyo-shibuya',
+      startsAt: '2027-01-16T10:00:00.000Z',
+      drink: 'coffee',
+    });
+  });
+
+  test('closes the sheet', async () => {
+    const { choose, sendPlan } = await renderSheet();
+    await choose(/Hoshino Coffee/);
+
+    await sendPlan();
+
+    expect(screen.queryByText('Make a plan with Amara')).toBeNull();
+  });
+
+  test('is disabled offline', async () => {
+    const { setOnline } = await renderSheet();
+
+    await setOnline(false);
+
+    expect(screen.getByText('Sending a plan needs a connection.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send plan' })).toBeDisabled();
+  });
+
+  test('is disabled while a proposal is open', async () => {
+    await renderSheet([buildPlan()]);
+
+    expect(screen.getByText(/still waiting for an answer/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send plan' })).toBeDisabled();
+  });
+
+  test('keeps the draft after a failure', async () => {
+    const { server, typePlace, sendPlan } = await renderSheet();
+    server.setError('proposePlan', 503, 'service_unavailable');
+    await typePlace('Yoyogi Park');
+
+    await sendPlan();
+
+    expect(screen.getByText(/^Ippuku is having trouble/)).toBeVisible();
+    expect(screen.getByRole('radio', { name: /Yoyogi Park/ })).toBeChecked();
+  });
+
+  test('a declined plan prefills the next proposal', async () => {
+    const { user, server } = await renderPlanChat([
+      buildPlan({ state: 'declined', drink: 'coffee' }),
+    ]);
+
+    await user.press(screen.getByRole('button', { name: 'Suggest another time' }));
+    await user.press(screen.getByRole('radio', { name: '17:00' }));
+    await user.press(screen.getByRole('button', { name: 'Send plan' }));
+    await advanceTime();
+
+    expect(server.getRequests('proposePlan')[0].body).toMatchObject({
+      placeId: 'place-hoshino',
+      startsAt: '2027-01-16T08:00:00.000Z',
+      drink: 'coffee',
+    });
+  });
+});
+
+describe('the place', () => {
+  test('another area needs no request', async () => {
+    const { user, server } = await renderSheet();
+    server.setUnresponsive('getPlaceSuggestions');
+
+    await user.press(screen.getByRole('tab', { name: 'Halfway' }));
+
+    expect(screen.getByText('Café · 2 min from Shinjuku')).toBeVisible();
+  });
+
+  test('Halfway is not offered for distant stations', async () => {
+    await renderSheet([], {
+      getPlaceSuggestions: () => ({ nearMe: [], halfway: null, nearOther: [] }),
+    });
+
+    expect(screen.getAllByRole('tab', { name: /^(Near|Halfway)/ })).toHaveLength(2);
+  });
+
+  test('the chosen place stays visible in another area', async () => {
+    const { user, choose } = await renderSheet();
+    await choose(/Hoshino Coffee/);
+
+    await user.press(screen.getByRole('tab', { name: 'Near Amara' }));
+
+    expect(screen.getByRole('radio', { name: /Hoshino Coffee/ })).toBeChecked();
+  });
+
+  test('a search result can be chosen', async () => {
+    const { typePlace, choose, sendPlan } = await renderSheet([], {
+      searchPlaces: () => [buildPlace({ id: 'place-fuglen', name: 'Fuglen' })],
+    });
+    await typePlace('fug');
+    await advanceTime();
+    await advanceTime();
+
+    await choose(/Fuglen/);
+
+    expect(await sendPlan()).toMatchObject({ placeId: 'place-fuglen' });
+  });
+
+  test('typed text replaces a chosen place', async () => {
+    const { typePlace, choose, sendPlan } = await renderSheet();
+    await choose(/Hoshino Coffee/);
+
+    await typePlace(' Yoyogi Park ');
+
+    expect(await sendPlan()).toMatchObject({ placeText: 'Yoyogi Park' });
+  });
+
+  test('typed text survives closing the sheet', async () => {
+    const { user, typePlace } = await renderSheet();
+    await typePlace('Yoyogi Park');
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(screen.getByRole('button', { name: 'Make plan' }));
+
+    expect(screen.getByDisplayValue('Yoyogi Park')).toBeVisible();
+  });
+
+  test.each([
+    [' ', 'Choose a place, or type one.'],
+    ['a'.repeat(121), 'Keep this to 120 characters or fewer.'],
+  ])('invalid text %# is refused on the phone', async (text, expectedError) => {
+    const { typePlace, sendPlan } = await renderSheet();
+    await typePlace(text);
+
+    expect(await sendPlan()).toBeUndefined();
+    expect(screen.getByText(expectedError)).toBeVisible();
+  });
+
+  test('a place that staff have hidden is explained', async () => {
+    const { server, choose, sendPlan } = await renderSheet();
+    server.setError('proposePlan', 422, 'invalid_input', {
+      fields: { placeId: 'place_unavailable' },
+    });
+    await choose(/Hoshino Coffee/);
+
+    await sendPlan();
+
+    expect(screen.getByText(/^That place is no longer listed/)).toBeVisible();
+  });
+});
+
+describe('the time', () => {
+  test('the calendar and a typed time reach any start', async () => {
+    const { user, choose, sendPlan } = await renderSheet();
+    await choose(/Hoshino Coffee/);
+
+    await user.press(screen.getByRole('button', { name: 'More times' }));
+    await user.press(screen.getByRole('button', { name: 'Saturday 30 January 2027' }));
+    await user.paste(screen.getByLabelText('Time'), '10.45pm');
+
+    expect(await sendPlan()).toMatchObject({ startsAt: '2027-01-30T13:45:00.000Z' });
+  });
+
+  test('a time that has passed is refused on the phone', async () => {
+    const { choose, sendPlan } = await renderSheet();
+
+    for (const name of [/Hoshino Coffee/, '09:00', 'Today']) await choose(name);
+
+    expect(await sendPlan()).toBeUndefined();
+    expect(screen.getByText('Choose a time at least 30 minutes from now.')).toBeVisible();
+  });
+
+  test('a date after the other member’s last day has a warning', async () => {
+    const { choose } = await renderSheet([], {
+      getMatch: () => buildMatch({ otherProfile: buildProfile({ daysLeft: 2 }) }),
+    });
+
+    await choose('Thu 14');
+
+    expect(screen.getByText('That’s after Amara’s last day in Japan, Wed 13 Jan.')).toBeVisible();
+  });
+});
