@@ -1,0 +1,186 @@
+import type { PlanPage } from '@/store/api/generatedApi';
+
+import {
+  createPair,
+  getPlanCard,
+  getPlanSheet,
+  openChat,
+  openChats,
+  openPlanSheet,
+  SATURDAY_15_00,
+} from './pages/plans';
+import { expect, goOffline, makeServerUnreachable, restoreNetwork, test } from './support';
+
+// The app saves its cache 300 ms after a change.
+const CACHE_SAVE_DELAY_MS = 1000;
+
+test('acceptance 8: "I’m in" accepts the plan on both phones', async ({ server, openApp }) => {
+  const { tom, amara } = await createPair(server);
+  const pages = await Promise.all([openApp(tom), openApp(amara)]);
+  const [tomPage, amaraPage] = pages;
+  await Promise.all(pages.map(openChat));
+  const sheet = await openPlanSheet(tomPage);
+  await sheet
+    .getByRole('radio', { name: /from Shibuya/ })
+    .first()
+    .click();
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
+
+  await amaraPage.getByRole('button', { name: 'I’m in' }).click();
+
+  for (const page of pages) {
+    await expect(getPlanCard(page)).toContainText('You’re both in');
+    await expect(getPlanCard(page)).toContainText('Meet in public');
+  }
+});
+
+test('acceptance 9: an unanswered plan for 19:00 is expired at 19:01', async ({
+  server,
+  clock,
+  openApp,
+}) => {
+  const { tom, amara, match } = await createPair(server);
+  await server.createPlan(match, amara, { startsAt: new Date('2027-01-11T19:00:00+09:00') });
+  const page = await openApp(tom);
+  await openChat(page);
+  await expect(getPlanCard(page)).toContainText('Waiting for you');
+
+  await clock.advanceTo(new Date('2027-01-11T19:01:00+09:00'));
+
+  await expect(getPlanCard(page)).toContainText('Expired');
+  const { plans } = await server.callApi<PlanPage>(tom, 'GET', `/api/matches/${match.id}/plans`);
+  expect(plans[0].state).toBe('expired');
+});
+
+test('regression: 19:00 on a phone in Los Angeles is 19:00 in Japan', async ({
+  server,
+  openApp,
+}) => {
+  const { tom, amara, match } = await createPair(server);
+  const pages = await Promise.all([
+    openApp(tom, { timezoneId: 'America/Los_Angeles' }),
+    openApp(amara, { timezoneId: 'Asia/Tokyo' }),
+  ]);
+  await Promise.all(pages.map(openChat));
+  const sheet = await openPlanSheet(pages[0]);
+  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('Hachiko statue');
+  await sheet.getByRole('radio', { name: 'Today' }).click();
+  await sheet.getByRole('radio', { name: '19:00' }).click();
+
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
+
+  for (const page of pages) await expect(getPlanCard(page)).toContainText('19:00 Japan time');
+  const { plans } = await server.callApi<PlanPage>(tom, 'GET', `/api/matches/${match.id}/plans`);
+  expect(plans[0].startsAt).toBe('2027-01-11T10:00:00Z');
+});
+
+test('meeting: halfway between Shibuya and Ikebukuro is Shinjuku', async ({ server, openApp }) => {
+  const { tom } = await createPair(server);
+  const page = await openApp(tom);
+  await openChat(page);
+  const sheet = await openPlanSheet(page);
+
+  await sheet.getByRole('tab', { name: 'Halfway' }).click();
+  await sheet
+    .getByRole('radio', { name: /from Shinjuku/ })
+    .first()
+    .click();
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
+
+  await expect(getPlanCard(page)).toContainText('min walk from Shinjuku');
+});
+
+test('meeting: a re-proposal after "Not this time" keeps the place', async ({
+  server,
+  openApp,
+}) => {
+  const { tom, amara, match } = await createPair(server);
+  await server.createPlan(match, amara, { startsAt: SATURDAY_15_00, placeText: 'Yoyogi Park' });
+  const [tomPage, amaraPage] = await Promise.all([openApp(tom), openApp(amara)]);
+  await Promise.all([tomPage, amaraPage].map(openChat));
+  await tomPage.getByRole('button', { name: 'Not this time' }).click();
+
+  await tomPage.getByRole('button', { name: 'Suggest another time' }).click();
+  await expect(getPlanSheet(tomPage).getByRole('textbox')).toHaveValue('Yoyogi Park');
+  await getPlanSheet(tomPage).getByRole('radio', { name: '16:00' }).click();
+  await getPlanSheet(tomPage).getByRole('button', { name: 'Send plan' }).click();
+
+  const newCard = getPlanCard(amaraPage).filter({ hasText: 'Waiting for you' });
+  await expect(newCard).toContainText('Yoyogi Park');
+  await expect(newCard).toContainText('16:00 Japan time');
+});
+
+test('meeting: a place that staff add is found, and survives hiding in its plan', async ({
+  server,
+  openApp,
+  openWebPage,
+}) => {
+  const { tom } = await createPair(server);
+  const consolePage = await openWebPage('/console/places/new', await server.createStaff());
+  await consolePage.getByLabel('Name', { exact: true }).fill('Kissa Étoile');
+  await consolePage.getByLabel('Coordinates').fill('35.6702, 139.7027');
+  await consolePage.getByRole('button', { name: 'Add place' }).click();
+  await consolePage.getByText('Place added').waitFor();
+  const page = await openApp(tom);
+  await openChat(page);
+  const sheet = await openPlanSheet(page);
+  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('kissa etoile');
+  await sheet.getByRole('radio', { name: /Kissa Étoile/ }).click();
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
+  await getPlanCard(page).waitFor();
+
+  await consolePage.getByRole('button', { name: 'Hide place' }).click();
+  await consolePage.getByText('Place hidden').waitFor();
+  await page.reload();
+  await openChat(page);
+
+  await expect(getPlanCard(page)).toContainText('Kissa Étoile');
+  expect(await server.callApi(tom, 'GET', '/api/places?query=kissa+etoile')).toEqual([]);
+});
+
+test('meeting: an unmatch leaves a notice that the plan is off', async ({ server, openApp }) => {
+  const { tom, amara, match } = await createPair(server);
+  await server.createPlan(match, amara, { startsAt: SATURDAY_15_00, state: 'accepted' });
+  const page = await openApp(tom);
+  await openChats(page);
+  await page.getByText('Next plan').waitFor();
+
+  await server.callApi(amara, 'POST', `/api/matches/${match.id}/close`);
+
+  await expect(page.getByText('Your plan on Sat 16 Jan at 15:00 is off.')).toBeVisible();
+  await expect(page.getByText('Next plan')).toBeHidden();
+});
+
+test('offline: an accepted plan is readable after a cold start', async ({ server, openApp }) => {
+  const { tom, amara, match } = await createPair(server);
+  await server.createPlan(match, amara, { state: 'accepted', placeText: 'Yoyogi Park' });
+  const page = await openApp(tom);
+  await openChats(page);
+  await page.getByText('Saturday works for me').waitFor();
+  await page.waitForTimeout(CACHE_SAVE_DELAY_MS);
+  await goOffline(page);
+
+  await page.reload();
+  await openChats(page);
+  await page.getByRole('button', { name: /with Amara.*Yoyogi Park/ }).click();
+
+  await expect(getPlanCard(page).getByRole('button', { name: 'Directions' })).toBeVisible();
+});
+
+test('offline: a plan needs a connection, and its draft waits for one', async ({
+  server,
+  openApp,
+}) => {
+  const { tom } = await createPair(server);
+  const page = await openApp(tom);
+  await openChat(page);
+  const sheet = await openPlanSheet(page);
+  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('Yoyogi Park');
+  await makeServerUnreachable(page);
+  await expect(sheet).toContainText('needs a connection');
+
+  await restoreNetwork(page);
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
+
+  await expect(getPlanCard(page)).toContainText('Yoyogi Park');
+});
