@@ -33,7 +33,7 @@ export function registerSafetyListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketEvents['account:update'],
     effect: (_, { dispatch }) => {
-      dispatch(util.invalidateTags(['Warnings']));
+      dispatch(util.invalidateTags(['Me', 'Warnings']));
     },
   });
 
