@@ -54,6 +54,19 @@ async def test_accepted_format_is_served_as_webp(client, image_format, mode):
     assert (await download_image(client, photo["cardUrl"])).format == "WEBP"
 
 
+async def test_malformed_exif_tag_does_not_prevent_rotation(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    # Renumbers the text tag Make (0x010F) as XResolution (0x011A), which must be a rational.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+    content = encode_image(Image.new("RGB", (80, 40)), image_format="WEBP", exif=malformed_exif)
+
+    photo = await upload_photo(client, content)
+
+    assert (await download_image(client, photo["cardUrl"])).size == (40, 80)
+
+
 async def test_transparent_pixels_become_white(client):
     content = encode_image(Image.new("RGBA", (20, 20), (0, 0, 0, 0)), image_format="PNG")
 
@@ -77,6 +90,7 @@ async def test_large_photo_is_scaled_down(client, url_key, expected_size):
         pytest.param(b"", id="empty"),
         pytest.param(b"<svg/>", id="text"),
         pytest.param(encode_image(image_format="GIF"), id="gif"),
+        pytest.param(encode_image(Image.new("RGB", (1, 5000))), id="strip"),
         *(
             pytest.param(
                 encode_image(Image.effect_noise((200, 200), 50), image_format=image_format)[:5000],

@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
+from starlette.requests import ClientDisconnect
 
 from ippuku.accounts.profile_editing import complete_setup, edit_profile
 from ippuku.accounts.profile_schemas import ProfileInput, ProfileSetupInput, ProfileView
@@ -17,6 +18,7 @@ from ippuku.auth.dependencies import (
 from ippuku.codes.redemptions import CODE_LOOKUP_LIMIT
 from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.database import SessionDep, open_transaction
+from ippuku.core.errors import BadRequestError
 from ippuku.core.rate_limits import RateLimit, RateLimiterDep
 from ippuku.notifications.notifier import NotifierDep
 from ippuku.photos.encoding import MAX_PHOTO_BYTES
@@ -64,9 +66,11 @@ async def upload_photo(
 ) -> ProfilePhoto:
     """Store the image in the body. Others see it once a saved profile lists its id."""
     await rate_limiter.enforce_limit(PHOTO_UPLOAD_LIMIT, key=user_id)
-    photo = await store_photo(
-        session, storage=storage, owner_id=user_id, content=await request.body(), now=now
-    )
+    try:
+        content = await request.body()
+    except ClientDisconnect as error:
+        raise BadRequestError("The connection closed before the body ended") from error
+    photo = await store_photo(session, storage=storage, owner_id=user_id, content=content, now=now)
     return build_profile_photo(photo.build_reference())
 
 

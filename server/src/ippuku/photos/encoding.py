@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from io import BytesIO
 
 import blurhash
-from PIL import Image, ImageFilter, ImageOps
+from PIL import ExifTags, Image, ImageFilter, ImageOps
 
 from ippuku.photos.errors import InvalidPhotoError, PhotoTooLargeError
 from ippuku.photos.schemas import PhotoSize
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 64_000_000
+# A thinner strip would be scaled down to less than one pixel.
+MAX_ASPECT_RATIO = 100
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 
 MAX_EDGE_LENGTHS = {PhotoSize.CARD: 1280, PhotoSize.THUMBNAIL: 400}
@@ -46,20 +48,29 @@ def decode_image(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
             # Only the header has been read so far.
-            if source.width * source.height > MAX_PIXEL_COUNT:
-                raise PhotoTooLargeError(f"size={source.size} exceeds {MAX_PIXEL_COUNT} pixels")
+            validate_size(source)
             edge_length = MAX_EDGE_LENGTHS[PhotoSize.CARD]
             source.thumbnail((edge_length, edge_length), Image.Resampling.LANCZOS)
-            pixels = ImageOps.exif_transpose(source).convert("RGBA")
+            pixels = source.convert("RGBA")
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"The image exceeds {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError("The body is not a complete JPEG, PNG or WebP image") from error
 
     # A new image has no EXIF, XMP, comment or colour profile that an encoder could copy.
     image = Image.new("RGB", pixels.size, "white")
     image.paste(pixels, mask=pixels)
-    return image
+    # Transposing `source` would rewrite all of its EXIF, which fails if any tag is malformed.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
+
+
+def validate_size(image: Image.Image) -> None:
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise PhotoTooLargeError(f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
+    if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
+        raise InvalidPhotoError(f"size={image.size} has an aspect ratio over {MAX_ASPECT_RATIO}")
 
 
 def encode_webp(image: Image.Image, size: PhotoSize) -> bytes:

@@ -1,5 +1,6 @@
 .invite-ticket {
   display: grid;
+  justify-items: center;
   padding: 16px;
   border-radius: 20px;
   background: var(--primary);
