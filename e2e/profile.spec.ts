@@ -1,13 +1,7 @@
 import type { AllowanceStatus, InviteSummary, Me } from '@/store/api/generatedApi';
 
-import {
-  ADULT,
-  advanceSetup,
-  CODE_FIELD_NAME,
-  openFromYou,
-  pickPortraits,
-  pressButton,
-} from './pages/profile';
+import { pressButton } from './pages/accounts';
+import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from './pages/profile';
 import { expect, test } from './support';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -27,7 +21,10 @@ test('setup survives a restart and puts the profile in other decks', async ({
   await expect(page.getByRole('button', { name: /^Tom, / })).toBeVisible();
   const tomPage = await openApp(tom);
   await pressButton(tomPage, /^Lena, 25.*Koenji/);
-  await expect(tomPage.getByAltText('Lena, photo 1 of 1')).toHaveJSProperty('complete', true);
+  const photo = tomPage.getByAltText('Lena, photo 1 of 1');
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
 });
 
 test('an uploaded photo that is dragged to the front is saved as the main one', async ({

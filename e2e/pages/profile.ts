@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './accounts';
+
 const SETUP_STEPS = ['name', 'photos', 'stay', 'station', 'bio', 'code'] as const;
 
 type SetupStep = (typeof SETUP_STEPS)[number];
@@ -8,10 +10,6 @@ type SetupStep = (typeof SETUP_STEPS)[number];
 export const ADULT = { birthDate: '2001-03-02' };
 
 export const CODE_FIELD_NAME = 'Invite or coupon code (optional)';
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Picks seed portraits, such as "lena-1", with the file chooser. */
 export async function pickPortraits(page: Page, ...names: string[]): Promise<void> {

@@ -1,11 +1,5 @@
-import {
-  ADULT,
-  advanceSetup,
-  CODE_FIELD_NAME,
-  openFromYou,
-  pickPortraits,
-  pressButton,
-} from '../pages/profile';
+import { pressButton } from '../pages/accounts';
+import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from '../pages/profile';
 import { defineScenes, failRequests, stallRequests } from '../support';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';

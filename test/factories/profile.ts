@@ -1,5 +1,4 @@
 import type { Coupon, InviteSummary, ProfileView, StationOption } from '@/store/api/generatedApi';
-
 import { buildProfile, START_TIME } from '@test/factories';
 
 export function buildStation(overrides: Partial<StationOption> = {}): StationOption {

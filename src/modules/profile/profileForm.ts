@@ -5,6 +5,7 @@ import { CODE_ERROR_TEXTS } from '@/modules/codes/codeText';
 import { type ErrorTexts, getFieldErrors } from '@/modules/shared/errorText';
 import { CITY_LABELS } from '@/modules/shared/profileText';
 import { createTextSchema } from '@/modules/shared/validation';
+import { getJapanDate } from '@/services/japanTime';
 import type { Me, Profile, ProfileInput, StationSummary } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import type { ProfileDraft } from '@/store/setup/slice';
@@ -59,4 +60,8 @@ export function buildProfileInput(draft: ProfileDraft): ProfileInput {
 
 export function formatStation({ name, city }: StationSummary): string {
   return `${name}, ${CITY_LABELS[city]}`;
+}
+
+export function isPastDate(date: string | null, now: number): boolean {
+  return date !== null && date < getJapanDate(now);
 }

@@ -2,9 +2,11 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { Notice } from '@/components';
 
+import { BioStep } from './components/BioStep';
 import { CodeStep } from './components/CodeStep';
+import { DepartureDateField } from './components/DepartureDateField';
 import { PhotoGrid } from './components/PhotoGrid';
-import { BioField, IdentityFields, StayFields } from './components/ProfileFields';
+import { IdentityFields, ReasonField } from './components/ProfileFields';
 import { StationPicker } from './components/StationPicker';
 import type { FieldProps } from './hooks/useProfileForm';
 import type { ProfileField } from './profileForm';
@@ -14,6 +16,8 @@ interface SetupStep {
   subtitle: string;
   fields: ProfileField[];
   Content: ComponentType<FieldProps>;
+  /** Hides the heading while the keyboard is open, to leave room for the results. */
+  isSearch?: boolean;
 }
 
 export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
@@ -31,21 +35,22 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   },
   {
     title: 'What brings you here?',
-    subtitle: 'It helps you find people on the same path.',
+    subtitle: 'It shows on your card.',
     fields: ['reason', 'departureDate'],
-    Content: StayFields,
+    Content: StayStep,
   },
   {
     title: 'Where are you based?',
     subtitle: 'Pick a station you know. Other members will see it. We never use GPS.',
     fields: ['station'],
     Content: StationStep,
+    isSearch: true,
   },
   {
     title: 'Say a little hello',
     subtitle: 'Where are you from, and what would you like company for?',
     fields: ['bio'],
-    Content: BioField,
+    Content: BioStep,
   },
   {
     title: 'Have a code?',
@@ -64,6 +69,15 @@ function PhotoStep({ form }: FieldProps): ReactNode {
         tone="matcha"
         text="We remove location data from every photo."
       />
+    </>
+  );
+}
+
+function StayStep({ form }: FieldProps): ReactNode {
+  return (
+    <>
+      <ReasonField form={form} />
+      <DepartureDateField form={form} />
     </>
   );
 }

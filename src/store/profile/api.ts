@@ -1,4 +1,3 @@
-import { OFFLINE_CACHE_SECONDS } from '../api/baseApi';
 import { generatedApi, type UploadPhotoApiResponse } from '../api/generatedApi';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -12,7 +11,6 @@ interface JpegUpload {
 export const profileApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      listStations: { keepUnusedDataFor: OFFLINE_CACHE_SECONDS },
       getProfile: { providesTags: ['Profile'] },
       completeProfile: {
         // A repeated request means that the response to a successful one was lost.

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, useAnnouncement } from '@/components';
 import { describeOffer } from '@/modules/codes/codeText';
 import { CodeField } from '@/modules/codes/components/CodeField';
+import { TicketIllustration } from '@/modules/codes/components/TicketIllustration';
 import { useCheckCodeMutation } from '@/store/codes/api';
 
 import type { FieldProps } from '../hooks/useProfileForm';
@@ -39,6 +41,13 @@ export function CodeStep({ form }: FieldProps): ReactNode {
           onPress={submitCode}
         />
       )}
+      <View style={styles.artwork}>
+        <TicketIllustration />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

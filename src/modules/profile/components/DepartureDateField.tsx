@@ -8,14 +8,15 @@ import { formatJapanTime, getJapanDate, parseJapanTime } from '@/services/japanT
 import { FieldGroup } from './FieldGroup';
 import { PickerButton } from './PickerButton';
 import type { FieldProps } from '../hooks/useProfileForm';
+import { isPastDate } from '../profileForm';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
 export function DepartureDateField({ form }: FieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const today = getJapanDate(useNow(CLOCK_INTERVAL_MS));
+  const now = useNow(CLOCK_INTERVAL_MS);
   const { departureDate } = form.values;
-  const isPast = departureDate !== null && departureDate < today;
+  const isPast = isPastDate(departureDate, now);
 
   function selectDate(date: string | null): void {
     form.setValue('departureDate', date);
@@ -53,7 +54,11 @@ export function DepartureDateField({ form }: FieldProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="When do you leave?" onClose={() => setIsOpen(false)}>
-        <DatePicker value={isPast ? null : departureDate} minDate={today} onChange={selectDate} />
+        <DatePicker
+          value={isPast ? null : departureDate}
+          minDate={getJapanDate(now)}
+          onChange={selectDate}
+        />
       </Sheet>
     </FieldGroup>
   );

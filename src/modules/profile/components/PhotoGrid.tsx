@@ -71,10 +71,20 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
   }
 
   return (
-    <FieldGroup
-      hint={photos.length > 0 ? 'Hold and drag to reorder. Tap a photo for more.' : undefined}
-      error={form.errors.photos}
-    >
+    <FieldGroup hint={photos.length > 0 ? 'Hold and drag to reorder, or tap to edit.' : undefined}>
+      {/* Above the grid, because on a short phone nothing under it is in view. */}
+      <ErrorNotice text={form.errors.photos ?? uploads.find((upload) => upload.error)?.error} />
+      {pickStatus === 'failed' && (
+        <ErrorNotice text="We couldn’t open that photo. Try another one." />
+      )}
+      {pickStatus === 'denied' && (
+        <Notice
+          icon="lock-closed"
+          tone="treat"
+          text="Ippuku isn’t allowed to open your photos. You can change that in Settings."
+          action={<Button label="Settings" variant="plain" isCompact onPress={openSettings} />}
+        />
+      )}
       <Sortable.Grid
         data={slots}
         columns={COLUMN_COUNT}
@@ -91,18 +101,6 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
         )}
         onDragEnd={({ fromIndex, toIndex }) => movePhoto(fromIndex, toIndex)}
       />
-      <ErrorNotice text={uploads.find((upload) => upload.error)?.error} />
-      {pickStatus === 'failed' && (
-        <ErrorNotice text="We couldn’t open that photo. Try another one." />
-      )}
-      {pickStatus === 'denied' && (
-        <Notice
-          icon="lock-closed"
-          tone="treat"
-          text="Ippuku isn’t allowed to open your photos. You can change that in Settings."
-          action={<Button label="Settings" variant="plain" isCompact onPress={openSettings} />}
-        />
-      )}
       <PhotoActionsSheet
         index={openIndex}
         photoCount={photos.length}

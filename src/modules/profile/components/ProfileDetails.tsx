@@ -12,7 +12,7 @@ import { formatStation } from '../profileForm';
 
 const PHOTO_ASPECT_RATIO = 4 / 5;
 // Leaves room for the name under the first photo, also on a short phone.
-const MAIN_PHOTO_WINDOW_RATIO = 0.46;
+const MAIN_PHOTO_WINDOW_RATIO = 0.44;
 
 interface ProfileDetailsProps {
   profile: Profile;
@@ -42,11 +42,16 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
             style={[styles.mainPhoto, { height: height * MAIN_PHOTO_WINDOW_RATIO }]}
           />
         )}
-        <View style={styles.details}>
+        <View style={[styles.badges, mainPhoto && styles.badgesOverPhoto]}>
           {incomingSwipeKind === 'treat' && <Chip icon="gift" tone="gold" label="my treat" />}
           {incomingSwipeKind === 'matcha' && (
             <Chip icon="sparkles" tone="matcha" label="Wants a matcha with you" />
           )}
+          {otherPhotos.length > 0 && (
+            <Chip icon="images" label={`${profile.photos.length} photos`} />
+          )}
+        </View>
+        <View style={styles.details}>
           <Text role="heading" variant="title">{`${profile.firstName}, ${profile.age}`}</Text>
           <View style={styles.fact}>
             <Icon name="train-outline" size={18} color="textSecondary" />
@@ -80,6 +85,8 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: RADIUS.sheet },
   mainPhoto: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },
+  badgesOverPhoto: { position: 'absolute', top: 0, left: 0, right: 0 },
   details: { gap: SPACING.sm, padding: SPACING.lg },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   factText: { flex: 1 },

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChips, OptionRow, TextField } from '@/components';
+import { ChoiceChips, ErrorNotice, OptionRow, TextField } from '@/components';
 import { GENDER_LABELS, REASON_ICONS, REASON_LABELS } from '@/modules/shared/profileText';
 import { SPACING } from '@/theme';
 
-import { DepartureDateField } from './DepartureDateField';
 import { FieldGroup } from './FieldGroup';
 import { listChoices } from '../choices';
 import type { FieldProps } from '../hooks/useProfileForm';
@@ -37,23 +36,21 @@ export function IdentityFields({ form }: FieldProps): ReactNode {
   );
 }
 
-export function StayFields({ form }: FieldProps): ReactNode {
+export function ReasonField({ form }: FieldProps): ReactNode {
   return (
     <>
-      <FieldGroup error={form.errors.reason}>
-        <View role="radiogroup" aria-label="Reason for being in Japan" style={styles.reasons}>
-          {listChoices(REASON_LABELS).map(({ value, label }) => (
-            <OptionRow
-              key={value}
-              icon={REASON_ICONS[value]}
-              title={label}
-              isSelected={form.values.reason === value}
-              onPress={() => form.setValue('reason', value)}
-            />
-          ))}
-        </View>
-      </FieldGroup>
-      <DepartureDateField form={form} />
+      <ErrorNotice text={form.errors.reason} />
+      <View role="radiogroup" aria-label="Reason for being in Japan" style={styles.reasons}>
+        {listChoices(REASON_LABELS).map(({ value, label }) => (
+          <OptionRow
+            key={value}
+            icon={REASON_ICONS[value]}
+            title={label}
+            isSelected={form.values.reason === value}
+            onPress={() => form.setValue('reason', value)}
+          />
+        ))}
+      </View>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useListStationsQuery } from '@/store/profile/api';
 import { SPACING } from '@/theme';
 
 import { listChoices } from '../choices';
+import { formatStation } from '../profileForm';
 import { buildStationIndex, searchStations, type StationMatch } from '../stationSearch';
 
 // Short enough to need no virtualised list. Typing more narrows the rest.
@@ -61,6 +62,12 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
         onChangeText={setSearchText}
       />
       <ErrorNotice text={error} />
+      {value && value.city !== city && (
+        <Notice
+          icon="location"
+          text={`Until you pick another, your station is ${formatStation(value)}.`}
+        />
+      )}
       {!stations && <QueryFallback query={query} />}
       {stations && matches.length === 0 && (
         <Notice
@@ -89,7 +96,9 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
 
 function describeMatch({ station: { lines }, alias }: StationMatch): string {
   if (alias) return `The station for ${alias}`;
-  return lines.length > 1 ? `${lines[0]} and more` : lines.join();
+  const localLine = lines.find((line) => !line.includes('Shinkansen')) ?? '';
+  const lineName = localLine.replace(/^(Tokyo|Osaka) Metro /, '');
+  return lines.length > 1 ? `${lineName} and more` : lineName;
 }
 
 const styles = StyleSheet.create({ list: { gap: SPACING.sm } });

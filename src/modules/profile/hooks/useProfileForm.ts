@@ -37,6 +37,11 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
     onSubmit: () => undefined,
   });
 
+  function clearError(field: ProfileField): void {
+    setErrors(({ [field]: _cleared, ...others }) => others);
+    setRequestError(null);
+  }
+
   function updateValue<Field extends ProfileField>(
     field: Field,
     getValue: (current: ProfileDraft) => ProfileDraft[Field],
@@ -46,8 +51,7 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
       ...state,
       values: { ...state.values, [field]: getValue(state.values) },
     }));
-    setErrors(({ [field]: _cleared, ...others }) => others);
-    setRequestError(null);
+    clearError(field);
   }
 
   const uploads = usePhotoUploads((photo) =>
@@ -59,7 +63,13 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
     errors,
     requestError,
     isDirty: dirty || uploads.items.length > 0,
-    uploads,
+    uploads: {
+      ...uploads,
+      removeUpload(id) {
+        uploads.removeUpload(id);
+        clearError('photos');
+      },
+    },
 
     setValue: (field, value) => updateValue(field, () => value),
 

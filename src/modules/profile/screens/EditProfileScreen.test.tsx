@@ -2,17 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMe, buildPhoto, buildProfile } from '@test/factories';
 import { buildStation } from '@test/factories/profile';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 const PROFILE = buildProfile({ firstName: 'Tom', photos: ['a', 'b', 'c'].map(buildPhoto) });
 
 let app;
-
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 async function renderEditor(meValues = {}) {
   const server = new InMemoryServer({ getMe: () => buildMe({ profile: PROFILE, ...meValues }) });

@@ -16,11 +16,12 @@ import { useUpdateProfileMutation } from '@/store/profile/api';
 import type { ProfileDraft } from '@/store/setup/slice';
 import { SPACING } from '@/theme';
 
+import { DepartureDateField } from '../components/DepartureDateField';
 import { PhotoGrid } from '../components/PhotoGrid';
-import { BioField, IdentityFields, StayFields } from '../components/ProfileFields';
+import { BioField, IdentityFields, ReasonField } from '../components/ProfileFields';
 import { StationField } from '../components/StationField';
 import { useProfileForm } from '../hooks/useProfileForm';
-import { buildProfileDraft, buildProfileInput } from '../profileForm';
+import { buildProfileDraft, buildProfileInput, isPastDate } from '../profileForm';
 import { SETUP_STEPS } from '../setupSteps';
 
 const ALL_FIELDS = SETUP_STEPS.flatMap((step) => step.fields);
@@ -36,6 +37,8 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
   const form = useProfileForm(savedDraft);
   const [updateProfile, { isSuccess: isSaved }] = useUpdateProfileMutation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // The deck sends the member here to update a date that has passed.
+  const [isDepartureFirst] = useState(() => isPastDate(savedDraft.departureDate, Date.now()));
   usePreventRemove(form.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   // Leaving waits for the render in which `usePreventRemove` no longer prevents it.
@@ -71,6 +74,7 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
         </>
       }
     >
+      {isDepartureFirst && <DepartureDateField form={form} />}
       <Section title="Photos">
         <PhotoGrid form={form} />
       </Section>
@@ -82,7 +86,8 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
       </Section>
       <Section title="Your time in Japan">
         <View style={styles.fields}>
-          <StayFields form={form} />
+          <ReasonField form={form} />
+          {!isDepartureFirst && <DepartureDateField form={form} />}
           <StationField form={form} />
         </View>
       </Section>

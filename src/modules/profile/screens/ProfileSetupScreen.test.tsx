@@ -6,7 +6,8 @@ import { Platform } from 'react-native';
 import { buildMe, buildPhoto } from '@test/factories';
 import { buildStation } from '@test/factories/profile';
 import { CONVERTED_BYTES, setPickedPhotos } from '@test/fakes/photoLibrary';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 jest.mock('expo-image-picker');
@@ -27,11 +28,6 @@ const STATIONS = [
 const STEP_NAMES = ['name', 'photos', 'stay', 'station', 'bio', 'code'];
 
 let app;
-
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 async function addPhotos(photoCount = 1) {
   const manipulator = setPickedPhotos(photoCount);

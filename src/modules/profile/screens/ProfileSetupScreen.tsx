@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   Button,
@@ -21,7 +22,8 @@ import { SETUP_STEPS } from '../setupSteps';
 export function ProfileSetupScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { form, stepIndex, openStep, finishSetup } = useProfileSetup();
-  const { title, subtitle, fields, Content } = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
+  const { title, subtitle, fields, Content, isSearch } = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
   const goBack = (): void => openStep(stepIndex - 1);
   useBackHandler(stepIndex > 0, goBack);
@@ -74,12 +76,14 @@ export function ProfileSetupScreen(): ReactNode {
         </>
       }
     >
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="textSecondary">{subtitle}</Text>
-      </View>
+      {!(isSearch && isKeyboardVisible) && (
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{subtitle}</Text>
+        </View>
+      )}
       <Content form={form} />
     </ScrollScreen>
   );
