@@ -3,8 +3,30 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Playwright already disables Chromium's background networking. */
-export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+const DISABLED_FEATURES = [
+  // These load the address bar's pop-ups in every browser context, at a second of CPU time each.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // This flag replaces Playwright's own, so it repeats those that use the network or affect tests.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
 
 export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
