@@ -8,6 +8,7 @@ import type {
 } from '@/store/api/generatedApi';
 
 import { buildAllowance } from './billing';
+
 import { buildProfile, START_TIME } from './index';
 
 export function buildDeckCard(profile: Partial<Profile> = {}, isTreat = false): DeckCard {

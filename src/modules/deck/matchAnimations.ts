@@ -62,10 +62,10 @@ export const RIPPLE_ANIMATION: CSSAnimationProperties = {
   animationName: {
     '0%': { opacity: 0, transform: [{ scale: 0.4 }] },
     '15%': { opacity: 0.5 },
-    '100%': { opacity: 0, transform: [{ scale: 2.2 }] },
+    '100%': { opacity: 0, transform: [{ scale: 1.5 }] },
   },
   animationDelay: IMPACT_TIME_MS,
-  animationDuration: 2800,
+  animationDuration: 2200,
   animationIterationCount: 3,
 };
 

@@ -22,10 +22,16 @@ function getDistance(offset: Vector): number {
   return Math.max(Math.abs(offset.x), -offset.y);
 }
 
+/** Returns how far `offset` is towards any swipe, from 0 to 1. */
+export function getDragProgress(offset: Vector): number {
+  'worklet';
+  return Math.min(1, getDistance(offset) / THRESHOLD_DISTANCE);
+}
+
 /** Returns how far `offset` is towards a swipe of `kind`, from 0 to 1. */
 export function getSwipeProgress(offset: Vector, kind: SwipeKind): number {
   'worklet';
-  return getDirection(offset) === kind ? Math.min(1, getDistance(offset) / THRESHOLD_DISTANCE) : 0;
+  return getDirection(offset) === kind ? getDragProgress(offset) : 0;
 }
 
 /** Returns the swipe whose threshold `offset` has crossed. */

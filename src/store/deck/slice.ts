@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
+import { findCard, mergePage, type PageRequest } from './mergePage';
 import {
   type DeckCard,
   type DeckPage,
@@ -9,7 +10,6 @@ import {
 } from '../api/generatedApi';
 import { refreshServerData } from '../connection/slice';
 import { socketEvents } from '../connection/socketEvents';
-import { findCard, mergePage, type PageRequest } from './mergePage';
 
 /** A card that is leaving the deck, or coming back, on the side that `kind` swipes to. */
 export interface CardMotion {
@@ -56,7 +56,10 @@ export const deckSlice = createSlice({
   initialState,
   reducers: {
     startPageRequest(state, { payload }: PayloadAction<Omit<PageRequest, 'changedIds'>>) {
-      const changedIds = state.pendingSwipes.map((swipe) => swipe.targetId);
+      const changedIds = [
+        ...state.pendingSwipes.map((swipe) => swipe.targetId),
+        ...state.motions.filter(isExit).map((motion) => motion.card.profile.id),
+      ];
       state.pageRequest = { ...payload, changedIds };
       state.pageError = null;
       state.isStale = false;
@@ -80,7 +83,7 @@ export const deckSlice = createSlice({
     startSwipe(state, { payload }: PayloadAction<SwipeRequest>) {
       const card = findCard(state.stored.cards, payload.targetId);
       state.pendingSwipes.push({ ...payload, card });
-      state.motions = state.motions.filter((motion) => motion.direction === 'out');
+      state.motions = state.motions.filter(isExit);
       if (card && card === state.stored.cards[0]) {
         state.motions.push({ card, kind: payload.kind, direction: 'out' });
       }
@@ -111,7 +114,7 @@ export const deckSlice = createSlice({
     },
     finishExit(state, { payload: userId }: PayloadAction<string>) {
       state.motions = state.motions.filter(
-        ({ card, direction }) => direction === 'in' || card.profile.id !== userId,
+        (motion) => !isExit(motion) || motion.card.profile.id !== userId,
       );
     },
   },
@@ -140,6 +143,10 @@ export const deckSlice = createSlice({
 });
 
 export const deckActions = deckSlice.actions;
+
+export function isExit(motion: CardMotion): boolean {
+  return motion.direction === 'out';
+}
 
 function takePendingSwipe(state: DeckState, targetId: string): PendingSwipe | undefined {
   const swipe = state.pendingSwipes.find((pending) => pending.targetId === targetId);

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeckCard } from '@/store/api/generatedApi';
-import { CARD_SHADOW, FIXED_COLORS, RADIUS, SPACING } from '@/theme';
+import { FIXED_COLORS, RADIUS, SPACING } from '@/theme';
 
 import { CoverPhoto } from './CoverPhoto';
 import { TapArea } from './TapArea';
@@ -20,7 +20,7 @@ export function CardPhotos({ card: { profile, isTreat } }: { card: DeckCard }): 
       <CoverPhoto
         photo={profile.photos[photoIndex]}
         isTreat={isTreat}
-        badgeTop={hasPages ? SPACING.xl : SPACING.md}
+        badgePosition={{ top: hasPages ? SPACING.xl : SPACING.md, left: SPACING.md }}
       />
       {hasPages && (
         <>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     height: 4,
     borderRadius: RADIUS.full,
     backgroundColor: FIXED_COLORS.paper,
-    ...CARD_SHADOW,
+    boxShadow: `0 0 2px ${FIXED_COLORS.backdrop}`,
   },
-  inactiveSegment: { backgroundColor: FIXED_COLORS.ink, opacity: 0.22 },
+  inactiveSegment: { opacity: 0.4 },
 });

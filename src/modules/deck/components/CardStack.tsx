@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
-import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { DeckCard } from '@/store/api/generatedApi';
+import { isExit } from '@/store/deck/slice';
 import { useAppSelector } from '@/store/hooks';
 
-import { type CardPosition, SwipeCard } from './SwipeCard';
+import { SwipeCard } from './SwipeCard';
+import type { CardPosition } from '../hooks/useCardDepth';
 
 /** Draws the next card, the top card and the cards that are still flying off, in that order. */
 export function CardStack(): ReactNode {
-  const isOnline = useIsOnline();
+  const dragProgress = useSharedValue(0);
   const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
   const nextCard = useAppSelector((state) => state.deck.stored.cards.at(1));
   const motions = useAppSelector((state) => state.deck.motions);
-  const leavingCards = motions
-    .filter(({ direction }) => direction === 'out')
-    .map(({ card }) => card);
+  const leavingCards = motions.filter(isExit).map(({ card }) => card);
 
   function renderCard(card: DeckCard | undefined, position: CardPosition): ReactNode {
     if (!card) return null;
@@ -24,7 +24,7 @@ export function CardStack(): ReactNode {
         card={card}
         position={position}
         motion={motions.find((motion) => motion.card.profile.id === card.profile.id)}
-        isOnline={isOnline}
+        dragProgress={dragProgress}
       />
     );
   }

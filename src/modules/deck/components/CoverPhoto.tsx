@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip, Icon, Photo } from '@/components';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
-import { createThemedStyles, SPACING } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 interface CoverPhotoProps {
   /** Missing if a moderator removed the member's last photo. */
   photo: ProfilePhoto | undefined;
   isTreat: boolean;
-  badgeTop?: number;
+  badgePosition: Pick<ViewStyle, 'top' | 'bottom' | 'left'>;
 }
 
 /** Fills its parent with a photo, under the "my treat" badge where that applies. */
-export function CoverPhoto({ photo, isTreat, badgeTop = SPACING.sm }: CoverPhotoProps): ReactNode {
+export function CoverPhoto({ photo, isTreat, badgePosition }: CoverPhotoProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
@@ -23,7 +23,7 @@ export function CoverPhoto({ photo, isTreat, badgeTop = SPACING.sm }: CoverPhoto
         <Icon name="person" size={72} />
       )}
       {isTreat && (
-        <View style={[styles.badge, { top: badgeTop }]}>
+        <View style={[styles.badge, badgePosition]}>
           <Chip tone="gold" icon="gift" label="my treat" />
         </View>
       )}
@@ -38,5 +38,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.highlight,
     pointerEvents: 'none',
   },
-  badge: { position: 'absolute', left: SPACING.md },
+  badge: { position: 'absolute' },
 }));

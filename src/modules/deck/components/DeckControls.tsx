@@ -8,8 +8,8 @@ import { undoLastPass } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { SIZE, SPACING } from '@/theme';
 
-import { useSwipe } from '../hooks/useSwipe';
 import { SwipeButtons } from './SwipeButtons';
+import { useSwipe } from '../hooks/useSwipe';
 
 const UNDO_ERROR_TEXTS = { not_found: 'That profile is no longer available.' };
 
@@ -21,6 +21,7 @@ export function DeckControls(): ReactNode {
   const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
   const hasPassToUndo = useAppSelector((state) => state.deck.lastPassedCard !== null);
   const [isUndoing, setIsUndoing] = useState(false);
+  const isUndoShown = topCard !== undefined || hasPassToUndo;
 
   function handleUndo(): void {
     setIsUndoing(true);
@@ -33,7 +34,7 @@ export function DeckControls(): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View style={styles.side}>
+      <View aria-hidden={!isUndoShown} style={[styles.side, !isUndoShown && styles.hidden]}>
         <IconButton
           icon="arrow-undo"
           label="Undo last pass"
@@ -43,11 +44,13 @@ export function DeckControls(): ReactNode {
           onPress={handleUndo}
         />
       </View>
-      <SwipeButtons
-        isDisabled={!topCard || !isOnline}
-        onSwipe={(kind) => topCard && void swipe(topCard.profile, kind)}
-      />
-      <View style={styles.side} />
+      <View aria-hidden={!topCard} style={!topCard && styles.hidden}>
+        <SwipeButtons
+          isDisabled={!topCard || !isOnline}
+          onSwipe={(kind) => topCard && void swipe(topCard.profile, kind)}
+        />
+      </View>
+      <View style={[styles.side, styles.hidden]} />
     </View>
   );
 }
@@ -60,7 +63,10 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
   },
+  // Hidden buttons keep their space, so that the last card keeps its size while it flies off.
+  hidden: { opacity: 0, pointerEvents: 'none' },
   // The margin is the height of the other buttons' captions, which aligns the circles.
   side: { width: SIZE.touchTarget, marginBottom: 20 },
 });

@@ -8,6 +8,7 @@ import { loadDeckPage } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
+import { SWIPE_KINDS } from '../swipeKinds';
 import { EmptyBenchIllustration } from './illustrations';
 
 /** What the deck shows without a card: the skeleton, or the empty, offline or error state. */
@@ -42,21 +43,30 @@ export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): 
 function CardSkeleton(): ReactNode {
   const styles = useStyles();
   return (
-    <Skeleton style={styles.card}>
-      <View style={styles.photo} />
-      <View style={styles.lines}>
-        <SkeletonBlock width="45%" height={28} />
-        <SkeletonBlock width="60%" height={14} />
-        <View style={styles.chips}>
-          <SkeletonBlock width={92} height={28} radius={RADIUS.full} />
-          <SkeletonBlock width={116} height={28} radius={RADIUS.full} />
+    <Skeleton style={styles.skeleton}>
+      <View style={styles.card}>
+        <View style={styles.photo} />
+        <View style={styles.lines}>
+          <SkeletonBlock width="45%" height={28} />
+          <SkeletonBlock width="60%" height={14} />
+          <View style={styles.chips}>
+            <SkeletonBlock width={92} height={28} radius={RADIUS.full} />
+            <SkeletonBlock width={116} height={28} radius={RADIUS.full} />
+          </View>
         </View>
+      </View>
+      <View style={styles.buttons}>
+        {SWIPE_KINDS.map((kind) => (
+          <SkeletonBlock key={kind} width={60} height={60} radius={RADIUS.full} />
+        ))}
       </View>
     </Skeleton>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  skeleton: { flex: 1, gap: SPACING.lg, paddingBottom: SPACING.xl },
+  buttons: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.lg },
   card: {
     flex: 1,
     borderRadius: RADIUS.sheet,

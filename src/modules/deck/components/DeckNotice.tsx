@@ -28,7 +28,7 @@ export function DeckNotice(): ReactNode {
       <Notice
         icon="pause-circle"
         tone="treat"
-        text="You’re paused, so no one new sees you or your matchas."
+        text="You’re paused. No one new sees you."
         action={<Button label="Resume" variant="plain" isCompact onPress={resumeProfile} />}
       />
     );
@@ -38,7 +38,7 @@ export function DeckNotice(): ReactNode {
       <Notice
         icon="airplane"
         tone="treat"
-        text="Still in Japan? Your departure date has passed."
+        text="Your departure date has passed."
         action={
           <Button
             label="Update"

@@ -26,7 +26,11 @@ export function IncomingSwipeTile({ card }: { card: DeckCard }): ReactNode {
       style={styles.tile}
     >
       <View style={styles.photo}>
-        <CoverPhoto photo={profile.photos[0]} isTreat={isTreat} badgeTop={SPACING.md} />
+        <CoverPhoto
+          photo={profile.photos[0]}
+          isTreat={isTreat}
+          badgePosition={{ bottom: SPACING.sm, left: SPACING.sm }}
+        />
       </View>
       <View style={styles.texts}>
         <Text variant="subheading" numberOfLines={1}>

@@ -3,8 +3,8 @@ import { type ReactNode, useRef } from 'react';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { Profile, SwipeKind } from '@/store/api/generatedApi';
 
-import { useSwipe } from '../hooks/useSwipe';
 import { SwipeButtons } from './SwipeButtons';
+import { useSwipe } from '../hooks/useSwipe';
 
 interface ProfileAnswerBarProps {
   profile: Profile;

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { DeckCard, SwipeKind } from '@/store/api/generatedApi';
 import { type CardMotion, deckActions } from '@/store/deck/slice';
 import { useAppDispatch } from '@/store/hooks';
 import { CARD_SHADOW, createThemedStyles, RADIUS } from '@/theme';
 
+import { type CardPosition, useCardDepth } from '../hooks/useCardDepth';
 import { useCardGesture } from '../hooks/useCardGesture';
 import { useSwipe } from '../hooks/useSwipe';
 import { SWIPE_KINDS } from '../swipeKinds';
@@ -19,22 +21,20 @@ import { SwipeStamp } from './SwipeStamp';
 const TILT_DEGREES_PER_POINT = 0.055;
 const NEXT_CARD_SCALE = 0.94;
 const NEXT_CARD_DROP = 7;
-const PROMOTION_SPRING = { mass: 1, stiffness: 260, damping: 26 };
-
-export type CardPosition = 'top' | 'next' | 'leaving';
 
 interface SwipeCardProps {
   card: DeckCard;
   position: CardPosition;
   motion: CardMotion | undefined;
-  isOnline: boolean;
+  dragProgress: SharedValue<number>;
 }
 
-export function SwipeCard({ card, position, motion, isOnline }: SwipeCardProps): ReactNode {
+export function SwipeCard({ card, position, motion, dragProgress }: SwipeCardProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const swipe = useSwipe();
+  const isOnline = useIsOnline();
   const { profile } = card;
   const isTop = position === 'top';
   const handleSwipe = (kind: SwipeKind): void => void swipe(profile, kind);
@@ -46,10 +46,7 @@ export function SwipeCard({ card, position, motion, isOnline }: SwipeCardProps):
     onSwipe: handleSwipe,
     onExited: () => dispatch(deckActions.finishExit(profile.id)),
   });
-
-  const targetDepth = position === 'next' ? 1 : 0;
-  const depth = useSharedValue(targetDepth);
-  useEffect(() => depth.set(withSpring(targetDepth, PROMOTION_SPRING)), [depth, targetDepth]);
+  const depth = useCardDepth({ position, offset, dragProgress });
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [

@@ -44,19 +44,26 @@ export function DeckScreen(): ReactNode {
     <Screen header={header}>
       <View style={styles.content}>
         <DeckNotice />
-        <View style={styles.stack}>
-          {!topCard && <DeckFallback onOpenFilters={() => setIsFilterOpen(true)} />}
-          <CardStack />
+        <View style={styles.deck}>
+          {!topCard && (
+            <View style={StyleSheet.absoluteFill}>
+              <DeckFallback onOpenFilters={() => setIsFilterOpen(true)} />
+            </View>
+          )}
+          <View style={styles.stack}>
+            <CardStack />
+          </View>
+          <DeckControls />
         </View>
       </View>
-      <DeckControls />
       <FilterSheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // A dragged card passes over the header and the buttons.
-  content: { flex: 1, zIndex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  stack: { flex: 1 },
+  content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  deck: { flex: 1 },
+  // A dragged card passes over the buttons.
+  stack: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
 });

@@ -76,9 +76,7 @@ export function IncomingSwipesScreen({ navigation }: ScreenProps<'IncomingSwipes
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
         }}
-        ListHeaderComponent={
-          <Text color="textSecondary">Send a matcha back and you can chat straight away.</Text>
-        }
+        ListHeaderComponent={<Text color="textSecondary">Send one back to start chatting.</Text>}
         ListFooterComponent={<>{renderFooter()}</>}
         columnWrapperStyle={styles.row}
         contentContainerStyle={[styles.grid, { paddingBottom: bottomInset + SPACING.lg }]}
