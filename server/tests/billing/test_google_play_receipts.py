@@ -101,6 +101,14 @@ async def test_unreachable_store_is_503(client, google_play, pack_receipt):
     assert response.json()["code"] == "store_unavailable"
 
 
+async def test_malformed_store_response_is_503(client, google_play, pack_receipt):
+    del google_play.get_purchase(pack_receipt)["purchaseState"]
+
+    response = await submit_receipt(client, pack_receipt)
+
+    assert response.json()["code"] == "store_unavailable"
+
+
 async def test_receipt_is_granted_after_outage(client, google_play, pack_receipt):
     google_play.failure_statuses_by_method["POST"] = 503
     await submit_receipt(client, pack_receipt)

@@ -3,9 +3,11 @@
 from collections.abc import AsyncIterator
 from datetime import datetime, timedelta
 
+import httpx
+
 from ippuku.billing.errors import PurchasePendingError, ReceiptRejectedError, StoreUnavailableError
 from ippuku.billing.models import ProductId, StoreName
-from ippuku.billing.stores.google_play_api import GooglePlayApi
+from ippuku.billing.stores.google_play_api import GooglePlayApi, parse_response
 from ippuku.billing.stores.google_play_schemas import (
     ProductPurchase,
     PurchaseState,
@@ -31,11 +33,11 @@ class GooglePlay:
         self, *, token: str, product_id: ProductId, now: datetime
     ) -> StoreTransaction:
         if product_id == ProductId.MONTHLY_SUB:
-            body = await self._fetch_purchase(f"subscriptionsv2/tokens/{token}")
-            subscription = SubscriptionPurchase.model_validate_json(body)
+            response = await self._fetch_purchase(f"subscriptionsv2/tokens/{token}")
+            subscription = parse_response(response, SubscriptionPurchase)
             return build_subscription_transaction(subscription, token=token, now=now)
-        body = await self._fetch_purchase(f"products/{product_id}/tokens/{token}")
-        purchase = ProductPurchase.model_validate_json(body)
+        response = await self._fetch_purchase(f"products/{product_id}/tokens/{token}")
+        purchase = parse_response(response, ProductPurchase)
         return build_product_transaction(purchase, token=token, product_id=product_id, now=now)
 
     async def finish_transaction(self, transaction: StoreTransaction) -> None:
@@ -68,20 +70,20 @@ class GooglePlay:
                 raise StoreUnavailableError(
                     f"Google Play refused to list voided purchases: status={response.status_code}"
                 )
-            page = VoidedPurchasePage.model_validate_json(response.content)
+            page = parse_response(response, VoidedPurchasePage)
             for voided in page.voided_purchases:
                 yield voided.order_id or voided.purchase_token
             if not page.token_pagination.next_page_token:
                 return
             params["token"] = page.token_pagination.next_page_token
 
-    async def _fetch_purchase(self, path: str) -> bytes:
+    async def _fetch_purchase(self, path: str) -> httpx.Response:
         response = await self._api.send_request("GET", path)
         if not response.is_success:
             raise ReceiptRejectedError(
                 f"Google Play refused the purchase token with status={response.status_code}"
             )
-        return response.content
+        return response
 
 
 def build_product_transaction(

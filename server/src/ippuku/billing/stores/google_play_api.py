@@ -2,10 +2,11 @@
 
 import time
 from http import HTTPStatus
+from typing import TypeVar
 
 import httpx
 import jwt
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel, SecretStr, ValidationError
 
 from ippuku.billing.errors import StoreUnavailableError
 from ippuku.billing.stores.settings import GooglePlaySettings
@@ -24,6 +25,8 @@ REFUSAL_STATUSES = {
     HTTPStatus.CONFLICT,
     HTTPStatus.GONE,
 }
+
+Body = TypeVar("Body", bound=BaseModel)
 
 
 class ServiceAccountKey(BaseModel):
@@ -86,7 +89,16 @@ class GooglePlayApi:
         response = await client.post(
             self._key.token_uri, data={"grant_type": GRANT_TYPE, "assertion": assertion}
         )
-        token = AccessToken.model_validate_json(response.raise_for_status().content)
+        token = parse_response(response.raise_for_status(), AccessToken)
         self._access_token = token.access_token
         self._token_expires_at = issued_at + token.expires_in - TOKEN_EXPIRY_MARGIN_SECONDS
         return self._access_token
+
+
+def parse_response(response: httpx.Response, body_class: type[Body]) -> Body:
+    try:
+        return body_class.model_validate_json(response.content)
+    except ValidationError:
+        raise StoreUnavailableError(
+            f"Google Play's response is not a valid {body_class.__name__}"
+        ) from None
