@@ -35,7 +35,10 @@ export async function openSafetyScreen(page: Page, ...rowNames: string[]): Promi
 
 export async function fillReport(page: Page, reason = 'Spam'): Promise<void> {
   await page.getByRole('button', { name: reason }).click();
-  await page.getByRole('textbox', { name: /What happened/ }).fill(REPORT_NOTE);
+  const noteField = page.getByRole('textbox', { name: /What happened/ });
+  // Unlike `fill`, `click` waits until the sheet has stopped moving.
+  await noteField.click();
+  await noteField.fill(REPORT_NOTE);
 }
 
 export async function sendReport(page: Page): Promise<void> {

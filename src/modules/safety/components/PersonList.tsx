@@ -5,7 +5,10 @@ import { Avatar, Button, Card, Text, useBottomInset } from '@/components';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { SPACING, useColors } from '@/theme';
 
-export interface Person {
+/** With no-break spaces, so that a narrow row keeps the date on one line. */
+export const DATE_PATTERN = 'd\u00A0MMM\u00A0yyyy';
+
+interface Person {
   userId: string;
   firstName: string | null;
 }

@@ -58,12 +58,18 @@ export function ReportSheet({
       {selectedOption ? (
         <ReportDetails form={form} option={selectedOption} name={name} canBlock={!isBlocked} />
       ) : (
-        <View>
-          <Text color="textSecondary">What’s wrong? We never say who reported them.</Text>
-          {REPORT_REASON_OPTIONS.map(({ reason, ...rowProps }) => (
-            <Row key={reason} {...rowProps} onPress={() => form.setFieldValue('reason', reason)} />
-          ))}
-        </View>
+        <>
+          <Text color="textSecondary">What’s wrong? We won’t say it was you.</Text>
+          <View>
+            {REPORT_REASON_OPTIONS.map(({ reason, ...rowProps }) => (
+              <Row
+                key={reason}
+                {...rowProps}
+                onPress={() => form.setFieldValue('reason', reason)}
+              />
+            ))}
+          </View>
+        </>
       )}
     </Sheet>
   );

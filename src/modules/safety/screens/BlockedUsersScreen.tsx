@@ -5,7 +5,7 @@ import { formatJapanTime } from '@/services/japanTime';
 import type { BlockedUser } from '@/store/api/generatedApi';
 import { useListBlockedUserPagesInfiniteQuery } from '@/store/safety/api';
 
-import { getPersonName, PersonList } from '../components/PersonList';
+import { DATE_PATTERN, getPersonName, PersonList } from '../components/PersonList';
 import { ReportSheet } from '../components/ReportSheet';
 import { UnblockDialog } from '../components/UnblockDialog';
 import { ParasolIllustration } from '../components/illustrations';
@@ -21,7 +21,7 @@ export function BlockedUsersScreen(): ReactNode {
       <PersonList
         query={query}
         introduction="You and these people can’t see or message each other. They aren’t told."
-        getDescription={({ blockedAt }) => `Since ${formatJapanTime(blockedAt, 'd MMM yyyy')}`}
+        getDescription={({ blockedAt }) => `Since ${formatJapanTime(blockedAt, DATE_PATTERN)}`}
         renderActions={(user) => (
           <>
             <IconButton

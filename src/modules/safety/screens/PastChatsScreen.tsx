@@ -5,7 +5,7 @@ import { formatJapanTime } from '@/services/japanTime';
 import type { PastChat } from '@/store/api/generatedApi';
 import { useListPastChatPagesInfiniteQuery } from '@/store/safety/api';
 
-import { getPersonName, PersonList } from '../components/PersonList';
+import { DATE_PATTERN, getPersonName, PersonList } from '../components/PersonList';
 import { ReportSheet } from '../components/ReportSheet';
 import { SpeechBubblesIllustration } from '../components/illustrations';
 import { useSelection } from '../hooks/useSelection';
@@ -19,7 +19,7 @@ export function PastChatsScreen(): ReactNode {
       <PersonList
         query={query}
         introduction="You can report someone even after your chat has gone. A moderator can still read it."
-        getDescription={({ matchedAt }) => `Matched ${formatJapanTime(matchedAt, 'd MMM yyyy')}`}
+        getDescription={({ matchedAt }) => `Matched ${formatJapanTime(matchedAt, DATE_PATTERN)}`}
         renderActions={(chat) => (
           <Button
             isCompact
