@@ -35,7 +35,7 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented would stop it from presenting again.
   const isPresentedRef = useRef(false);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [actionsHeight, setActionsHeight] = useState(0);
   useBackHandler(isOpen, onClose);
 
   useEffect(() => {
@@ -54,6 +54,7 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
 
   const topInset = insets.top + SPACING.sm;
   const bottomPadding = insets.bottom + SPACING.lg;
+  const footerHeight = actionsHeight + bottomPadding;
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -94,11 +95,13 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
         </BottomSheetScrollView>
         {footer ? (
           // The sheet takes its height from the scroll content alone, so the footer overlaps its padding.
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
-          >
-            {footer}
+          <View style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}>
+            <View
+              onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
+              style={styles.actions}
+            >
+              {footer}
+            </View>
           </View>
         ) : null}
       </View>
@@ -137,12 +140,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   dialog: { flex: 1 },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    backgroundColor: colors.surface,
-  },
+  footer: { backgroundColor: colors.surface },
+  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   titleRow: {
     flexDirection: 'row',
