@@ -6,6 +6,7 @@ import {
   openChats,
   openUnmatchDialog,
   sendMessage,
+  waitUntilSaved,
 } from './pages/chat';
 import { expect, goOffline, makeServerUnreachable, restoreNetwork, test } from './support';
 
@@ -71,6 +72,7 @@ test('offline: queued messages survive a restart and arrive once, in order', asy
   await goOffline(tomPage);
   for (const text of ['1', '2', '3']) await sendMessage(tomPage, text);
 
+  await waitUntilSaved(tomPage, 'otherProfile');
   await tomPage.reload();
   await openChat(tomPage, 'Amara');
   await expect(tomPage.getByText('sending', { exact: true })).toHaveCount(3);
@@ -106,7 +108,7 @@ test('offline: a chat that was never opened is readable after a restart', async 
   await server.createMessage(match, amara, 'East exit, by the bakery');
   await server.createMessage(match, amara, 'See you there!');
   const page = await openChats(await openApp(tom));
-  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('East exit'));
+  await waitUntilSaved(page, 'East exit', 'otherProfile');
   await goOffline(page);
 
   await page.reload();

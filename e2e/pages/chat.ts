@@ -50,3 +50,10 @@ export async function openUnmatchDialog(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Unmatch' }).click();
   await page.getByRole('heading', { name: /^Unmatch .+\?$/ }).waitFor();
 }
+
+/** The app saves its caches after a short delay, which a restart must not interrupt. */
+export async function waitUntilSaved(page: Page, ...texts: string[]): Promise<void> {
+  for (const text of texts) {
+    await page.waitForFunction((value) => JSON.stringify(sessionStorage).includes(value), text);
+  }
+}
