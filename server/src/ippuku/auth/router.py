@@ -2,15 +2,13 @@ from fastapi import APIRouter
 
 from ippuku.auth.apple_credentials import issue_nonce
 from ippuku.auth.dependencies import ClientAddress, CurrentSession
-from ippuku.auth.email_codes import send_email_code
+from ippuku.auth.email_code_sender import EmailCodeSenderDep
 from ippuku.auth.models import EmailCodePurpose
 from ippuku.auth.schemas import IssuedAppleNonce, PushTokenUpdate, SignInCodeRequest
 from ippuku.auth.sessions import require_active_status, revoke_user_session, set_push_token
 from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
 from ippuku.core.rate_limits import RateLimit, RateLimiterDep
-from ippuku.core.settings import SettingsDep
-from ippuku.notifications.mail import MailerDep
 from ippuku.notifications.notifier import NotifierDep
 
 NONCES_PER_CLIENT_ADDRESS = RateLimit("apple_nonces_per_client_address", "100/hour")
@@ -19,25 +17,8 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/email/code", status_code=204)
-async def send_sign_in_code(
-    body: SignInCodeRequest,
-    client_address: ClientAddress,
-    session: SessionDep,
-    mailer: MailerDep,
-    rate_limiter: RateLimiterDep,
-    settings: SettingsDep,
-    now: NowDep,
-) -> None:
-    await send_email_code(
-        session,
-        email=body.email,
-        purpose=EmailCodePurpose.MEMBER_SIGN_IN,
-        client_address=client_address,
-        mailer=mailer,
-        rate_limiter=rate_limiter,
-        secret_key=settings.secret_key,
-        now=now,
-    )
+async def send_sign_in_code(body: SignInCodeRequest, code_sender: EmailCodeSenderDep) -> None:
+    await code_sender.send_code(email=body.email, purpose=EmailCodePurpose.MEMBER_SIGN_IN)
 
 
 @router.post("/apple/nonce")

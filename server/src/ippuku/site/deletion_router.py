@@ -9,16 +9,14 @@ from sqlalchemy import select
 
 from ippuku.accounts.deletion import delete_user
 from ippuku.auth.apple import AppleClientDep
-from ippuku.auth.dependencies import ClientAddress
-from ippuku.auth.email_codes import send_email_code, verify_email_code
+from ippuku.auth.email_code_sender import EmailCodeSenderDep
+from ippuku.auth.email_codes import verify_email_code
 from ippuku.auth.models import EmailCodePurpose
 from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
 from ippuku.core.errors import RateLimitError, ServiceUnavailableError
-from ippuku.core.rate_limits import RateLimiterDep
 from ippuku.core.settings import SettingsDep
 from ippuku.core.text import Email
-from ippuku.notifications.mail import MailerDep
 from ippuku.notifications.notifier import NotifierDep
 from ippuku.photos.storage import PhotoStorageDep
 from ippuku.site.rendering import renderer
@@ -37,12 +35,7 @@ async def show_deletion_form(request: Request) -> HTMLResponse:
 @router.post("/code")
 async def send_deletion_code(
     request: Request,
-    client_address: ClientAddress,
-    session: SessionDep,
-    mailer: MailerDep,
-    rate_limiter: RateLimiterDep,
-    settings: SettingsDep,
-    now: NowDep,
+    code_sender: EmailCodeSenderDep,
     email: Annotated[str, Form()] = "",
 ) -> HTMLResponse:
     try:
@@ -50,15 +43,8 @@ async def send_deletion_code(
     except ValidationError:
         return render_email_step(request, email=email, status_code=422)
     try:
-        await send_email_code(
-            session,
-            email=normalized_email,
-            purpose=EmailCodePurpose.ACCOUNT_DELETION,
-            client_address=client_address,
-            mailer=mailer,
-            rate_limiter=rate_limiter,
-            secret_key=settings.secret_key,
-            now=now,
+        await code_sender.send_code(
+            email=normalized_email, purpose=EmailCodePurpose.ACCOUNT_DELETION
         )
     except (RateLimitError, ServiceUnavailableError) as error:
         response = render_email_step(request, email=email, status_code=error.status_code)

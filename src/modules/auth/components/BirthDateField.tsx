@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { TextField } from '@/components';
 import { SPACING } from '@/theme';
@@ -8,9 +8,9 @@ import type { BirthDateFields } from '../birthDate';
 import { extractDigits } from '../digits';
 
 const PARTS = [
-  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
-  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
-  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+  { name: 'day', label: 'Day', placeholder: 'DD' },
+  { name: 'month', label: 'Month', placeholder: 'MM' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY' },
 ] as const;
 
 interface BirthDateFieldProps {
@@ -41,6 +41,7 @@ export function BirthDateField({ fields, onChange, onSubmit }: BirthDateFieldPro
               }}
               onSubmitEditing={onSubmit}
               autoFocus={index === 0}
+              autoComplete={Platform.select({ native: `birthdate-${name}` as const })}
               inputMode="numeric"
               style={styles.input}
             />
