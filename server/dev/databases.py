@@ -35,6 +35,15 @@ def create_database_if_missing(url: URL) -> None:
             connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
 
 
+def terminate_connections(url: URL) -> None:
+    query = text(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = :name AND usename = current_user"
+    )
+    with connect_to_server(url) as connection:
+        connection.execute(query, {"name": url.database})
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[URL]:
     url = get_development_database_url().set(database=f"ippuku_test_{secrets.token_hex(6)}")
@@ -42,8 +51,10 @@ def create_temporary_database() -> Iterator[URL]:
     try:
         yield url
     finally:
+        # DROP DATABASE WITH (FORCE) fails for a non-superuser while autovacuum is connected.
+        terminate_connections(url)
         with connect_to_server(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {url.database} WITH (FORCE)")
+            connection.exec_driver_sql(f"DROP DATABASE {url.database}")
 
 
 def delete_member_data(connection: Connection) -> None:

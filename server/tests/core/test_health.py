@@ -1,18 +1,6 @@
 import pytest
-from sqlalchemy import text
 
-from dev.databases import connect_to_server
-
-
-def terminate_connections(database_url):
-    with connect_to_server(database_url) as connection:
-        connection.execute(
-            text(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-                " WHERE datname = :name AND usename = current_user"
-            ),
-            {"name": database_url.database},
-        )
+from dev.databases import connect_to_server, terminate_connections
 
 
 @pytest.fixture
