@@ -11,7 +11,7 @@ export default defineConfig({
   testMatch: ['*.spec.ts', 'screens/*.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

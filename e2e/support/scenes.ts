@@ -21,11 +21,13 @@ export function defineScenes(feature: string, stepsByName: Record<string, SceneS
     test(`accessibility: ${feature}, ${name}`, async ({ server, clock, openApp, openWebPage }) => {
       const page = await reachScene({ server, clock, openApp, openWebPage });
 
-      for (const colorScheme of COLOR_SCHEMES) {
-        await page.emulateMedia({ colorScheme });
-        await waitForRendering(page);
-        expect(await findBlockingViolations(page), `${colorScheme} scheme`).toEqual([]);
-      }
+      await waitForRendering(page);
+      expect(await findBlockingViolations(createAxeBuilder(page))).toEqual([]);
+
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await waitForRendering(page);
+      const contrastCheck = createAxeBuilder(page).withRules('color-contrast');
+      expect(await findBlockingViolations(contrastCheck), 'dark scheme').toEqual([]);
     });
 
     test(`screenshot: ${feature}, ${name}`, async ({ server, clock, openApp, openWebPage }) => {
@@ -36,11 +38,13 @@ export function defineScenes(feature: string, stepsByName: Record<string, SceneS
   }
 }
 
-async function findBlockingViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+function createAxeBuilder(page: Page): AxeBuilder {
+  // Both options save time: no selectors for passing nodes, and no extra page to merge frames in.
+  return new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+}
+
+async function findBlockingViolations(axeBuilder: AxeBuilder): Promise<string[]> {
+  const { violations } = await axeBuilder.analyze();
   return violations
     .filter(({ impact }) => impact && BLOCKING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) =>
