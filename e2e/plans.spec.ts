@@ -8,6 +8,7 @@ import {
   openChats,
   openPlanSheet,
   SATURDAY_15_00,
+  typePlace,
 } from './pages/plans';
 import { expect, goOffline, makeServerUnreachable, restoreNetwork, test } from './support';
 
@@ -63,7 +64,7 @@ test('regression: 19:00 on a phone in Los Angeles is 19:00 in Japan', async ({
   ]);
   await Promise.all(pages.map(openChat));
   const sheet = await openPlanSheet(pages[0]);
-  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('Hachiko statue');
+  await typePlace(sheet, 'Hachiko statue');
   await sheet.getByRole('radio', { name: 'Today' }).click();
   await sheet.getByRole('radio', { name: '19:00' }).click();
 
@@ -101,7 +102,7 @@ test('meeting: a re-proposal after "Not this time" keeps the place', async ({
   await tomPage.getByRole('button', { name: 'Not this time' }).click();
 
   await tomPage.getByRole('button', { name: 'Suggest another time' }).click();
-  await expect(getPlanSheet(tomPage).getByRole('textbox')).toHaveValue('Yoyogi Park');
+  await expect(getPlanSheet(tomPage).getByRole('radio', { name: /Yoyogi Park/ })).toBeChecked();
   await getPlanSheet(tomPage).getByRole('radio', { name: '16:00' }).click();
   await getPlanSheet(tomPage).getByRole('button', { name: 'Send plan' }).click();
 
@@ -124,7 +125,7 @@ test('meeting: a place that staff add is found, and survives hiding in its plan'
   const page = await openApp(tom);
   await openChat(page);
   const sheet = await openPlanSheet(page);
-  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('kissa etoile');
+  await typePlace(sheet, 'kissa etoile');
   await sheet.getByRole('radio', { name: /Kissa Étoile/ }).click();
   await sheet.getByRole('button', { name: 'Send plan' }).click();
   await getPlanCard(page).waitFor();
@@ -175,7 +176,7 @@ test('offline: a plan needs a connection, and its draft waits for one', async ({
   const page = await openApp(tom);
   await openChat(page);
   const sheet = await openPlanSheet(page);
-  await sheet.getByRole('textbox', { name: 'Somewhere else' }).fill('Yoyogi Park');
+  await typePlace(sheet, 'Yoyogi Park');
   await makeServerUnreachable(page);
   await expect(sheet).toContainText('needs a connection');
 

@@ -37,6 +37,11 @@ export async function openPlanSheet(page: Page): Promise<Locator> {
   return getPlanSheet(page);
 }
 
+export async function typePlace(sheet: Locator, text: string): Promise<void> {
+  await sheet.getByRole('radio', { name: 'Somewhere else' }).click();
+  await sheet.getByRole('textbox').fill(text);
+}
+
 export function getPlanSheet(page: Page): Locator {
   return page.getByRole('dialog', { name: /^Make a plan/ });
 }

@@ -8,6 +8,7 @@ import {
   openChats,
   openPlanSheet,
   SATURDAY_15_00,
+  typePlace,
 } from '../pages/plans';
 import {
   defineScenes,
@@ -74,7 +75,7 @@ defineScenes('plans', {
   },
   async 'sheet search'(fixtures) {
     const page = await showSheet(fixtures);
-    await page.getByRole('textbox', { name: 'Somewhere else' }).fill('hoshino');
+    await typePlace(getPlanSheet(page), 'hoshino');
     await page
       .getByRole('radio', { name: /Hoshino Coffee/ })
       .first()
@@ -85,7 +86,7 @@ defineScenes('plans', {
     const page = await showSheet(fixtures, { amaraSpec: { daysLeft: 3 } });
     await page.getByRole('button', { name: 'More times' }).click();
     await page.getByRole('button', { name: 'Saturday 23 January 2027' }).click();
-    await page.getByText(/last day in Japan/).scrollIntoViewIfNeeded();
+    await page.getByText(/last day/).scrollIntoViewIfNeeded();
     return page;
   },
   async 'sheet invalid'(fixtures) {

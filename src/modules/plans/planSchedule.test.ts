@@ -58,7 +58,7 @@ test('a date from the calendar joins the choices with its month', () => {
 
 test.each([
   ['2027-01-13', 2, null],
-  ['2027-01-14', 2, 'That’s after your last day in Japan, Wed 13 Jan.'],
+  ['2027-01-14', 2, 'That’s after your last day, Wed 13 Jan.'],
   ['2027-03-01', null, null],
 ])('%s with %s days left has the warning %s', (date, daysLeft, expectedWarning) => {
   expect(findLastDayWarning(date, { daysLeft, owner: 'your', now: NOON })).toBe(expectedWarning);

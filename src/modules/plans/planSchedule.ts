@@ -80,7 +80,7 @@ export function findLastDayWarning(
 ): string | null {
   if (daysLeft === null || countJapanDays(now, parseJapanTime(date)) <= daysLeft) return null;
   const lastDay = formatJapanTime(now + daysLeft * DAY_MS, 'EEE d MMM');
-  return `That’s after ${owner} last day in Japan, ${lastDay}.`;
+  return `That’s after ${owner} last day, ${lastDay}.`;
 }
 
 function formatTime(hour: number, minute: number): string {

@@ -1,14 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { OptionRow, Section, Text, TextField } from '@/components';
+import { ErrorNotice, OptionRow } from '@/components';
 import { normalizeText } from '@/services/text';
-import type { MeetingPlace } from '@/store/api/generatedApi';
-import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 
-import { PlaceOptions } from './PlaceOptions';
+import { FormSection } from './FormSection';
+import { PlaceSearch } from './PlaceSearch';
 import { SuggestedPlaces, type SuggestionsQuery } from './SuggestedPlaces';
-import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import type { PlanForm } from '../hooks/usePlanForm';
 
 interface PlaceSectionProps {
@@ -22,58 +19,51 @@ export function PlaceSection({
   suggestionsQuery,
   otherFirstName,
 }: PlaceSectionProps): ReactNode {
-  const { values, errors, submitCount, setValues, setFieldValue } = form;
+  // Search replaces the suggestions, so that its results are above the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
+  const { values, setValues, setFieldValue } = form;
   const typedPlace = normalizeText(values.placeText);
-  const search = usePlaceSearch(values.placeText);
-  // A text field in a sheet is uncontrolled, so only a new key empties it.
-  const [fieldKey, setFieldKey] = useState(0);
+  const error = form.submitCount > 0 ? form.errors.placeText : null;
 
-  function handleSelectResult(place: MeetingPlace): void {
-    Keyboard.dismiss();
-    void setValues({ ...values, place, placeText: '' });
-    setFieldKey(fieldKey + 1);
+  if (isSearching) {
+    return (
+      <FormSection
+        title="Where"
+        action={{
+          label: 'Suggestions',
+          icon: 'cafe-outline',
+          onPress: () => setIsSearching(false),
+        }}
+      >
+        <PlaceSearch
+          text={values.placeText}
+          error={error}
+          onChangeText={(placeText) => setValues({ ...values, placeText, place: null })}
+          onSelect={(place) => {
+            void setValues({ ...values, place, placeText: place ? '' : values.placeText });
+            setIsSearching(false);
+          }}
+        />
+      </FormSection>
+    );
   }
 
   return (
-    <Section title="Where">
+    <FormSection title="Where">
       <SuggestedPlaces
         query={suggestionsQuery}
         otherFirstName={otherFirstName}
         selectedPlace={values.place}
         onSelect={(place) => setFieldValue('place', place)}
       />
-      <TextField
-        key={fieldKey}
-        label="Somewhere else"
-        isLabelHidden
+      <OptionRow
         icon="search"
-        placeholder="Somewhere else"
-        autoCorrect={false}
-        returnKeyType="done"
-        limit={MAX_LENGTHS.PlanProposal.placeText}
-        value={values.placeText}
-        error={submitCount > 0 ? errors.placeText : null}
-        onChangeText={(placeText) => setValues({ ...values, placeText, place: null })}
+        title={typedPlace || 'Somewhere else'}
+        description={typedPlace ? 'Somewhere else' : undefined}
+        isSelected={typedPlace !== '' && values.place === null}
+        onPress={() => setIsSearching(true)}
       />
-      {typedPlace !== '' && (
-        <OptionRow
-          icon="create"
-          title={typedPlace}
-          description="Use what I typed"
-          isSelected={values.place === null}
-          onPress={() => setFieldValue('place', null)}
-        />
-      )}
-      {typedPlace !== '' && values.place === null && (
-        <>
-          <PlaceOptions places={search.places} selectedPlace={null} onSelect={handleSelectResult} />
-          {search.isError && (
-            <Text variant="small" color="textSecondary">
-              Search isn’t available right now.
-            </Text>
-          )}
-        </>
-      )}
-    </Section>
+      <ErrorNotice text={error} />
+    </FormSection>
   );
 }

@@ -66,7 +66,7 @@ export const PlanCard = memo(function PlanCard({
         <Notice
           icon="shield-checkmark"
           tone="matcha"
-          text="Meet in public, and tell a friend where you’ll be."
+          text="Meet in public, and let a friend know where you’ll be."
         />
       )}
       {otherProfile && (
@@ -96,14 +96,23 @@ function PlanSummary({ plan, status }: { plan: PlanDetails; status: PlanStatus }
     <View style={styles.summary}>
       <DateTile startsAt={plan.startsAt} isMuted={isOver} />
       <View style={styles.details}>
-        <Text variant="subheading" color={isOver ? 'textSecondary' : 'text'}>
-          {plan.placeName}
-        </Text>
-        {place?.nameJa && !isOver ? (
-          <Text variant="small" color="textSecondary">
-            {place.nameJa}
-          </Text>
-        ) : null}
+        <View style={styles.titleRow}>
+          <View style={styles.details}>
+            <Text variant="subheading" color={isOver ? 'textSecondary' : 'text'}>
+              {plan.placeName}
+            </Text>
+            {place?.nameJa && !isOver ? (
+              <Text variant="small" color="textSecondary">
+                {place.nameJa}
+              </Text>
+            ) : null}
+          </View>
+          {place && isAwaitingAnswer(status) && (
+            <View style={styles.mapButton}>
+              <MapButton place={place} />
+            </View>
+          )}
+        </View>
         <Text variant="small" color="textSecondary">
           {`${formatJapanTime(plan.startsAt, 'HH:mm')} Japan time · ${DRINK_LABELS[plan.drink]}`}
         </Text>
@@ -113,11 +122,6 @@ function PlanSummary({ plan, status }: { plan: PlanDetails; status: PlanStatus }
           </Text>
         )}
       </View>
-      {place && isAwaitingAnswer(status) && (
-        <View style={styles.mapButton}>
-          <MapButton place={place} />
-        </View>
-      )}
     </View>
   );
 }
@@ -134,5 +138,6 @@ const styles = StyleSheet.create({
   owner: { flexShrink: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   details: { flex: 1 },
-  mapButton: { marginHorizontal: -SPACING.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  mapButton: { marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
 });

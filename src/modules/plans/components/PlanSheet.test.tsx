@@ -12,7 +12,10 @@ async function renderSheet(...options: Parameters<typeof renderPlanChat>) {
   return {
     ...app,
     choose: (name: string | RegExp) => app.user.press(screen.getByRole('radio', { name })),
-    typePlace: (text: string) => app.user.paste(screen.getByLabelText('Somewhere else'), text),
+    async typePlace(text: string) {
+      await app.user.press(screen.getByRole('radio', { name: /Somewhere else/ }));
+      await app.user.paste(screen.getByLabelText('Somewhere else'), text);
+    },
     async sendPlan() {
       await app.user.press(screen.getByRole('button', { name: 'Send plan' }));
       await advanceTime();
@@ -68,7 +71,7 @@ describe('sending', () => {
     await sendPlan();
 
     expect(screen.getByText(/^Ippuku is having trouble/)).toBeVisible();
-    expect(screen.getByRole('radio', { name: /Yoyogi Park/ })).toBeChecked();
+    expect(screen.getByDisplayValue('Yoyogi Park')).toBeVisible();
   });
 
   test('a declined plan prefills the next proposal', async () => {
@@ -145,7 +148,7 @@ describe('the place', () => {
     await user.press(screen.getByRole('button', { name: 'Close' }));
     await user.press(screen.getByRole('button', { name: 'Make plan' }));
 
-    expect(screen.getByDisplayValue('Yoyogi Park')).toBeVisible();
+    expect(screen.getByRole('radio', { name: /Yoyogi Park/ })).toBeChecked();
   });
 
   test.each([
@@ -200,6 +203,6 @@ describe('the time', () => {
 
     await choose('Thu 14');
 
-    expect(screen.getByText('That’s after Amara’s last day in Japan, Wed 13 Jan.')).toBeVisible();
+    expect(screen.getByText('That’s after Amara’s last day, Wed 13 Jan.')).toBeVisible();
   });
 });

@@ -8,7 +8,7 @@ import { useGetPlaceSuggestionsQuery } from '@/store/plans/api';
 import { PlaceSection } from './PlaceSection';
 import { TimeSection } from './TimeSection';
 import { usePlanContext } from '../hooks/usePlanContext';
-import { usePlanForm } from '../hooks/usePlanForm';
+import { type PlanForm, usePlanForm } from '../hooks/usePlanForm';
 import { usePlans } from '../hooks/usePlans';
 import { getPlanStatus, isAwaitingAnswer } from '../planStatus';
 import { DRINK_LABELS, PLAN_ERROR_TEXTS } from '../planText';
@@ -48,7 +48,7 @@ export function PlanSheet({
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice text={form.status} />
+          <ErrorNotice text={form.status ?? describeInvalidField(form)} />
           <Button
             label="Send plan"
             variant="matcha"
@@ -78,4 +78,11 @@ export function PlanSheet({
       </Section>
     </Sheet>
   );
+}
+
+/** On a small phone, the field and its error can be scrolled out of view. */
+function describeInvalidField({ submitCount, errors }: PlanForm): string | null {
+  if (submitCount === 0) return null;
+  if (errors.placeText) return 'Check the place above.';
+  return errors.timeText ? 'Check the time above.' : null;
 }

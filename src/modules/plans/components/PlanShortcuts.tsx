@@ -42,7 +42,12 @@ export function PlanShortcuts({ plan, firstName }: PlanShortcutsProps): ReactNod
         label="Directions"
         onPress={() => openUrl(buildDirectionsUrl(plan))}
       />
-      <Shortcut icon="calendar-outline" label="Add to calendar" onPress={addToCalendar} />
+      <Shortcut
+        icon="calendar-outline"
+        label="Calendar"
+        accessibilityLabel="Add to calendar"
+        onPress={addToCalendar}
+      />
       <Shortcut icon="share-outline" label="Tell a friend" onPress={tellFriend} />
     </View>
   );
@@ -51,12 +56,13 @@ export function PlanShortcuts({ plan, firstName }: PlanShortcutsProps): ReactNod
 interface ShortcutProps {
   icon: IconName;
   label: string;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
-function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
+function Shortcut({ icon, label, accessibilityLabel = label, onPress }: ShortcutProps): ReactNode {
   return (
-    <Touchable onPress={onPress} style={styles.shortcut}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.shortcut}>
       <Icon name={icon} />
       <Text variant="smallStrong" color="primary" align="center" maxFontSizeMultiplier={1.3}>
         {label}
@@ -66,10 +72,9 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: SPACING.xs },
+  shortcuts: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
   shortcut: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     minHeight: SIZE.touchTarget,
     gap: 2,

@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorNotice, Notice, Text, TextField } from '@/components';
+import { ErrorNotice, Notice, TextField } from '@/components';
 import { DatePicker } from '@/components/DatePicker';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import type { Profile } from '@/store/api/generatedApi';
-import { SPACING } from '@/theme';
 
 import { ChipScroller } from './ChipScroller';
+import { FormSection } from './FormSection';
 import type { PlanForm } from '../hooks/usePlanForm';
 import {
   buildDayChoices,
@@ -39,20 +38,14 @@ export function TimeSection({ form, otherProfile, now }: TimeSectionProps): Reac
   const setTimeText = (value: string): unknown => form.setFieldValue('timeText', value);
 
   return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <Text role="heading" variant="overline" color="textSecondary" style={styles.title}>
-          When · Japan time
-        </Text>
-        <Button
-          label={hasCalendar ? 'Quick picks' : 'More times'}
-          variant="plain"
-          icon={hasCalendar ? 'flash-outline' : 'calendar-outline'}
-          isCompact
-          onPress={() => setHasCalendar(!hasCalendar)}
-          style={styles.toggle}
-        />
-      </View>
+    <FormSection
+      title="When · Japan time"
+      action={{
+        label: hasCalendar ? 'Quick picks' : 'More times',
+        icon: hasCalendar ? 'flash-outline' : 'calendar-outline',
+        onPress: () => setHasCalendar(!hasCalendar),
+      }}
+    >
       {hasCalendar ? (
         <>
           <DatePicker value={date} {...getDateRange(now)} onChange={setDate} />
@@ -86,13 +79,6 @@ export function TimeSection({ form, otherProfile, now }: TimeSectionProps): Reac
         </>
       )}
       {lastDayWarning && <Notice icon="hourglass" tone="treat" text={lastDayWarning} />}
-    </View>
+    </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
-  toggle: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
-});

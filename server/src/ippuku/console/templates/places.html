@@ -34,7 +34,7 @@
     <tbody>
       {% for place in places %}
       <tr>
-        <td class="user-text">
+        <td>
           <a href="/console/places/{{ place.id }}"><strong>{{ place.name }}</strong></a>
           {% if place.name_ja and place.name_ja != place.name %}
           <span class="muted small" lang="ja">{{ place.name_ja }}</span>

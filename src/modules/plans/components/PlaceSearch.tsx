@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { OptionRow, TextField } from '@/components';
+import { normalizeText } from '@/services/text';
+import type { MeetingPlace } from '@/store/api/generatedApi';
+import { MAX_LENGTHS } from '@/store/api/generatedLimits';
+
+import { PlaceOptions } from './PlaceOptions';
+import { usePlaceSearch } from '../hooks/usePlaceSearch';
+
+interface PlaceSearchProps {
+  text: string;
+  error: string | null | undefined;
+  onChangeText: (text: string) => void;
+  /** `place` is null if the member chooses `text` itself. */
+  onSelect: (place: MeetingPlace | null) => void;
+}
+
+export function PlaceSearch({ text, error, onChangeText, onSelect }: PlaceSearchProps): ReactNode {
+  const { places, isError } = usePlaceSearch(text);
+  const typedPlace = normalizeText(text);
+  return (
+    <>
+      <TextField
+        label="Somewhere else"
+        isLabelHidden
+        icon="search"
+        placeholder="Search, or type any place"
+        hint={isError ? 'Search isn’t working right now, but you can type a place.' : undefined}
+        autoFocus
+        autoCorrect={false}
+        returnKeyType="search"
+        limit={MAX_LENGTHS.PlanProposal.placeText}
+        value={text}
+        error={error}
+        onChangeText={onChangeText}
+      />
+      {typedPlace !== '' && (
+        <OptionRow
+          icon="create"
+          title={typedPlace}
+          description="Use what I typed"
+          isSelected={false}
+          onPress={() => onSelect(null)}
+        />
+      )}
+      <PlaceOptions places={places} selectedPlace={null} onSelect={onSelect} />
+    </>
+  );
+}
