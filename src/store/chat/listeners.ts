@@ -54,8 +54,9 @@ export function registerChatListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketEvents['match:closed'],
     effect: ({ payload }, { dispatch }) => {
-      dispatch(removeThread(payload.matchId));
       dispatch(chatApi.util.invalidateTags(['Matches']));
+      // The response tells a closed chat, whose messages leave the phone, from a read-only one.
+      dispatch(chatApi.util.prefetch('getMatch', { matchId: payload.matchId }, { force: true }));
     },
   });
 

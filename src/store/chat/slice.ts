@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ChatMessage } from '../api/generatedApi';
 import { mergeMessages, type Thread } from './threads';
+import type { ChatMessage } from '../api/generatedApi';
 
 export const STORED_THREAD_COUNT = 15;
 export const STORED_MESSAGE_COUNT = 30;

@@ -30,11 +30,7 @@ export function ChatHeader({ match, isClosed }: ChatHeaderProps): ReactNode {
         <Text role="heading" variant="subheading" numberOfLines={1}>
           {getOtherName(match)}
         </Text>
-        {profile && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {formatSubtitle(profile)}
-          </Text>
-        )}
+        {profile && <Subtitle profile={profile} />}
       </View>
     </>
   );
@@ -57,8 +53,19 @@ export function ChatHeader({ match, isClosed }: ChatHeaderProps): ReactNode {
   );
 }
 
-function formatSubtitle({ station, daysLeft }: Profile): string {
-  return daysLeft === null ? station.name : `${station.name} · ${formatDaysLeft(daysLeft)}`;
+function Subtitle({ profile: { station, daysLeft } }: { profile: Profile }): ReactNode {
+  return (
+    <View style={styles.subtitle}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.station}>
+        {station.name}
+      </Text>
+      {daysLeft !== null && (
+        <Text variant="caption" color="textSecondary">
+          {`· ${formatDaysLeft(daysLeft)}`}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -71,4 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1 },
+  subtitle: { flexDirection: 'row', gap: SPACING.xs },
+  station: { flexShrink: 1 },
 });

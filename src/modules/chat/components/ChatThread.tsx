@@ -18,7 +18,7 @@ import { buildThreadItems, isPlanInThread } from '../threadItems';
 interface ChatThreadProps {
   match: MatchDetails;
   messages: Thread;
-  /** Shown while there is nothing else, if the match has messages that are not loaded. */
+  /** Shown while there is nothing else, if the match has content that is not loaded. */
   fallback: ReactNode;
   onSelectOpener: (text: string) => void;
   onSuggestAnother: (plan: PlanDetails) => void;
@@ -55,7 +55,7 @@ export function ChatThread({
       />
     );
   }
-  if (match.lastMessage) return fallback;
+  if (match.lastMessage || match.latestPlan) return fallback;
   if (otherProfile)
     return <EmptyThread otherProfile={otherProfile} onSelectOpener={onSelectOpener} />;
   return (

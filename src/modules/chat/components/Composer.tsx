@@ -65,8 +65,6 @@ export function Composer({
           aria-label="Message"
           placeholder="Message"
           multiline
-          // A phone's input starts at one line and grows. A browser's starts at two.
-          numberOfLines={Platform.select({ web: 1 })}
           value={draft}
           onChangeText={(text) => dispatch(setDraft({ matchId, text }))}
           placeholderTextColor={colors.textSecondary}
@@ -113,5 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     backgroundColor: colors.background,
     outlineColor: colors.primary,
+    // A phone's input grows with its text. A browser's does so only with this property.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 }));

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { Notice, useAnnouncement } from '@/components';
 import { PlanSheet } from '@/modules/plans';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
 import { useSyncThreadQuery } from '@/store/chat/api';
 import { selectThread, setDraft } from '@/store/chat/slice';
@@ -12,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ChatFooter } from './ChatFooter';
 import { ChatThread } from './ChatThread';
 import { Composer } from './Composer';
+import { PageStatus } from './PageStatus';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { getOtherName } from '../chatText';
 
@@ -20,6 +22,7 @@ export function Conversation({ match }: { match: MatchDetails }): ReactNode {
   const { id: matchId, otherProfile } = match;
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
+  const isOnline = useIsOnline();
   const syncQuery = useSyncThreadQuery(matchId);
   const messages = useAppSelector((state) => selectThread(state, matchId)) ?? [];
   const [isPlanSheetOpen, setIsPlanSheetOpen] = useState(false);
@@ -47,6 +50,12 @@ export function Conversation({ match }: { match: MatchDetails }): ReactNode {
         fallback={<QueryFallback query={syncQuery} skeleton={<ThreadSkeleton />} />}
         onSelectOpener={fillComposer}
         onSuggestAnother={openPlanSheet}
+      />
+      <PageStatus
+        isLoading={false}
+        hasFailed={syncQuery.isError && isOnline && messages.length > 0}
+        retryLabel="Load new messages"
+        onRetry={syncQuery.refetch}
       />
       <ChatFooter>
         {otherProfile ? (

@@ -50,6 +50,8 @@ export function ThreadList({
           </View>
         )}
         initialNumToRender={20}
+        // Android cannot select text in a list that clips its rows.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)

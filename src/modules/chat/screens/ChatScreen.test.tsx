@@ -79,6 +79,17 @@ describe('thread', () => {
     expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
   });
 
+  test('a failed catch-up offers a retry', async () => {
+    const { server, pressButton, setAppState } = await renderChat({ messages: buildMessages(1) });
+    server.setError('listMessages', 503, 'service_unavailable');
+    await setAppState('active');
+    server.setHandler('listMessages', () => ({ messages: [buildMessage(2)], hasMore: false }));
+
+    await pressButton('Load new messages');
+
+    expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
+  });
+
   test('the top of the thread loads earlier messages', async () => {
     const listMessages = ({ params }) => ({
       messages: [buildMessage(params.beforeSequence === 2 ? 1 : 2)],

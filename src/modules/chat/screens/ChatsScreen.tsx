@@ -97,7 +97,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
       <EmptyState
         illustration={<ChatIllustration tone="matcha" />}
         title="Say hello"
-        message="Tap a new match to start a chat or make a plan."
+        message="Tap a new match to start chatting."
       />
     );
   }
@@ -105,7 +105,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
     <EmptyState
       illustration={<ChatIllustration tone="matcha" />}
       title="No chats yet"
-      message="When you both want to meet, your chat starts here."
+      message="Match with someone to start one."
       action={{
         label: 'Find people',
         onPress: () => navigation.navigate('Tabs', { screen: 'Deck' }),
