@@ -78,12 +78,7 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
         style={styles.dialog}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: footer ? footerHeight + SPACING.sm : bottomPadding },
-            ]}
-          >
+          <View style={styles.content}>
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
@@ -92,9 +87,10 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
             </View>
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
+          <View style={{ height: footer ? footerHeight + SPACING.sm : bottomPadding }} />
         </BottomSheetScrollView>
         {footer ? (
-          // The sheet takes its height from the scroll content alone, so the footer overlaps its padding.
+          // The sheet takes its height from the scroll content alone, so the footer overlaps its spacer.
           <View style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}>
             <View
               onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}

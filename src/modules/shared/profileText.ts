@@ -37,6 +37,7 @@ export function formatDaysLeft(daysLeft: number): string {
 
 /** Returns "Shimo-Kitazawa · 2–5 km". It names the city only if that is not `viewerCity`. */
 export function formatLocation({ station, distanceBand }: Profile, viewerCity?: City): string {
-  const city = station.city === viewerCity ? '' : `, ${CITY_LABELS[station.city]}`;
+  const cityName = CITY_LABELS[station.city];
+  const city = station.city === viewerCity || station.name === cityName ? '' : `, ${cityName}`;
   return `${station.name}${city} · ${DISTANCE_LABELS[distanceBand]}`;
 }
