@@ -20,8 +20,8 @@ interface Appearance {
 const SEED_DIRECTORY = 'server/dev/seed';
 const WIDTH = 800;
 const HEIGHT = 1000;
-// Open Peeps are cropped to 704×704. This box adds space above the head and shows the shoulders.
-const VIEW_BOX = '20 -70 704 880';
+// Open Peeps are cropped to 704×704. This box leaves space above the head even in a square crop.
+const VIEW_BOX = '-40 -190 816 1020';
 const FACES: Option<'face'>[] = ['smile', 'calm', 'cute', 'eatingHappy'];
 const BACKGROUND_COLORS = [
   '#CFE0B4',
