@@ -22,7 +22,7 @@ from ippuku.core.settings import Settings
 from ippuku.notifications.mail import Mailer
 from ippuku.notifications.notifier import NotificationChannels
 from ippuku.notifications.sockets import SocketHub
-from ippuku.routes import create_router
+from ippuku.routes import register_routes
 from ippuku.web.setup import register_web_pages
 
 
@@ -36,7 +36,7 @@ def create_http_app() -> FastAPI:
         openapi_url=None,
         lifespan=manage_resources,
     )
-    app.include_router(create_router())
+    register_routes(app)
     register_error_handlers(app)
     register_web_pages(app)
     return app

@@ -1,6 +1,6 @@
 """Every HTTP route of the server."""
 
-from fastapi import APIRouter
+from fastapi import FastAPI
 
 from ippuku.accounts.profile_router import router as profile_router
 from ippuku.accounts.router import router as accounts_router
@@ -39,10 +39,10 @@ API_ROUTERS = [
 BROWSER_ROUTERS = [health_router, photos_router, console_router, site_router]
 
 
-def create_router() -> APIRouter:
-    router = APIRouter(max_body_size=MAX_BODY_BYTES)
-    for api_router in API_ROUTERS:
-        router.include_router(api_router, prefix="/api", responses=ERROR_RESPONSES)
-    for browser_router in BROWSER_ROUTERS:
-        router.include_router(browser_router, include_in_schema=False)
-    return router
+def register_routes(app: FastAPI) -> None:
+    for router in API_ROUTERS:
+        app.include_router(
+            router, prefix="/api", responses=ERROR_RESPONSES, max_body_size=MAX_BODY_BYTES
+        )
+    for router in BROWSER_ROUTERS:
+        app.include_router(router, include_in_schema=False, max_body_size=MAX_BODY_BYTES)
