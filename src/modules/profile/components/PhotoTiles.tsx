@@ -66,7 +66,11 @@ export function UploadTile({ upload, index, onRetry, onRemove }: UploadTileProps
   const percentage = Math.round(upload.progress * 100);
   return (
     <View style={styles.tile}>
-      <Image source={{ uri: upload.source.uri }} alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri: upload.source.uri }}
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
       {upload.error ? (
         <Touchable aria-label={`Retry photo ${index + 1}`} onPress={onRetry} style={styles.overlay}>
           <Icon name="refresh" size={28} fixedColor={FIXED_COLORS.paper} />

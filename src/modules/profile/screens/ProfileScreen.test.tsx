@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPhoto, buildProfile } from '@test/factories';
 import { buildDeckPage } from '@test/factories/deck';
@@ -11,8 +11,11 @@ async function renderProfile(scriptServer = () => undefined) {
   const server = new InMemoryServer({ getDeckPage: () => buildDeckPage(['Amara']) });
   scriptServer(server);
   const app = await renderApp({ server });
-  await app.user.press(screen.getByRole('button', { name: /^Amara, 26/ }));
+  fireEvent(screen.getByRole('button', { name: /^Amara, 26/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
   await advanceTime();
+  expect(screen.getByRole('button', { name: 'Flag this profile' })).toBeOnTheScreen();
   return app;
 }
 
