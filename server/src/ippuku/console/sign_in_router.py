@@ -5,19 +5,17 @@ from fastapi import APIRouter, Depends, Form, Header, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import TypeAdapter, ValidationError
 
-from ippuku.auth.dependencies import ClientAddress
-from ippuku.auth.email_codes import send_email_code, verify_email_code
+from ippuku.auth.email_code_sender import EmailCodeSenderDep
+from ippuku.auth.email_codes import verify_email_code
 from ippuku.auth.models import EmailCodePurpose
 from ippuku.console.dependencies import SESSION_COOKIE, SIGN_IN_PATH, CurrentStaff
 from ippuku.console.rendering import CONSOLE_PATH, redirect_with_notice, render_console_page
 from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
 from ippuku.core.errors import BadRequestError
-from ippuku.core.rate_limits import RateLimiterDep
 from ippuku.core.settings import SettingsDep
 from ippuku.core.text import Email, NormalizedText
 from ippuku.moderation.staff import create_staff_session, find_staff_by_email, revoke_staff_session
-from ippuku.notifications.mail import MailerDep
 
 email_adapter = TypeAdapter[str](Email)
 
@@ -39,12 +37,7 @@ async def show_staff_sign_in(request: Request) -> Response:
 @router.post("/sign-in", dependencies=[Depends(reject_cross_site_request)])
 async def send_staff_code(
     request: Request,
-    session: SessionDep,
-    client_address: ClientAddress,
-    mailer: MailerDep,
-    rate_limiter: RateLimiterDep,
-    settings: SettingsDep,
-    now: NowDep,
+    code_sender: EmailCodeSenderDep,
     email: Annotated[str, Form(), NormalizedText] = "",
 ) -> Response:
     """Mail any address, so that the response does not reveal who is staff."""
@@ -53,16 +46,7 @@ async def send_staff_code(
     except ValidationError:
         context = {"email": email, "error": "Enter an email address, like name@example.com."}
         return render_console_page(request, "sign_in.html", context, status_code=422)
-    await send_email_code(
-        session,
-        email=email,
-        purpose=EmailCodePurpose.STAFF_SIGN_IN,
-        client_address=client_address,
-        mailer=mailer,
-        rate_limiter=rate_limiter,
-        secret_key=settings.secret_key,
-        now=now,
-    )
+    await code_sender.send_code(email=email, purpose=EmailCodePurpose.STAFF_SIGN_IN)
     return render_console_page(request, "sign_in_code.html", {"email": email, "error": None})
 
 
