@@ -62,7 +62,7 @@ export const RIPPLE_ANIMATION: CSSAnimationProperties = {
   animationName: {
     '0%': { opacity: 0, transform: [{ scale: 0.4 }] },
     '15%': { opacity: 0.5 },
-    '100%': { opacity: 0, transform: [{ scale: 1.5 }] },
+    '100%': { opacity: 0, transform: [{ scale: 1.3 }] },
   },
   animationDelay: IMPACT_TIME_MS,
   animationDuration: 2200,

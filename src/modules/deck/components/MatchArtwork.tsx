@@ -19,8 +19,8 @@ const MAX_FACE_SIZE = 136;
 
 /** Diameters and distances are in face sizes. */
 const RINGS = [
-  { diameter: 3.1, opacity: 0.14, animation: createPopAnimation(120) },
-  { diameter: 2.05, opacity: 0.24, animation: createPopAnimation(0) },
+  { diameter: 2.55, opacity: 0.14, animation: createPopAnimation(120) },
+  { diameter: 1.9, opacity: 0.24, animation: createPopAnimation(0) },
 ];
 const LEAVES = [
   { degrees: -122, distance: 1.22, size: 18, color: FIXED_COLORS.gold },

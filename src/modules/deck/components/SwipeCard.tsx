@@ -85,6 +85,10 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    // In the dark scheme the shadow alone does not separate two cards.
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
     transformOrigin: 'bottom',
     ...CARD_SHADOW,
   },
