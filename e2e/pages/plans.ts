@@ -1,7 +1,7 @@
 /** Steps that the plan flows and the plan scenes share. */
 import type { Locator, Page } from '@playwright/test';
 
-import type { Member, Row, TestServer } from '../support';
+import { expect, type Member, type Row, type TestServer } from '../support';
 
 export const SATURDAY_15_00 = new Date('2027-01-16T15:00:00+09:00');
 
@@ -34,7 +34,10 @@ export async function openChat(page: Page): Promise<void> {
 
 export async function openPlanSheet(page: Page): Promise<Locator> {
   await page.getByRole('button', { name: 'Make plan' }).click();
-  return getPlanSheet(page);
+  const sheet = getPlanSheet(page);
+  // A click while the sheet is rising would scroll its container, which a finger cannot do.
+  await expect(sheet.getByRole('button', { name: 'Send plan' })).toBeInViewport({ ratio: 1 });
+  return sheet;
 }
 
 export async function typePlace(sheet: Locator, text: string): Promise<void> {

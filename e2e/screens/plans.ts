@@ -36,7 +36,7 @@ async function showSheet(
   const { tom } = await createPair(server, amaraSpec);
   const page = await openApp(tom, { beforeLoad });
   await openChat(page);
-  await (await openPlanSheet(page)).waitFor();
+  await openPlanSheet(page);
   return page;
 }
 
