@@ -74,7 +74,7 @@ async def confirm_deletion(
         now=now,
     )
     if not is_verified:
-        return render_code_step(request, email=email, status_code=400)
+        return render_code_step(request, email=email, code=code, status_code=400)
 
     # An Apple account and an email account can have the same address.
     users = (await session.scalars(select(User).where(User.email == email).order_by(User.id))).all()
@@ -95,6 +95,8 @@ def render_email_step(request: Request, *, email: str = "", status_code: int = 2
     return renderer.render_page(request, "deletion_email.html", context, status_code=status_code)
 
 
-def render_code_step(request: Request, *, email: str, status_code: int = 200) -> HTMLResponse:
-    context = {"email": email, "status_code": status_code}
+def render_code_step(
+    request: Request, *, email: str, code: str = "", status_code: int = 200
+) -> HTMLResponse:
+    context = {"email": email, "code": code, "status_code": status_code}
     return renderer.render_page(request, "deletion_code.html", context, status_code=status_code)
