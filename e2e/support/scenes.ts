@@ -11,7 +11,7 @@ import { expect, type Fixtures, test } from './fixtures';
 type SceneSteps = (fixtures: Fixtures) => Promise<Page>;
 
 export const SCREENSHOT_DIRECTORY = 'screenshots';
-const COLOR_SCHEMES = ['light', 'dark'] as const;
+const SCHEME_TIMEOUT_MS = 15_000;
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 // Longer than the app's transitions and springs, which no browser event reports.
 const ANIMATION_DURATION_MS = 600;
@@ -24,18 +24,41 @@ export function defineScenes(feature: string, stepsByName: Record<string, SceneS
       await waitForRendering(page);
       expect(await findBlockingViolations(createAxeBuilder(page))).toEqual([]);
 
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await waitForRendering(page);
+      await switchToDarkScheme(page);
       const contrastCheck = createAxeBuilder(page).withRules('color-contrast');
       expect(await findBlockingViolations(contrastCheck), 'dark scheme').toEqual([]);
     });
 
-    test(`screenshot: ${feature}, ${name}`, async ({ server, clock, openApp, openWebPage }) => {
-      const page = await reachScene({ server, clock, openApp, openWebPage });
+    // An open sheet does not follow a resize, so the scene is reached once on each phone.
+    for (const device of [PHONE, SMALL_PHONE]) {
+      const title = `screenshot: ${feature}, ${name}, ${device.viewport.width} wide`;
+      test(title, async ({ server, clock, openApp, openWebPage }) => {
+        const page = await reachScene({
+          server,
+          clock,
+          openApp: bindDevice(openApp, device),
+          openWebPage,
+        });
 
-      await saveScreenshots(page, feature, name);
-    });
+        await saveScreenshots(page, { feature, name, device });
+      });
+    }
   }
+}
+
+function bindDevice(openApp: Fixtures['openApp'], device: Device): Fixtures['openApp'] {
+  return (account, options) =>
+    openApp(account, {
+      ...options,
+      viewport: device.viewport,
+      beforeLoad: async (page) => {
+        const session = await page.context().newCDPSession(page);
+        await session.send('Emulation.setSafeAreaInsetsOverride', {
+          insets: device.safeAreaInsets,
+        });
+        await options?.beforeLoad?.(page);
+      },
+    });
 }
 
 function createAxeBuilder(page: Page): AxeBuilder {
@@ -52,25 +75,50 @@ async function findBlockingViolations(axeBuilder: AxeBuilder): Promise<string[]>
     );
 }
 
-async function saveScreenshots(page: Page, feature: string, name: string): Promise<void> {
-  const isApp = (await page.locator('#root').count()) > 0;
+async function saveScreenshots(
+  page: Page,
+  { feature, name, device }: { feature: string; name: string; device: Device },
+): Promise<void> {
+  const isWebPage = (await page.locator('#root').count()) === 0;
+  const devices = isWebPage && device === PHONE ? [LAPTOP, PHONE] : [device];
   const fileName = `${name.toLowerCase().replace(/\W+/g, '-')}.png`;
-  const session = await page.context().newCDPSession(page);
-  const devices: Device[] = isApp ? [PHONE, SMALL_PHONE] : [LAPTOP, PHONE, SMALL_PHONE];
 
-  for (const { viewport, safeAreaInsets } of devices) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await waitForRendering(page);
+  async function saveScheme(colorScheme: string): Promise<void> {
+    for (const { viewport } of devices) {
+      if (isWebPage) await page.setViewportSize(viewport);
       const variant = `${viewport.width}-${colorScheme}`;
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, feature, variant, fileName),
-        fullPage: !isApp,
+        fullPage: isWebPage,
       });
     }
   }
+
+  await waitForRendering(page);
+  await saveScheme('light');
+  await switchToDarkScheme(page);
+  await saveScheme('dark');
+}
+
+/** Chromium can drop the change event of a media query, so this repeats until the page follows. */
+async function switchToDarkScheme(page: Page): Promise<void> {
+  const lightColor = await getBackgroundColor(page);
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await waitForRendering(page);
+    expect(await getBackgroundColor(page)).not.toBe(lightColor);
+  }).toPass({ timeout: SCHEME_TIMEOUT_MS });
+}
+
+/** Returns the outermost background colour of the app, or that of a web page's body. */
+function getBackgroundColor(page: Page): Promise<string | undefined> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('#root div'), document.body, document.documentElement]
+      .map((element) => getComputedStyle(element).backgroundColor)
+      .find((color) => color !== 'rgba(0, 0, 0, 0)'),
+  );
 }
 
 async function waitForRendering(page: Page): Promise<void> {
