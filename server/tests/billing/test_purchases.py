@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from ippuku.billing.member_data import transfer_purchases
 from ippuku.billing.stores import create_stores
 from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.users.models import UserStatus
@@ -105,6 +106,44 @@ async def test_restore_does_not_grant_pack_again(
     assert (response.json()["isActive"], await fetch_bonus_balance(other_client)) == (False, 0)
 
 
+async def test_pack_approved_after_deletion_is_granted_once_to_next_account(
+    member, app_store, delete_member, other_client
+):
+    transaction = app_store.create_transaction(member, "matcha_pack")
+    await delete_member()
+    await app_store.send_notification("ONE_TIME_CHARGE", transaction)
+
+    for _ in range(2):
+        await submit_receipt(other_client, app_store.create_receipt(transaction))
+
+    assert await fetch_bonus_balance(other_client) == 20
+
+
+async def test_week_approved_after_deletion_starts_when_claimed(
+    member, clock, app_store, delete_member, other_client
+):
+    transaction = app_store.create_transaction(member, "week_unlimited")
+    await delete_member()
+    await app_store.send_notification("ONE_TIME_CHARGE", transaction)
+    clock.advance_time(timedelta(days=10))
+
+    await submit_receipt(other_client, app_store.create_receipt(transaction))
+
+    assert await fetch_access_end(other_client) == START_TIME + timedelta(days=10 + 7)
+
+
+async def test_restore_does_not_grant_refunded_days(
+    buy_product, app_store, delete_member, other_client
+):
+    transaction = await buy_product("week_unlimited")
+    await delete_member()
+    await app_store.send_refund(transaction)
+
+    await submit_receipt(other_client, app_store.create_receipt(transaction))
+
+    assert await fetch_access_end(other_client) is None
+
+
 async def test_concurrent_restores_move_access_to_one_account(
     factory, create_client, buy_product, app_store, delete_member
 ):
@@ -149,3 +188,20 @@ async def test_production_stores_reject_fake_receipt(
     response = await submit_receipt(client, receipt)
 
     assert (response.status_code, response.json()["code"]) == (400, expected_code)
+
+
+async def test_joining_again_returns_all_unused_paid_days(
+    app, clock, factory, create_client, client, member, google_play, delete_member
+):
+    for _ in range(2):
+        await submit_receipt(client, google_play.buy_product(member, "week_unlimited"))
+    await delete_member()
+    clock.advance_time(timedelta(days=2))
+    successor = await factory.create_member()
+
+    async with app.state.session_factory.begin() as session:
+        await transfer_purchases(
+            session, deleted_user_id=member.id, new_user_id=successor.id, now=clock.get_time()
+        )
+
+    assert await fetch_access_end(await create_client(successor)) == START_TIME + timedelta(days=14)

@@ -78,11 +78,24 @@ async def test_sync_ends_expired_subscription(client, clock, google_play, subscr
 
 
 async def test_sync_skips_recently_checked_subscription(google_play, subscription, run_sync):
+    await run_sync()
     google_play.lookup_count = 0
 
     await run_sync()
 
     assert google_play.lookup_count == 0
+
+
+async def test_sync_consumes_product_after_outage(client, member, google_play, run_sync):
+    receipt = google_play.buy_product(member, "matcha_pack")
+    google_play.failure_statuses_by_method["POST"] = 503
+    await submit_receipt(client, receipt)
+    google_play.failure_statuses_by_method.clear()
+
+    await run_sync()
+
+    assert google_play.get_purchase(receipt)["consumptionState"] == 1
+    assert await fetch_bonus_balance(client) == 20
 
 
 async def test_sync_continues_past_forgotten_token(clock, google_play, subscription, run_sync):

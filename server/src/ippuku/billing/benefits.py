@@ -55,8 +55,9 @@ async def grant_benefit(session: AsyncSession, *, purchase: Purchase, now: datet
 async def withdraw_benefit(session: AsyncSession, *, purchase: Purchase, now: datetime) -> None:
     """Take back what the owner has not used, and record it so that it can be granted again."""
     if purchase.product_id == ProductId.MATCHA_PACK:
-        purchase.withheld_matcha_count = await remove_bonus_matchas(
-            session, user_id=purchase.user_id, max_count=MATCHAS_PER_PACK * purchase.quantity
+        granted_count = MATCHAS_PER_PACK * purchase.quantity - purchase.withheld_matcha_count
+        purchase.withheld_matcha_count += await remove_bonus_matchas(
+            session, user_id=purchase.user_id, max_count=granted_count
         )
         return
     await lock_entitlements(session, user_id=purchase.user_id)
@@ -69,11 +70,14 @@ async def withdraw_benefit(session: AsyncSession, *, purchase: Purchase, now: da
     await reschedule_entitlements(session, user_id=purchase.user_id, since=now)
 
 
-async def transfer_access(
+async def transfer_benefit(
     session: AsyncSession, *, purchase: Purchase, user_id: UUID, now: datetime
 ) -> None:
-    """Move `purchase` to `user_id` if it still gives access."""
-    if await has_live_access(session, purchase=purchase, now=now):
+    """Move `purchase` to `user_id` if it still gives access or has not been granted yet."""
+    if purchase.is_refunded:
+        return
+    is_withheld = purchase.withheld_matcha_count or purchase.withheld_duration
+    if is_withheld or await has_live_access(session, purchase=purchase, now=now):
         await withdraw_benefit(session, purchase=purchase, now=now)
         purchase.user_id = user_id
         await grant_benefit(session, purchase=purchase, now=now)

@@ -15,7 +15,7 @@ billing_commands = typer.Typer(help="Keep purchases in step with the stores.")
 
 @billing_commands.command("sync")
 def sync_purchases() -> None:
-    """Fetch renewals and voided purchases from Google Play. Schedule it every 10 minutes."""
+    """Fetch Google Play renewals and refunds, and finish purchases. Run it every 10 minutes."""
     settings = StoreSettings().google_play
     if settings is None:
         raise SystemExit("Set GOOGLE_PLAY__PACKAGE_NAME and GOOGLE_PLAY__SERVICE_ACCOUNT_FILE")

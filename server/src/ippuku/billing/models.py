@@ -51,6 +51,7 @@ class Purchase(Base):
             "expires_at",
             postgresql_where=text("store = 'google_play' AND expires_at IS NOT NULL"),
         ),
+        Index("ix_purchases_unfinished", "reported_at", postgresql_where=text("NOT is_finished")),
     )
 
     transaction_id: Mapped[str] = mapped_column(primary_key=True)
@@ -64,6 +65,8 @@ class Purchase(Base):
     purchased_at: Mapped[dt.datetime]
     reported_at: Mapped[dt.datetime]
     """When the store reported the stored state. An older report is ignored."""
+    is_finished: Mapped[bool] = mapped_column(default=True)
+    """False until Google Play reports the purchase as acknowledged or consumed."""
 
     expires_at: Mapped[dt.datetime | None]
     """The end of a subscription's period, including any grace period."""
@@ -75,7 +78,7 @@ class Purchase(Base):
     is_refunded: Mapped[bool] = mapped_column(default=False)
     withheld_matcha_count: Mapped[int] = mapped_column(default=0)
     withheld_duration: Mapped[dt.timedelta] = mapped_column(default=dt.timedelta(0))
-    """The withheld columns hold what a refund took back, which its reversal returns."""
+    """The withheld columns hold what a refund took back, or a deleted account never received."""
 
 
 class Entitlement(Base):

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ippuku.billing.benefits import (
     grant_benefit,
     has_live_access,
-    transfer_access,
+    transfer_benefit,
     withdraw_benefit,
     withhold_full_benefit,
 )
@@ -33,15 +33,15 @@ async def claim_transaction(
         raise PurchaseOwnerError(f"The transaction does not belong to user_id={user_id}")
 
     purchase = await store_transaction(session, transaction=transaction, user_id=user_id, now=now)
-    if purchase.product_id == ProductId.MATCHA_PACK:
-        return purchase.user_id == user_id and not purchase.is_refunded
     is_active = False
     # The receipt on the phone can be an earlier period of a subscription that has renewed since.
     for related in await list_related_purchases(session, original_ids=[purchase.original_id]):
         if related.user_id != user_id and await is_deleted(session, user_id=related.user_id):
-            await transfer_access(session, purchase=related, user_id=user_id, now=now)
+            await transfer_benefit(session, purchase=related, user_id=user_id, now=now)
         if related.user_id == user_id and await has_live_access(session, purchase=related, now=now):
             is_active = True
+    if purchase.product_id == ProductId.MATCHA_PACK:
+        return purchase.user_id == user_id and not purchase.is_refunded
     return is_active
 
 
@@ -99,6 +99,7 @@ async def store_transaction(
     else:
         return purchase
 
+    purchase.is_finished = transaction.is_finished
     if period := transaction.period:
         purchase.expires_at = period.expires_at
         purchase.will_renew = period.will_renew
@@ -107,7 +108,10 @@ async def store_transaction(
         await withdraw_benefit(session, purchase=purchase, now=now)
     if transaction.is_refunded is not None:
         purchase.is_refunded = transaction.is_refunded
-    if not purchase.is_refunded and not purchase.is_replaced:
+    if purchase.is_refunded or purchase.is_replaced:
+        return purchase
+    # Matchas and days for a deleted account stay withheld until another account claims them.
+    if purchase.expires_at or not await is_deleted(session, user_id=purchase.user_id):
         await grant_benefit(session, purchase=purchase, now=now)
     return purchase
 

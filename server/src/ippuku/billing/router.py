@@ -1,3 +1,5 @@
+from functools import partial
+
 from fastapi import APIRouter, status
 
 from ippuku.auth.dependencies import CurrentMember
@@ -11,7 +13,7 @@ from ippuku.billing.schemas import (
 )
 from ippuku.billing.stores import StoresDep
 from ippuku.core.clock import NowDep
-from ippuku.core.database import SessionDep
+from ippuku.core.database import SessionDep, run_after_commit
 from ippuku.core.rate_limits import RateLimit, RateLimiterDep
 from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.notifications.notifier import NotifierDep
@@ -46,11 +48,12 @@ async def verify_purchase(
     is_active = await claim_transaction(
         session, transaction=transaction, user_id=member.id, now=now
     )
-    allowance_status = await allowance.get_allowance(session, user_id=member.id, now=now)
-    # Before the commit, so that an outage rolls the grant back and the app submits it again.
-    if not transaction.is_finished:
-        await verifier.finish_transaction(transaction)
     notifier.emit_to_user(member.id, AccountUpdateEvent())
+    # A store neither redelivers nor refunds a finished purchase, so the grant is committed first.
+    # If finishing fails, `ippuku billing sync` repeats it.
+    if not transaction.is_finished:
+        run_after_commit(session, partial(verifier.finish_transaction, transaction))
+    allowance_status = await allowance.get_allowance(session, user_id=member.id, now=now)
     return PurchaseVerification(is_active=is_active, allowance=allowance_status)
 
 

@@ -15,7 +15,7 @@ SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
 ASSERTION_LIFETIME_SECONDS = 3600
 TOKEN_EXPIRY_MARGIN_SECONDS = 60
-# Well below the statement timeout, since another request can be waiting for the purchase's lock.
+# Short, because the request holds a database connection during the lookup.
 REQUEST_TIMEOUT_SECONDS = 4
 
 # Google's answers about the purchase itself. Any other failure may pass on a retry.

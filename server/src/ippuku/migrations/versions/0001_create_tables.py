@@ -322,6 +322,7 @@ def upgrade() -> None:
         sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_finished", sa.Boolean(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.Column("is_in_grace_period", sa.Boolean(), nullable=False),
@@ -340,6 +341,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("store = 'google_play' AND expires_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_purchases_original_id"), "purchases", ["original_id"], unique=False)
+    op.create_index(
+        "ix_purchases_unfinished",
+        "purchases",
+        ["reported_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_finished"),
+    )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "swipes",
