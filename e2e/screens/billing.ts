@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buyProduct, openPaywall, openSubscription } from '../pages/billing';
-import { defineScenes, failRequests, type Fixtures, goOffline } from '../support';
+import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
 
 /** Returns the steps that open a free member's Paywall, run `act`, and wait for `text`. */
 function reachPaywallState(act: (page: Page) => Promise<unknown>, text: string) {
@@ -16,17 +16,24 @@ function reachPaywallState(act: (page: Page) => Promise<unknown>, text: string) 
   };
 }
 
-defineScenes('billing', {
-  'paywall, daily limit': async ({ server, openApp }) => {
+/** Returns the steps that open the app at `path`, swipe past the limit, and wait for `text`. */
+function reachDailyLimit(path: string, text: string) {
+  return async ({ server, openApp }: Fixtures): Promise<Page> => {
     const tom = await server.createMember({ firstName: 'Tom' });
     await server.createMember({ firstName: 'Amara' });
     await server.setAllowance(tom, { used: 10 });
-    const page = await openApp(tom);
+    const page = await openApp(tom, { path });
     await page.getByRole('button', { name: /^Amara, / }).waitFor();
     await page.getByRole('button', { name: 'Matcha', exact: true }).click();
-    await page.getByRole('radio').first().waitFor();
+    await page.getByText(text).waitFor();
     return page;
-  },
+  };
+}
+
+defineScenes('billing', {
+  'paywall, daily limit': reachDailyLimit('/', 'Get a week for'),
+  'paywall, loading': reachDailyLimit('/?billing=stalled', 'more at midnight'),
+  'paywall, unavailable': reachDailyLimit('/?billing=unbound', 'Your invite code'),
   'paywall, renewal terms': reachPaywallState(
     (page) => page.getByRole('radio', { name: 'Monthly subscription' }).click(),
     'Renews at',
@@ -55,6 +62,14 @@ defineScenes('billing', {
     const page = await openApp(member);
     await openSubscription(page);
     await page.getByText('7 of 10').waitFor();
+    return page;
+  },
+  'subscription, loading': async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember(), {
+      beforeLoad: (blankPage) => stallRequests(blankPage, '**/api/allowance'),
+    });
+    await openSubscription(page);
+    await page.getByRole('heading', { name: 'Subscription' }).waitFor();
     return page;
   },
   'subscription, renewing': async ({ server, openApp }) => {

@@ -27,7 +27,10 @@ export interface Billing {
   /** Pass `accountId` as Apple's `appAccountToken` or Google's `obfuscatedAccountId`. */
   purchaseProduct: (productId: ProductId, accountId: string) => Promise<PurchaseResult>;
   restorePurchases: () => Promise<Receipt[]>;
-  /** Stops the store from delivering `receipt` again. Called once the server has recorded it. */
+  /**
+   * Stops the store from delivering `receipt` again. Called once the server has recorded it, and
+   * usually after the server has acknowledged or consumed a Google Play purchase.
+   */
   finishPurchase: (receipt: Receipt) => Promise<void>;
   /** Delivers each unfinished receipt, now and later. Returns the function that stops it. */
   subscribeToReceipts: (onReceipt: (receipt: Receipt) => void) => () => void;

@@ -6,11 +6,11 @@ import { socketEvents } from '../connection/socketEvents';
 import { clearCredentials, setCredentials } from '../session/slice';
 import type { StartListening } from '../types';
 import { billingApi } from './api';
-import { addReceipt } from './slice';
+import { addReceipt, selectReceipts } from './slice';
 import { resubmitReceipts, submitReceipt } from './thunks';
 
-/** Keeps a receipt that stays pending for hours within the server's limit of 100 an hour. */
-const RESUBMIT_DELAY_MS = 60_000;
+/** Keeps receipts that stay pending for hours within the server's limit of 100 an hour. */
+const RESUBMIT_DELAY_PER_RECEIPT_MS = 60_000;
 /** The delay when the phone's clock is ahead of the server's, and the change is already due. */
 const OVERDUE_REFRESH_DELAY_MS = 30_000;
 const MAX_REFRESH_DELAY_MS = 24 * 60 * 60_000;
@@ -72,9 +72,9 @@ function registerReceiptListeners(startListening: StartListening): void {
   // Each submission dispatches `addReceipt`, so this repeats until no receipt is left.
   startListening({
     actionCreator: addReceipt,
-    effect: async (_, { cancelActiveListeners, delay, dispatch }) => {
+    effect: async (_, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
-      await delay(RESUBMIT_DELAY_MS);
+      await delay(RESUBMIT_DELAY_PER_RECEIPT_MS * selectReceipts(getState()).length);
       await dispatch(resubmitReceipts());
     },
   });

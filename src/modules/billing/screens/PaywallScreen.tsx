@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Notice, Screen } from '@/components';
+import { Screen } from '@/components';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import type { ScreenProps } from '@/types/navigation';
 
-import { PaywallIntro } from '../components/PaywallIntro';
-import { InviteButton, PaywallHeader, PaywallLayout } from '../components/PaywallLayout';
+import { InviteOffer } from '../components/InviteOffer';
+import { PaywallHeader } from '../components/PaywallLayout';
 import { ProductOffer } from '../components/ProductOffer';
 import { PurchaseSuccess } from '../components/PurchaseSuccess';
 import { usePurchaseFlow } from '../hooks/usePurchaseFlow';
@@ -41,17 +41,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     );
   }
 
-  if (!billing) {
-    return (
-      <PaywallLayout footer={<InviteButton isMainAction />}>
-        <PaywallIntro trigger={trigger} allowance={allowance} />
-        <Notice
-          icon="gift"
-          text="Purchases are unavailable for now. When a friend joins with your code, you both get 7 days free."
-        />
-      </PaywallLayout>
-    );
-  }
+  if (!billing) return <InviteOffer trigger={trigger} allowance={allowance} />;
 
   return <ProductOffer billing={billing} flow={flow} trigger={trigger} allowance={allowance} />;
 }

@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, DetailHeader, Row, RowGroup, Screen, ScrollScreen } from '@/components';
+import {
+  Button,
+  DetailHeader,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollScreen,
+  Skeleton,
+  SkeletonBlock,
+} from '@/components';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import type { StoreName } from '@/store/api/generatedApi';
 import { useGetAllowanceQuery } from '@/store/billing/api';
+import { RADIUS, SPACING } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ENTITLEMENT_NAMES, formatAccessDate } from '../accessText';
@@ -30,7 +41,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
   if (!query.data) {
     return (
       <Screen header={header}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<SubscriptionSkeleton />} />
       </Screen>
     );
   }
@@ -96,3 +107,14 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
     </ScrollScreen>
   );
 }
+
+function SubscriptionSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={210} radius={RADIUS.card} />
+      <SkeletonBlock height={130} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.lg, padding: SPACING.lg } });
