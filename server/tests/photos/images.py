@@ -4,7 +4,13 @@ import struct
 import zlib
 from io import BytesIO
 
-from PIL import Image
+from PIL import Image, ImageCms
+
+DISPLAY_P3_PRIMARIES = {
+    b"rXYZ": (0.5151, 0.2412, -0.0011),
+    b"gXYZ": (0.2920, 0.6922, 0.0419),
+    b"bXYZ": (0.1571, 0.0666, 0.7841),
+}
 
 
 def encode_image(image=None, *, image_format="JPEG", **options):
@@ -19,6 +25,15 @@ def build_png_with_declared_size(width, height):
     content[16:24] = struct.pack(">II", width, height)
     content[29:33] = struct.pack(">I", zlib.crc32(content[12:29]))
     return bytes(content)
+
+
+def build_display_p3_profile():
+    """Return an ICC profile with the transfer curve of sRGB and the primaries of Display P3."""
+    profile = bytearray(ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes())
+    for tag, primary in DISPLAY_P3_PRIMARIES.items():
+        (tag_offset,) = struct.unpack_from(">I", profile, profile.index(tag) + 4)
+        struct.pack_into(">3i", profile, tag_offset + 8, *(round(x * 65536) for x in primary))
+    return bytes(profile)
 
 
 async def post_photo(client, content):

@@ -6,7 +6,7 @@ from PIL import Image, ImageChops, ImageDraw
 
 from ippuku.photos.encoding import encode_photo
 from ippuku.photos.schemas import PhotoSize
-from tests.photos.images import encode_image
+from tests.photos.images import build_display_p3_profile, encode_image
 
 
 def test_card_of_detailed_photo_is_under_150_kb():
@@ -15,6 +15,22 @@ def test_card_of_detailed_photo_is_under_150_kb():
     encoded = encode_photo(encode_image(texture, quality=95))
 
     assert len(encoded.files[PhotoSize.CARD]) < 150_000
+
+
+@pytest.mark.parametrize(
+    ("icc_profile", "expected_color"),
+    [
+        pytest.param(build_display_p3_profile(), (255, 0, 0), id="Display P3"),
+        pytest.param(b"malformed", (234, 51, 35), id="malformed"),
+        pytest.param(None, (234, 51, 35), id="missing"),
+    ],
+)
+def test_pixels_are_converted_from_the_color_profile_to_srgb(icc_profile, expected_color):
+    content = encode_image(Image.new("RGB", (60, 80), (234, 51, 35)), icc_profile=icc_profile)
+
+    card = Image.open(BytesIO(encode_photo(content).files[PhotoSize.CARD]))
+
+    assert card.getpixel((30, 40)) == pytest.approx(expected_color, abs=8)
 
 
 def test_blurhash_has_the_colour_of_the_photo():

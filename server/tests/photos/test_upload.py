@@ -6,6 +6,7 @@ from PIL import ExifTags, Image
 from ippuku.photos import service
 from ippuku.photos.encoding import MAX_PHOTO_BYTES, encode_photo
 from tests.photos.images import (
+    build_display_p3_profile,
     build_png_with_declared_size,
     download_image,
     encode_image,
@@ -21,7 +22,13 @@ def build_rotated_jpeg_with_gps():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (35.0, 39.0, 29.0)}
-    return encode_image(image, exif=exif, comment="private", xmp=b"<private/>")
+    return encode_image(
+        image,
+        exif=exif,
+        comment="private",
+        xmp=b"<private/>",
+        icc_profile=build_display_p3_profile(),
+    )
 
 
 async def test_orientation_6_is_stored_upright(client):

@@ -1,10 +1,11 @@
 """Re-encodes an upload from its pixels alone, so that none of its metadata is stored."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
 import blurhash
-from PIL import ExifTags, Image, ImageFilter, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageFilter, ImageOps
 
 from ippuku.photos.errors import InvalidPhotoError, PhotoTooLargeError
 from ippuku.photos.schemas import PhotoSize
@@ -44,14 +45,14 @@ def encode_photo(content: bytes) -> EncodedPhoto:
 
 
 def decode_image(content: bytes) -> Image.Image:
-    """Return the upright, opaque pixels of `content`, at most the size of a card."""
+    """Return the upright, opaque sRGB pixels of `content`, at most the size of a card."""
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
             # Only the header has been read so far.
             validate_size(source)
             edge_length = MAX_EDGE_LENGTHS[PhotoSize.CARD]
             source.thumbnail((edge_length, edge_length), Image.Resampling.LANCZOS)
-            pixels = source.convert("RGBA")
+            pixels = convert_to_srgb(source.convert("RGBA"), source.info.get("icc_profile"))
             orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"The image exceeds {MAX_PIXEL_COUNT} pixels") from error
@@ -64,6 +65,17 @@ def decode_image(content: bytes) -> Image.Image:
     # Transposing `source` would rewrite all of its EXIF, which fails if any tag is malformed.
     image.getexif()[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(image)
+
+
+def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    """iPhone photos are Display P3, and look dull if their values are read as sRGB."""
+    if not icc_profile:
+        return image
+    srgb_profile = ImageCms.createProfile("sRGB")
+    # Viewers also ignore a malformed profile. A grey or CMYK one does not apply to RGBA pixels.
+    with suppress(ImageCms.PyCMSError):
+        ImageCms.profileToProfile(image, BytesIO(icc_profile), srgb_profile, inPlace=True)
+    return image
 
 
 def validate_size(image: Image.Image) -> None:
