@@ -16,7 +16,6 @@ export function buildStation(overrides: Partial<StationOption> = {}): StationOpt
 export function buildProfileView(overrides: Partial<ProfileView> = {}): ProfileView {
   return {
     profile: buildProfile(),
-    matchId: null,
     canSwipe: true,
     incomingSwipeKind: null,
     ...overrides,

@@ -56,7 +56,6 @@ class ProfileSetupInput(ProfileInput):
 
 class ProfileView(Schema):
     profile: Profile
-    match_id: UUID | None
     can_swipe: bool
     """False once the two have a match or the viewer has sent a matcha or a treat."""
     incoming_swipe_kind: SwipeKind | None

@@ -53,7 +53,6 @@ async def get_profile_view(
     is_incoming_revealed = can_swipe and (is_paid or incoming_kind == SwipeKind.TREAT)
     return ProfileView(
         profile=build_profile(user, viewer=viewer, today=get_japan_date(now)),
-        match_id=match_id,
         can_swipe=can_swipe,
         incoming_swipe_kind=incoming_kind if is_incoming_revealed else None,
     )
