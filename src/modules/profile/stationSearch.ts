@@ -26,7 +26,7 @@ const CHOME_SPELLINGS = [
 ];
 
 const OPERATOR_PREFIX =
-  /^(?:(?:tokyo|osaka|kyoto|metro|subway|jr|toei|tokyu|keio|seibu|tobu|keisei|keikyu|odakyu|hankyu|hanshin|keihan|kintetsu|nankai|hankai|randen|keifuku|eizan|都営|東急|京王|西武|東武|京成|京急|小田急|阪急|阪神|京阪|近鉄|南海)(?:line)?)+/;
+  /^(?:tokyo|osaka|kyoto|metro|subway|jr|toei|tokyu|keio|seibu|tobu|keisei|keikyu|odakyu|hankyu|hanshin|keihan|kintetsu|nankai|hankai|randen|keifuku|eizan|東京|大阪|メトロ|地下鉄|都営|東急|京王|西武|東武|京成|京急|小田急|阪急|阪神|京阪|近鉄|南海)(?:line)?/;
 
 // Includes each stage of typing "station", so that the results do not vanish halfway.
 const STATION_SUFFIX = /(?:[\s-](?:st|sta|stat|stati|statio|stn|eki)\.?|station|駅)$/;
@@ -72,12 +72,15 @@ export function buildStationIndex(stations: readonly StationOption[]): IndexEntr
 export function searchStations(index: readonly IndexEntry[], query: string): StationMatch[] {
   const text = query.normalize('NFKC').toLowerCase().trim();
   const key = buildSearchKey(text.replace(STATION_SUFFIX, '') || text);
-  const matches = findMatches(index, key);
-  // An operator is dropped only as a second attempt, because Seibu-Shinjuku is not Shinjuku.
-  const keyWithoutOperator = key.replace(OPERATOR_PREFIX, '');
-  return matches.length > 0 || !keyWithoutOperator
-    ? matches
-    : findMatches(index, keyWithoutOperator);
+  return findMatchesAfterOperators(index, key);
+}
+
+/** Drops one prefix per attempt, because Seibu-Shinjuku and the Kyoto of "JR Kyoto" are stations. */
+function findMatchesAfterOperators(index: readonly IndexEntry[], queryKey: string): StationMatch[] {
+  const matches = findMatches(index, queryKey);
+  const remainingKey = queryKey.replace(OPERATOR_PREFIX, '');
+  if (matches.length > 0 || remainingKey === queryKey || !remainingKey) return matches;
+  return findMatchesAfterOperators(index, remainingKey);
 }
 
 function findMatches(index: readonly IndexEntry[], queryKey: string): StationMatch[] {
