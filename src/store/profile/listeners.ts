@@ -21,6 +21,16 @@ export function registerProfileListeners(startListening: StartListening): void {
     });
   }
 
+  // The Claim button must not stay until the refetch ends. A member has only this one coupon.
+  startListening({
+    matcher: codesApi.endpoints.claimCoupon.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => {
+      dispatch(
+        codesApi.util.updateQueryData('listCoupons', undefined, () => ({ coupons: [payload] })),
+      );
+    },
+  });
+
   startListening({
     actionCreator: socketEvents['match:closed'],
     effect: (_, { dispatch }) => {
