@@ -38,10 +38,13 @@ test('an uploaded photo that is dragged to the front is saved as the main one', 
   await pickPortraits(page, 'lena-1');
   const { id: uploadedId } = await (await upload).json();
 
-  await page.getByRole('button', { name: 'Photo 2', exact: true }).hover();
+  const tile = page.getByRole('button', { name: 'Photo 2', exact: true });
+  const getTileWidth = async () => (await tile.boundingBox()).width;
+  await tile.hover();
+  const initialWidth = await getTileWidth();
   await page.mouse.down();
-  // A drag starts only after a long press.
-  await page.waitForTimeout(800);
+  // The tile grows once the long press has started the drag.
+  await expect.poll(getTileWidth).toBeGreaterThan(initialWidth * 1.05);
   await page.mouse.move(40, (await page.getByText('Main', { exact: true }).boundingBox()).y - 40, {
     steps: 10,
   });

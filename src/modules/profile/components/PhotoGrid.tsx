@@ -26,7 +26,7 @@ interface Slot {
 export function PhotoGrid({ form }: FieldProps): ReactNode {
   const { photos } = form.values;
   const { items: uploads, addUpload, retryUpload, removeUpload } = form.uploads;
-  const [pickStatus, setPickStatus] = useState<PickResult['status']>('picked');
+  const [pickStatus, setPickStatus] = useState<PickResult['status'] | 'picking'>('picked');
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   const usedCount = photos.length + uploads.length;
@@ -38,6 +38,9 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
   ];
 
   async function addPhotos(): Promise<void> {
+    // The picker can close seconds before it returns, while it downloads from a cloud library.
+    if (pickStatus === 'picking') return;
+    setPickStatus('picking');
     const result = await pickPhotos(freeCount);
     setPickStatus(result.status);
     if (result.status === 'picked') result.photos.forEach(addUpload);
@@ -58,8 +61,11 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
 
   function renderTile({ photo, upload }: Slot, index: number): ReactNode {
     if (photo) return <PhotoTile photo={photo} index={index} onPress={() => setOpenIndex(index)} />;
-    if (!upload)
-      return <EmptyTile index={index} isNext={index === usedCount} onPress={addPhotos} />;
+    if (!upload) {
+      const isNext = index === usedCount;
+      const isBusy = isNext && pickStatus === 'picking';
+      return <EmptyTile index={index} isNext={isNext} isBusy={isBusy} onPress={addPhotos} />;
+    }
     return (
       <UploadTile
         upload={upload}

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, Photo, Text, Touchable } from '@/components';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
-import { createThemedStyles, FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/theme';
+import { createThemedStyles, FIXED_COLORS, RADIUS, SIZE, SPACING, useColors } from '@/theme';
 
 import type { PhotoUpload } from '../hooks/usePhotoUploads';
 
@@ -41,15 +41,26 @@ export function PhotoTile({
   );
 }
 
-export function EmptyTile({ index, isNext, onPress }: TileProps & { isNext: boolean }): ReactNode {
+interface EmptyTileProps extends TileProps {
+  isNext: boolean;
+  isBusy: boolean;
+}
+
+export function EmptyTile({ index, isNext, isBusy, onPress }: EmptyTileProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   return (
     <Touchable
       aria-label={`Add photo ${index + 1}`}
+      aria-busy={isBusy}
       onPress={onPress}
       style={[styles.tile, styles.emptyTile, isNext && styles.nextTile]}
     >
-      <Icon name={isNext ? 'add-circle' : 'add'} size={isNext ? 40 : 24} color="primary" />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon name={isNext ? 'add-circle' : 'add'} size={isNext ? 40 : 24} color="primary" />
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { getErrorText } from '@/modules/shared/errorText';
 import { convertToJpeg, type PickedPhoto } from '@/services/photoLibrary';
@@ -30,25 +30,34 @@ export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): Phot
   const [uploadJpeg] = useUploadJpegMutation();
   const [items, setItems] = useState<PhotoUpload[]>([]);
   const queueRef = useRef(Promise.resolve());
-  const removedIdsRef = useRef(new Set<string>());
+  const [controllersById] = useState(() => new Map<string, AbortController>());
+
+  // After a discarded edit or a sign-out, nothing more may be sent.
+  useEffect(
+    () => () => controllersById.forEach((controller) => controller.abort()),
+    [controllersById],
+  );
 
   function updateUpload(id: string, changes: Partial<PhotoUpload>): void {
     setItems((current) => current.map((item) => (item.id === id ? { ...item, ...changes } : item)));
   }
 
   function removeUpload(id: string): void {
-    removedIdsRef.current.add(id);
+    controllersById.get(id)?.abort();
+    controllersById.delete(id);
     setItems((current) => current.filter((item) => item.id !== id));
   }
 
-  async function sendUpload({ id, source }: PhotoUpload): Promise<void> {
-    if (removedIdsRef.current.has(id)) return;
+  async function sendUpload({ id, source }: PhotoUpload, signal: AbortSignal): Promise<void> {
     try {
-      const photo = await uploadJpeg({
-        content: await convertToJpeg(source),
+      const content = await convertToJpeg(source);
+      if (signal.aborted) return;
+      const request = uploadJpeg({
+        content,
         onProgress: (progress) => updateUpload(id, { progress }),
-      }).unwrap();
-      if (!removedIdsRef.current.has(id)) onUploaded(photo);
+      });
+      signal.addEventListener('abort', () => request.abort());
+      onUploaded(await request.unwrap());
       removeUpload(id);
     } catch (error) {
       const text = isApiError(error)
@@ -59,7 +68,9 @@ export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): Phot
   }
 
   function enqueueUpload(upload: PhotoUpload): void {
-    queueRef.current = queueRef.current.then(() => sendUpload(upload));
+    const controller = new AbortController();
+    controllersById.set(upload.id, controller);
+    queueRef.current = queueRef.current.then(() => sendUpload(upload, controller.signal));
   }
 
   return {

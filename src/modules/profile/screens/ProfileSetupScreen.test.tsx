@@ -7,7 +7,7 @@ import { buildMe, buildPhoto } from '@test/factories';
 import { buildStation } from '@test/factories/profile';
 import { CONVERTED_BYTES, setPickedPhotos } from '@test/fakes/photoLibrary';
 import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 jest.mock('expo-image-picker');
@@ -191,7 +191,7 @@ describe('photos', () => {
     expect(getSubmittedProfile().photoIds).toEqual(['upload-1', 'upload-2', 'upload-3']);
   });
 
-  test('an upload in progress holds the step', async () => {
+  test('an upload in progress prevents continuing', async () => {
     await renderStep('photos');
     app.server.setUnresponsive('uploadPhoto');
     await addPhotos();
@@ -200,6 +200,42 @@ describe('photos', () => {
 
     expect(screen.getByRole('progressbar', { name: 'Uploading photo 1' })).toBeOnTheScreen();
     expect(screen.getByText(/still uploading/)).toBeOnTheScreen();
+  });
+
+  test('removing a stalled upload starts the next one', async () => {
+    await renderStep('photos');
+    app.server.setUnresponsive('uploadPhoto');
+    await addPhotos(2);
+    app.server.setHandler('uploadPhoto', () => buildPhoto());
+
+    await pressControl('Remove photo 1');
+
+    expect(screen.getByRole('button', { name: 'Photo 1, main' })).toBeOnTheScreen();
+  });
+
+  test('a photo that is still being converted at sign-out is not uploaded', async () => {
+    await renderStep('photos');
+    let finishConversion;
+    const { saveAsync } = setPickedPhotos(1);
+    saveAsync.mockReturnValue(new Promise((resolve) => (finishConversion = resolve)));
+    await pressControl('Add photo 1');
+
+    await pressControl('Back');
+    await pressControl('Sign out');
+    finishConversion({ base64: '' });
+    await advanceTime();
+
+    expect(app.server.getRequests('uploadPhoto')).toEqual([]);
+  });
+
+  test('the picker does not open again while its result is pending', async () => {
+    await renderStep('photos');
+    launchImageLibraryAsync.mockClear().mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Add photo 1');
+    await pressControl('Add photo 2');
+
+    expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
   });
 
   test('a failed upload can be retried', async () => {
