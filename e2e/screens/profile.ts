@@ -1,3 +1,5 @@
+import type { Me } from '@/store/api/generatedApi';
+
 import { pressButton } from '../pages/accounts';
 import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from '../pages/profile';
 import { defineScenes, failRequests, stallRequests } from '../support';
@@ -99,6 +101,19 @@ defineScenes('profile', {
     await server.callApi(amara, 'PUT', `/api/blocks/${tom.id}`);
     await pressButton(page, /^Amara, /);
     await page.getByText('This profile isn’t available').waitFor();
+    return page;
+  },
+  'own, without a photo': async ({ server, openApp }) => {
+    const tom = await server.createMember({ firstName: 'Tom' });
+    const me = await server.callApi<Me>(tom, 'GET', '/api/me');
+    const page = await openApp(tom, {
+      beforeLoad: (newPage) =>
+        newPage.route('**/api/me', (route) =>
+          route.fulfill({ json: { ...me, profile: { ...me.profile, photos: [] } } }),
+        ),
+    });
+    await openFromYou(page, 'View my profile');
+    await page.getByRole('heading', { name: 'Your profile' }).waitFor();
     return page;
   },
   edit: openEditor,

@@ -684,7 +684,6 @@ export type ProfileSetupInput = {
 export type SwipeKind = "pass" | "matcha" | "treat";
 export type ProfileView = {
   profile: Profile;
-  matchId: string | null;
   canSwipe: boolean;
   incomingSwipeKind: SwipeKind | null;
 };

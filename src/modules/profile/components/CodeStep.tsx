@@ -41,9 +41,12 @@ export function CodeStep({ form }: FieldProps): ReactNode {
           onPress={submitCode}
         />
       )}
-      <View style={styles.artwork}>
-        <TicketIllustration />
-      </View>
+      {/* An error adds a second footer button, which leaves no room on a short phone. */}
+      {!form.errors.code && (
+        <View style={styles.artwork}>
+          <TicketIllustration />
+        </View>
+      )}
     </>
   );
 }

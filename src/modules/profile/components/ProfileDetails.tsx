@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Chip, Icon, Photo, Text } from '@/components';
 import { ProfileChips } from '@/modules/shared/components/ProfileChips';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { formatLocation, GENDER_LABELS } from '@/modules/shared/profileText';
 import type { Profile, ProfileView } from '@/store/api/generatedApi';
-import { RADIUS, SPACING } from '@/theme';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { formatStation } from '../profileForm';
 
@@ -21,6 +21,7 @@ interface ProfileDetailsProps {
 
 /** The main photo with the member's details, then the other photos at full width. */
 export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsProps): ReactNode {
+  const styles = useStyles();
   const me = useMe();
   const { height } = useWindowDimensions();
   const [mainPhoto, ...otherPhotos] = profile.photos;
@@ -34,15 +35,19 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
   return (
     <>
       <Card style={styles.card}>
-        {mainPhoto && (
+        {mainPhoto ? (
           <Photo
             photo={mainPhoto}
             size="card"
             label={getPhotoLabel(1)}
             style={[styles.mainPhoto, { height: height * MAIN_PHOTO_WINDOW_RATIO }]}
           />
+        ) : (
+          <View style={[styles.mainPhoto, styles.photoPlaceholder]}>
+            <Icon name="person" size={72} />
+          </View>
         )}
-        <View style={[styles.badges, mainPhoto && styles.badgesOverPhoto]}>
+        <View style={styles.badges}>
           {incomingSwipeKind === 'treat' && <Chip icon="gift" tone="gold" label="my treat" />}
           {incomingSwipeKind === 'matcha' && (
             <Chip icon="sparkles" tone="matcha" label="Wants a matcha with you" />
@@ -82,14 +87,27 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0, borderRadius: RADIUS.sheet },
   mainPhoto: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },
-  badgesOverPhoto: { position: 'absolute', top: 0, left: 0, right: 0 },
+  photoPlaceholder: {
+    alignItems: 'center',
+    paddingVertical: 56,
+    backgroundColor: colors.highlight,
+  },
+  badges: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
   details: { gap: SPACING.sm, padding: SPACING.lg },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   factText: { flex: 1 },
   bio: { marginTop: SPACING.xs },
   photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADIUS.sheet },
-});
+}));

@@ -83,6 +83,16 @@ test('a name over the limit is kept and not sent', async () => {
   expect(app.server.getRequests('updateProfile')).toEqual([]);
 });
 
+test('a member without a photo is led from their profile to adding one', async () => {
+  await renderEditor({ profile: { ...PROFILE, photos: [] } });
+  await pressControl('Back');
+  await pressControl('View my profile');
+
+  await pressControl('Add one');
+
+  expect(screen.getByRole('button', { name: 'Add photo 1' })).toBeOnTheScreen();
+});
+
 test('a failed save keeps the changes', async () => {
   await renderEditor();
   app.server.setError('updateProfile', 503, 'service_unavailable');

@@ -19,6 +19,7 @@ import { hasErrorCode } from '@/store/api/errors';
 import { useGetProfileQuery } from '@/store/profile/api';
 import type { ScreenProps } from '@/types/navigation';
 
+import { MissingPhotoNotice } from '../components/MissingPhotoNotice';
 import { ProfileDetails } from '../components/ProfileDetails';
 
 export function ProfileScreen(props: ScreenProps<'Profile'>): ReactNode {
@@ -37,6 +38,7 @@ function OwnProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode {
       footer={<Button label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />}
     >
       <Notice icon="eye" text="This is how other members see you." />
+      <MissingPhotoNotice />
       <ProfileDetails profile={profile} />
     </ScrollScreen>
   );
