@@ -18,6 +18,14 @@ async def staff_client(create_client, factory, settings, staff):
 
 
 @pytest.fixture
+async def other_staff_client(create_client, factory, settings):
+    other_staff = await create_staff(factory, "ren@ippuku.example")
+    return await sign_in_staff(
+        await create_client(), factory=factory, settings=settings, staff=other_staff
+    )
+
+
+@pytest.fixture
 async def target(factory):
     return await factory.create_member(first_name="Amara")
 

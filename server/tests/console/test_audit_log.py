@@ -1,4 +1,5 @@
 import re
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, update
@@ -13,7 +14,7 @@ async def create_entry(factory, staff, note, **values):
     defaults = {
         "staff_id": staff.id,
         "action": AuditAction.WARN,
-        "subject_id": "subject",
+        "subject_id": str(uuid4()),
         "note": note,
         "created_at": factory.clock.get_time(),
     }
@@ -37,14 +38,26 @@ async def test_database_rejects_change(factory, staff, statement):
 async def test_log_applies_filter(staff_client, factory, staff, field):
     other_staff = await create_staff(factory, "ren@ippuku.example")
     await create_entry(factory, staff, "Note 1")
-    entry = await create_entry(
-        factory, other_staff, "Note 2", action=AuditAction.BAN, subject_id="other"
-    )
+    entry = await create_entry(factory, other_staff, "Note 2", action=AuditAction.BAN)
     empty_form = {"action": "", "staff_id": "", "subject_id": ""}
 
     notes = await get_listed_notes(staff_client, **empty_form | {field: str(getattr(entry, field))})
 
     assert notes == ["Note 2"]
+
+
+async def test_log_finds_code_as_typed(staff_client, factory, staff):
+    await create_entry(
+        factory, staff, "Note 1", action=AuditAction.CREATE_CODE, subject_id="MATCHA5"
+    )
+
+    assert await get_listed_notes(staff_client, subject_id=" matcha-5") == ["Note 1"]
+
+
+async def test_log_names_member(staff_client, factory, staff, target):
+    await create_entry(factory, staff, "Note 1", subject_id=str(target.id))
+
+    assert ">Amara</a>" in (await staff_client.get("/console/audit")).text
 
 
 async def test_log_pages_newest_first(staff_client, factory, staff):

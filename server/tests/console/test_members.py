@@ -107,6 +107,25 @@ async def test_photo_removal_rejects_photo_of_another_member(staff_client, membe
     assert (await remove_photo(staff_client, member, photo)).status_code == 404
 
 
+async def test_repeated_photo_removal_is_explained(staff_client, target, photo):
+    await remove_photo(staff_client, target, photo)
+
+    response = await remove_photo(staff_client, target, photo)
+
+    assert "That photo has already left the profile" in response.text
+
+
+@pytest.mark.parametrize("path", ["/console/members/{id}", "/console/audit?subject_id={id}"])
+async def test_history_follows_member_who_joined_again(staff_client, factory, target, report, path):
+    await decide_report(staff_client, report, "ban", note="Sells tickets")
+    successor = await factory.create_member()
+    await factory.update_row(target, successor_id=successor.id)
+
+    response = await staff_client.get(path.format(id=successor.id))
+
+    assert "Sells tickets" in response.text
+
+
 async def test_member_actions_are_audited(staff_client, factory, target, photo):
     await factory.update_row(target, status=UserStatus.SUSPENDED)
 

@@ -7,7 +7,9 @@ from sqlalchemy import select
 
 from ippuku.chat.models import Message
 from ippuku.core.cursors import PAGE_SIZE
+from ippuku.moderation.report_queries import MAX_PINNED_REPORTS
 from ippuku.safety.models import Report, ReportReason, ReportState
+from ippuku.users.models import UserStatus
 from tests.chat.factories import create_messages
 from tests.console.staff import decide_report
 from tests.plans.factories import create_plan
@@ -67,6 +69,52 @@ async def test_queue_pins_only_suspended_members(staff_client, client, target, r
     response = await staff_client.get("/console/reports")
 
     assert ("Suspended while they wait" in response.text) == is_pinned
+
+
+async def test_repeated_reports_do_not_displace_pinned_member(staff_client, factory, clock, member):
+    first_target = await factory.create_member(status=UserStatus.SUSPENDED)
+    last_target = await factory.create_member(status=UserStatus.SUSPENDED)
+    for _ in range(MAX_PINNED_REPORTS):
+        reporter = await factory.create_member()
+        await create_report(factory, reporter=reporter, target=first_target, reason="underage")
+    clock.advance_time(timedelta(minutes=1))
+    await create_report(factory, reporter=member, target=last_target, reason="underage")
+
+    response = await staff_client.get("/console/reports")
+
+    assert response.text.count("Locked out for") == 2
+
+
+@pytest.mark.usefixtures("report")
+async def test_detail_links_back_to_filtered_queue(staff_client):
+    queue = await staff_client.get("/console/reports?state=open&reason=spam")
+    report_url = re.search(r'class="member-link" href="([^"]+)"', queue.text).group(1)
+
+    response = await staff_client.get(html.unescape(report_url))
+
+    assert 'href="/console/reports?state=open&amp;reason=spam"' in response.text
+
+
+async def test_detail_offers_no_lesser_sanction_for_banned_member(
+    staff_client, factory, target, report
+):
+    await factory.update_row(target, status=UserStatus.BANNED)
+
+    response = await staff_client.get(f"/console/reports/{report.id}")
+
+    assert re.findall(r'name="decision" value="(\w+)"', response.text) == ["dismiss", "ban"]
+
+
+async def test_detail_marks_only_messages_sent_after_report(
+    staff_client, factory, clock, target, reported_match, report
+):
+    await create_messages(factory, reported_match, sender=target, count=2)
+    clock.advance_time(timedelta(minutes=1))
+    await create_messages(factory, reported_match, sender=target)
+
+    response = await staff_client.get(f"/console/reports/{report.id}")
+
+    assert response.text.count("after the report") == 1
 
 
 async def test_detail_shows_snapshot_beside_changed_profile(staff_client, factory, member, target):

@@ -5,7 +5,6 @@ import pytest
 from ippuku.console.dependencies import SESSION_COOKIE
 from ippuku.moderation.staff import remove_staff_member
 from tests.auth.email_sign_in import get_wrong_code, read_latest_code, request_code
-from tests.console.staff import create_staff, sign_in_staff
 from tests.safety.factories import reload_row
 
 
@@ -112,12 +111,8 @@ async def test_wrong_csrf_token_changes_nothing(staff_client, factory, report, c
     assert (await reload_row(factory, report)).state == "open"
 
 
-async def test_csrf_token_belongs_to_one_session(staff_client, create_client, factory, settings):
-    other_staff = await create_staff(factory, "ren@ippuku.example")
-    other_client = await sign_in_staff(
-        await create_client(), factory=factory, settings=settings, staff=other_staff
-    )
-    staff_client.cookies.set(SESSION_COOKIE, other_client.cookies[SESSION_COOKIE])
+async def test_csrf_token_belongs_to_one_session(staff_client, other_staff_client):
+    staff_client.cookies.set(SESSION_COOKIE, other_staff_client.cookies[SESSION_COOKIE])
 
     response = await staff_client.post_form("/console/sign-out")
 

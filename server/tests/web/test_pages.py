@@ -30,3 +30,13 @@ async def test_font_is_served(anonymous_client):
     response = await anonymous_client.get("/static/fonts/nunito-500.woff2")
 
     assert response.content.startswith(b"wOF2")
+
+
+async def test_error_page_keeps_retry_after_header(anonymous_client):
+    for _ in range(6):
+        response = await anonymous_client.post(
+            "/console/sign-in", data={"email": "mika@example.com"}, headers=BROWSER_HEADERS
+        )
+
+    assert "Too many tries" in response.text
+    assert "Retry-After" in response.headers

@@ -9,7 +9,7 @@ from ippuku.console.rendering import render_console_page
 from ippuku.core.cursors import PAGE_SIZE
 from ippuku.core.database import SessionDep
 from ippuku.core.text import NormalizedText
-from ippuku.moderation.audit import get_audit_entries
+from ippuku.moderation.audit import build_subject_condition, get_audit_entries, get_member_names
 from ippuku.moderation.models import AuditAction, AuditEntry
 from ippuku.moderation.staff import list_staff_members
 
@@ -34,12 +34,13 @@ async def show_audit_log(
     if staff_id:
         conditions.append(AuditEntry.staff_id == staff_id)
     if subject_id:
-        conditions.append(AuditEntry.subject_id == subject_id)
+        conditions.append(await build_subject_condition(session, subject_id=subject_id))
     entries = await get_audit_entries(session, *conditions, limit=PAGE_SIZE + 1)
     staff_members = await list_staff_members(session)
     context = {
         "entries": entries[:PAGE_SIZE],
         "next_cursor": entries[PAGE_SIZE - 1].id if len(entries) > PAGE_SIZE else None,
+        "member_names": await get_member_names(session, entries=entries),
         "actions": AuditAction,
         "staff_options": [("", "Everyone"), *((staff.id, staff.email) for staff in staff_members)],
         "action": action,

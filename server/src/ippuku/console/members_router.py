@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -12,10 +13,13 @@ from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.database import SessionDep
 from ippuku.core.text import NormalizedText
 from ippuku.moderation.actions import reinstate_member, remove_member_photo
-from ippuku.moderation.audit import get_audit_entries
-from ippuku.moderation.errors import MemberNotSanctionedError, UnderageReportOpenError
+from ippuku.moderation.audit import build_subject_condition, get_audit_entries
+from ippuku.moderation.errors import (
+    MemberNotSanctionedError,
+    PhotoNotInProfileError,
+    UnderageReportOpenError,
+)
 from ippuku.moderation.member_queries import get_member, search_members
-from ippuku.moderation.models import AuditEntry
 from ippuku.moderation.report_queries import get_recent_reports
 from ippuku.safety.models import Report
 from ippuku.safety.reports import build_profile_snapshot
@@ -53,17 +57,15 @@ async def submit_reinstatement(
     session: SessionDep,
     note: NoteField = "",
 ) -> Response:
-    async def render_refusal(status_code: int, **values: str) -> Response:
-        return await render_member_page(
-            request, session, user_id=user_id, now=context.now, status_code=status_code, **values
-        )
-
+    render_form = partial(
+        render_member_page, request, session, user_id=user_id, now=context.now, reinstate_note=note
+    )
     if note_error := get_note_error(note):
-        return await render_refusal(422, reinstate_note=note, reinstate_error=note_error)
+        return await render_form(status_code=422, reinstate_error=note_error)
     try:
         await reinstate_member(session, context=context, user_id=user_id, note=note)
     except (MemberNotSanctionedError, UnderageReportOpenError) as error:
-        return await render_refusal(error.status_code, reinstate_note=note, error_code=error.code)
+        return await render_form(status_code=error.status_code, error_code=error.code)
     return redirect_with_notice(f"{router.prefix}/{user_id}", "The member is reinstated.")
 
 
@@ -76,20 +78,23 @@ async def submit_photo_removal(
     photo_id: Annotated[UUID, Form()],
     note: NoteField = "",
 ) -> Response:
-    if note_error := get_note_error(note):
-        return await render_member_page(
-            request,
-            session,
-            user_id=user_id,
-            now=context.now,
-            status_code=422,
-            selected_photo_id=str(photo_id),
-            photo_note=note,
-            photo_error=note_error,
-        )
-    await remove_member_photo(
-        session, context=context, user_id=user_id, photo_id=photo_id, note=note
+    render_form = partial(
+        render_member_page,
+        request,
+        session,
+        user_id=user_id,
+        now=context.now,
+        selected_photo_id=str(photo_id),
+        photo_note=note,
     )
+    if note_error := get_note_error(note):
+        return await render_form(status_code=422, photo_error=note_error)
+    try:
+        await remove_member_photo(
+            session, context=context, user_id=user_id, photo_id=photo_id, note=note
+        )
+    except PhotoNotInProfileError as error:
+        return await render_form(status_code=error.status_code, error_code=error.code)
     return redirect_with_notice(f"{router.prefix}/{user_id}", "The photo is removed.")
 
 
@@ -103,14 +108,13 @@ async def render_member_page(
     **form_values: str,
 ) -> Response:
     member = await get_member(session, user_id=user_id)
+    is_about_member = await build_subject_condition(session, subject_id=str(user_id))
     context = {
         "member": member,
         "profile": build_profile_snapshot(member, today=get_japan_date(now)),
         "reports_about_member": await get_recent_reports(session, Report.target_id == user_id),
         "reports_by_member": await get_recent_reports(session, Report.reporter_id == user_id),
-        "history": await get_audit_entries(
-            session, AuditEntry.subject_id == str(user_id), limit=MAX_HISTORY_ENTRIES
-        ),
+        "history": await get_audit_entries(session, is_about_member, limit=MAX_HISTORY_ENTRIES),
         "form": form_values,
     }
     return render_console_page(request, "members/detail.html", context, status_code=status_code)

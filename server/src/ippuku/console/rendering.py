@@ -8,6 +8,7 @@ from urllib.parse import quote, unquote
 from fastapi import Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 
+from ippuku.moderation.report_queries import MAX_RELATED_REPORTS
 from ippuku.safety.sanctions import get_effective_status
 from ippuku.web.rendering import PageRenderer
 
@@ -24,6 +25,7 @@ def format_duration(duration: timedelta) -> str:
 
 renderer = PageRenderer("ippuku.console")
 renderer.environment.filters.update(duration=format_duration, effective_status=get_effective_status)
+renderer.environment.globals.update(max_related_reports=MAX_RELATED_REPORTS)
 
 
 def render_console_page(

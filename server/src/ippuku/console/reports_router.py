@@ -30,6 +30,8 @@ from ippuku.moderation.transcripts import TRANSCRIPT_PAGE_SIZE, get_transcript_p
 from ippuku.photos.models import Photo
 from ippuku.safety.models import Report, ReportReason, ReportState
 from ippuku.safety.reports import build_profile_snapshot
+from ippuku.safety.sanctions import SANCTIONED_STATUSES
+from ippuku.users.models import UserStatus
 
 NOTICES_BY_DECISION: dict[Decision, str] = {
     "dismiss": "The report about {name} is dismissed.",
@@ -107,18 +109,27 @@ async def decide_report(
     if note_error := get_note_error(note):
         return await render_refusal(422, note_error=note_error)
     try:
-        await review_report(session, context=context, report=report, decision=decision, note=note)
+        status = await review_report(
+            session, context=context, report=report, decision=decision, note=note
+        )
     except ReportAlreadyReviewedError as error:
-        await session.refresh(report, ["state", "action", "reviewed_at"])
+        await session.refresh(report, ["state", "action", "reviewer_id", "reviewed_at"])
         return await render_refusal(error.status_code, has_conflict=True)
 
     next_report_id = await find_next_report_id(session, report=report, reason=reason)
     path = f"{router.prefix}/{next_report_id}" if next_report_id else router.prefix
-    name = report.profile_snapshot["first_name"] or "Deleted member"
     return redirect_with_notice(
         f"{path}?reason={reason}" if reason else path,
-        NOTICES_BY_DECISION[decision].format(name=name),
+        build_decision_notice(report, decision=decision, target_status=status),
     )
+
+
+def build_decision_notice(report: Report, *, decision: Decision, target_status: UserStatus) -> str:
+    name = report.profile_snapshot["first_name"] or "Deleted member"
+    notice = NOTICES_BY_DECISION[decision].format(name=name)
+    if decision in ("dismiss", "warn") and target_status in SANCTIONED_STATUSES:
+        return f"{notice} Their account is still {target_status}."
+    return notice
 
 
 async def load_report_context(

@@ -8,14 +8,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ippuku.core.errors import NotFoundError
 from ippuku.moderation.audit import record_audit_entry
 from ippuku.moderation.errors import (
     MemberNotSanctionedError,
+    PhotoNotInProfileError,
     ReportAlreadyReviewedError,
     UnderageReportOpenError,
 )
-from ippuku.moderation.models import AuditAction
+from ippuku.moderation.models import AuditAction, AuditEntry
 from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.notifications.notifier import Notifier
 from ippuku.photos.service import purge_removed_photos, remove_photos
@@ -54,13 +54,36 @@ async def review_report(
     report: Report,
     decision: Decision,
     note: str,
-) -> None:
-    """Raise `ReportAlreadyReviewedError`, with nothing changed, if another review came first."""
+) -> UserStatus:
+    """Return the target's status after `decision`.
+
+    Raise `ReportAlreadyReviewedError`, with nothing changed, if another review came first.
+    """
     target = await lock_latest_account(session, user_id=report.target_id)
-    if not await resolve_reports(session, context, Report.id == report.id, decision):
+    action = AuditAction(decision)
+    if await resolve_reports(session, context, Report.id == report.id, decision):
+        await apply_decision(session, context, target, decision, report.reason)
+        await record_action(session, context, action, target, note, report_id=report.id)
+    elif not await is_repeated_review(session, context, report, action, note):
         raise ReportAlreadyReviewedError(f"report_id={report.id} is no longer open")
-    await apply_decision(session, context, target, decision, report.reason)
-    await record_action(session, context, AuditAction(decision), target, note, report_id=report.id)
+    return get_effective_status(target)
+
+
+async def is_repeated_review(
+    session: AsyncSession,
+    context: ModerationContext,
+    report: Report,
+    action: AuditAction,
+    note: str,
+) -> bool:
+    """Detect a form that was submitted twice, as by a double click."""
+    condition = exists().where(
+        AuditEntry.report_id == report.id,
+        AuditEntry.staff_id == context.staff_id,
+        AuditEntry.action == action,
+        AuditEntry.note == note,
+    )
+    return bool(await session.scalar(select(condition)))
 
 
 async def apply_decision(
@@ -164,7 +187,9 @@ async def remove_member_photo(
     user = await lock_latest_account(session, user_id=user_id)
     remaining_photos = [photo for photo in user.photos if photo["id"] != str(photo_id)]
     if remaining_photos == user.photos:
-        raise NotFoundError(f"photo_id={photo_id} is not in the profile of user_id={user.id}")
+        raise PhotoNotInProfileError(
+            f"photo_id={photo_id} is not in the profile of user_id={user.id}"
+        )
     user.photos = remaining_photos
     await remove_photos(session, storage=context.storage, photo_ids=[photo_id], now=context.now)
     context.notifier.emit_to_user(user.id, AccountUpdateEvent())

@@ -1,4 +1,4 @@
-from ippuku.core.errors import ConflictError
+from ippuku.core.errors import ConflictError, NotFoundError
 
 
 class ReportAlreadyReviewedError(ConflictError):
@@ -11,3 +11,7 @@ class MemberNotSanctionedError(ConflictError):
 
 class UnderageReportOpenError(ConflictError):
     code = "underage_report_open"
+
+
+class PhotoNotInProfileError(NotFoundError):
+    code = "photo_not_in_profile"

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy import ColumnElement, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from ippuku.core.cursors import PAGE_SIZE, Cursor, split_page
 from ippuku.core.errors import NotFoundError
@@ -55,8 +55,15 @@ async def count_open_reports(session: AsyncSession) -> int:
     return (await session.scalars(select(func.count()).select_from(open_reports.subquery()))).one()
 
 
-async def get_pinned_reports(session: AsyncSession) -> list[Report]:
+async def get_pinned_reports(session: AsyncSession) -> Sequence[Report]:
     """Return the oldest report of each member who is suspended only until a review."""
+    earlier_report = aliased(Report)
+    has_earlier_report = exists().where(
+        earlier_report.target_id == Report.target_id,
+        earlier_report.state == Report.state,
+        earlier_report.reason == Report.reason,
+        tuple_(earlier_report.created_at, earlier_report.id) < tuple_(*OLDEST_FIRST),
+    )
     reports = await session.scalars(
         select(Report)
         .join(Report.target)
@@ -65,14 +72,12 @@ async def get_pinned_reports(session: AsyncSession) -> list[Report]:
             Report.reason == ReportReason.UNDERAGE,
             User.status == UserStatus.SUSPENDED,
             ~User.is_suspended_by_moderator,
+            ~has_earlier_report,
         )
         .order_by(*OLDEST_FIRST)
         .limit(MAX_PINNED_REPORTS)
     )
-    reports_by_target: dict[UUID, Report] = {}
-    for report in reports:
-        reports_by_target.setdefault(report.target_id, report)
-    return list(reports_by_target.values())
+    return reports.all()
 
 
 async def get_report(session: AsyncSession, *, report_id: UUID) -> Report:

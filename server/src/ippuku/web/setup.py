@@ -30,9 +30,12 @@ async def handle_error(
     if not is_page_request(request) or response.status_code < 400:
         return response
     status_code = response.status_code
-    return renderer.render_page(
+    page = renderer.render_page(
         request, "web/error.html", {"status_code": status_code}, status_code=status_code
     )
+    if retry_after := response.headers.get("Retry-After"):
+        page.headers["Retry-After"] = retry_after
+    return page
 
 
 def is_page_request(request: Request) -> bool:

@@ -1,7 +1,7 @@
 {% extends "moderation_base.html" %}
 {% from "web/macros.html" import empty_state, input_field, select_field %}
 {% from "macros.html" import enum_filter, pagination with context %}
-{% from "moderation_macros.html" import action_chip %}
+{% from "moderation_macros.html" import action_chip, member_name %}
 {% block title %}Audit log{% endblock %}
 {% block content %}
 <header class="page-header">
@@ -31,12 +31,12 @@
         <td class="small">{{ entry.staff.email }}</td>
         <td>{{ action_chip(entry.action) }}</td>
         <td class="nowrap small">
-          {% if entry.action.endswith("_code") %}
-          {{ entry.subject_id }}
+          {% if entry.subject_id in member_names %}
+          <a href="/console/members/{{ entry.subject_id }}">{{ member_name(member_names[entry.subject_id]) }}</a>
           {% elif entry.action.endswith("_place") %}
           <a href="/console/places/{{ entry.subject_id | urlencode }}">Place</a>
           {% else %}
-          <a href="/console/members/{{ entry.subject_id }}">Member {{ entry.subject_id[:8] }}</a>
+          {{ entry.subject_id }}
           {% endif %}
           {% if entry.report_id %} · <a href="/console/reports/{{ entry.report_id }}">Report</a>{% endif %}
         </td>

@@ -82,10 +82,16 @@
         <a href="/console/reports/{{ report.id }}">{{ report.reason | label }}{% if shows_target %}: {{ member_name(report.profile_snapshot.first_name) }}{% endif %}</a>
         {{ outcome_chip(report) }}
       </div>
+      {% if report.note %}
+      <p class="small user-text note-excerpt">{{ report.note }}</p>
+      {% endif %}
       <p class="small muted">{{ report.created_at | japan_time }}</p>
     </li>
     {% endfor %}
   </ul>
+  {% if reports | length == max_related_reports %}
+  <p class="small muted">These are the latest {{ max_related_reports }}. There may be more.</p>
+  {% endif %}
   {% else %}
   <p class="muted">None.</p>
   {% endif %}

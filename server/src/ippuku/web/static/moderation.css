@@ -73,12 +73,30 @@
   font-weight: 500;
 }
 
+/* The whole row opens the report. */
+.queue tr {
+  position: relative;
+}
+
+.queue .member-link::after {
+  position: absolute;
+  inset: 0;
+  content: '';
+}
+
 .note-cell {
   width: 40%;
   max-width: 0;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+.note-excerpt {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .audit-note {
@@ -213,5 +231,40 @@ blockquote {
 @media (width < 1080px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+/* A row wraps onto several lines, because scrolling sideways would hide its last columns. */
+@media (width < 720px) {
+  .table-card :is(table, tbody) {
+    display: block;
+  }
+
+  .table-card thead {
+    display: none;
+  }
+
+  .table-card tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    justify-content: space-between;
+    gap: 4px 12px;
+    padding: 12px 16px;
+  }
+
+  .table-card tr:first-child {
+    border-top: 0;
+  }
+
+  .table-card tr > td {
+    padding: 0;
+    overflow-wrap: anywhere;
+  }
+
+  .note-cell,
+  .audit-note {
+    width: 100%;
+    max-width: none;
   }
 }

@@ -2,7 +2,7 @@
 {% from "web/macros.html" import icon, textarea_field %}
 {% from "macros.html" import csrf_field with context %}
 {% from "moderation_macros.html" import action_chip, photo_url, profile_text, report_list, status_chips %}
-{% set name = member.first_name or "Member without a profile" %}
+{% set name = member.first_name or ("Deleted member" if member.status == "deleted" else "Member without a profile") %}
 {% block title %}{{ name }}{% endblock %}
 {% block content %}
 {% if form.error_code is defined %}
@@ -10,6 +10,7 @@
   {{ icon("alert-circle") }}
   {{ {
     "underage_report_open": "An underage report about this member is still open. Review it first.",
+    "photo_not_in_profile": "That photo has already left the profile.",
     "member_not_sanctioned": "This member is no longer suspended or banned.",
   }[form.error_code] }}
 </p>

@@ -1,6 +1,7 @@
 {% from "web/macros.html" import icon, textarea_field %}
 {% from "macros.html" import csrf_field with context %}
 {% from "moderation_macros.html" import outcome_chip %}
+{% set is_target_banned = (report.target | effective_status) == "banned" %}
 {% if report.state == "open" %}
 <form class="card stack" method="post">
   <h2>Decision</h2>
@@ -12,12 +13,16 @@
       ("warn", "warning", "treat", "They get a notice and an email."),
       ("suspend", "pause-circle", "danger secondary", "Locked out until reinstated."),
       ("ban", "ban", "danger", "Closes their chats for good."),
-    ] %}
+    ] if not (is_target_banned and decision in ("warn", "suspend")) %}
     <button class="button {{ style }}" name="decision" value="{{ decision }}" aria-describedby="{{ decision }}-effect">{{ icon(icon_name) }} {{ decision | label }}</button>
     <p id="{{ decision }}-effect" class="small muted">{{ effect }}</p>
     {% endfor %}
   </div>
-  {% if report.reason == "underage" %}
+  {% if is_target_banned %}
+  <p class="small muted">{{ target_name }} is already banned, and stays banned either way.</p>
+  {% elif report.target.is_suspended_by_moderator %}
+  <p class="small muted">A moderator has suspended {{ target_name }}. Dismiss and Warn don’t lift that.</p>
+  {% elif report.reason == "underage" %}
   <p class="small muted">Dismiss and Warn lift the automatic suspension, unless another underage report is open.</p>
   {% endif %}
 </form>

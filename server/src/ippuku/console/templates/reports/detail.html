@@ -7,14 +7,18 @@
 {% block title %}Report about {{ target_name }}{% endblock %}
 {% block content %}
 {% if has_conflict is defined %}
-<p class="banner danger" role="alert">{{ icon("alert-circle") }} Another moderator reviewed this report first. Your decision wasn’t applied.</p>
+<p class="banner danger" role="alert">
+  {{ icon("alert-circle") }}
+  {{ "You’ve already reviewed this report." if report.reviewer_id == request.state.staff.id else "Another moderator reviewed this report first." }}
+  This decision wasn’t applied.
+</p>
 {% endif %}
 <header class="page-header">
   <div>
     <h1>Report about {{ target_name }}</h1>
     <p class="muted">
       Filed by <a href="/console/members/{{ report.reporter_id }}">{{ reporter_name }}</a> on {{ report.created_at | japan_time }}
-      {% if report.state == "open" %} · waiting {{ (now - report.created_at) | duration }}{% endif %}
+      {% if report.state == "open" %} · <span class="nowrap">waiting {{ (now - report.created_at) | duration }}</span>{% endif %}
     </p>
   </div>
   <a class="button secondary" href="/console/reports?{{ request.url.remove_query_params('through').query }}">{{ icon("chevron-back") }} Queue</a>

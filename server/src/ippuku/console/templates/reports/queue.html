@@ -3,7 +3,8 @@
 {% from "macros.html" import enum_filter, pagination with context %}
 {% from "moderation_macros.html" import avatar, member_name, outcome_chip, reason_chip %}
 {% set is_open_queue = queue_filter.state == "open" %}
-{% set report_query = "?reason=" ~ queue_filter.reason if queue_filter.reason else "" %}
+{# A report's page uses the query to lead back to this page, and on within the same filter. #}
+{% set report_query = "?" ~ request.url.query if request.url.query else "" %}
 {% block title %}Reports{% endblock %}
 {% block content %}
 <header class="page-header">
@@ -49,7 +50,7 @@
 
 <div class="card table-card">
   {% if reports %}
-  <table>
+  <table class="queue">
     <caption class="visually-hidden">Reports, oldest first</caption>
     <thead>
       <tr><th>Reported member</th><th>Reason</th><th>Note</th><th>Filed</th><th>{{ "Waiting" if is_open_queue else "Outcome" }}</th></tr>
@@ -64,7 +65,7 @@
           </a>
         </td>
         <td>{{ reason_chip(report.reason) }}</td>
-        <td class="note-cell muted">{{ report.note or "–" }}</td>
+        <td class="note-cell muted">{{ report.note or "No note" }}</td>
         <td class="nowrap small muted">{{ report.created_at | japan_time }}</td>
         <td class="nowrap">
           {% if is_open_queue %}

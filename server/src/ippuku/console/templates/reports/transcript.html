@@ -30,10 +30,11 @@
     {% for entry in transcript.entries %}
     {% set is_message = entry.body is defined %}
     {% set is_from_target = (entry.sender_id if is_message else entry.proposer_id) == transcript.target_participant_id %}
+    {% set entry_time = entry.sent_at if is_message else entry.created_at %}
     <li class="{{ 'from-target' if is_from_target else 'from-reporter' }}">
       <p class="muted">
         <strong>{{ target_name ~ " (reported)" if is_from_target else reporter_name }}</strong>
-        · {{ (entry.sent_at if is_message else entry.created_at) | japan_time }}
+        · {{ entry_time | japan_time }}{{ " · after the report" if entry_time > report.created_at else "" }}
       </p>
       {% if is_message %}
       <p class="bubble user-text">{{ entry.body }}</p>
