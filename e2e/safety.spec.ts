@@ -1,5 +1,4 @@
-import type { DeckPage } from '@/store/api/generatedApi';
-
+import { EMPTY_DECK_TEXT, getTopCard } from './pages/deck';
 import {
   chooseFromChatMenu,
   createReportableChat,
@@ -31,7 +30,7 @@ test('acceptance 10: a block removes the chat for both, and each from the otherâ
   for (const page of [amaraPage, noahPage]) {
     await expect(page.getByText(REPORTED_MESSAGE)).toHaveCount(0);
     await page.getByRole('tab', { name: /Deck/ }).click();
-    await expect(page.getByText(/No one new near you/)).toBeVisible();
+    await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
   }
   await expect(noahPage.getByText(/block/i)).toHaveCount(0);
 });
@@ -43,15 +42,17 @@ test('safety: unblocking returns someone who never matched to the deck', async (
   const amara = await server.createMember({ firstName: 'Amara' });
   const noah = await server.createMember({ firstName: 'Noah' });
   await server.callApi(amara, 'PUT', `/api/blocks/${noah.id}`);
-  const getDeck = () => server.callApi<DeckPage>(amara, 'POST', '/api/deck', { excludedIds: [] });
-  expect((await getDeck()).cards).toHaveLength(0);
-  const page = await openSafetyScreen(await openApp(amara), 'Blocked users');
+  const page = await openApp(amara);
+  await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
+  await openSafetyScreen(page, 'Blocked users');
 
   await page.getByRole('button', { name: 'Unblock Noah' }).click();
   await page.getByRole('button', { name: 'Unblock', exact: true }).click();
 
   await expect(page.getByText('You havenâ€™t blocked anyone')).toBeVisible();
-  expect((await getDeck()).cards).toHaveLength(1);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: /Deck/ }).click();
+  await expect(getTopCard(page)).toContainText('Noah');
 });
 
 test('offline: a report needs a connection, and keeps its note until there is one', async ({

@@ -61,9 +61,23 @@ defineScenes('console', {
     return page;
   },
 
+  'report, conflict': async (fixtures) => {
+    const { page } = await openOldestReport(fixtures);
+    const otherTab = await page.context().newPage();
+    await otherTab.goto(page.url());
+    await decideReport(otherTab, 'Warn');
+    await otherTab.getByRole('status').waitFor();
+    await decideReport(page, 'Ban');
+    await page.getByRole('alert').waitFor();
+    return page;
+  },
+
   members: (fixtures) => openAfterSuspension(fixtures, () => '/console/members'),
 
   member: (fixtures) => openAfterSuspension(fixtures, (userId) => `/console/members/${userId}`),
+
+  'page not found': async ({ server, openWebPage }) =>
+    openWebPage('/console/missing', await server.createStaff()),
 
   'audit log': (fixtures) => openAfterSuspension(fixtures, () => '/console/audit'),
 });

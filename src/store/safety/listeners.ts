@@ -1,6 +1,5 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { socketEvents } from '../connection/socketEvents';
+import { deckActions } from '../deck/slice';
 import type { StartListening } from '../types';
 import { safetyApi } from './api';
 
@@ -24,9 +23,23 @@ export function registerSafetyListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(socketEvents.block, socketEvents['match:closed']),
+    actionCreator: socketEvents.block,
     effect: (_, { dispatch }) => {
-      dispatch(util.invalidateTags(['Blocks', 'PastChats']));
+      dispatch(util.invalidateTags(['Blocks', 'PastChats', 'Plans']));
+    },
+  });
+
+  startListening({
+    matcher: endpoints.unblockUser.matchFulfilled,
+    effect: (_, { dispatch }) => {
+      dispatch(deckActions.markDeckStale());
+    },
+  });
+
+  startListening({
+    actionCreator: socketEvents['match:closed'],
+    effect: (_, { dispatch }) => {
+      dispatch(util.invalidateTags(['PastChats']));
     },
   });
 

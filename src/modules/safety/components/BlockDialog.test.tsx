@@ -25,6 +25,15 @@ test('a block leaves the chat without waiting for a socket event', async () => {
   expect(screen.queryByRole('button', { name: 'Chat menu' })).toBeNull();
 });
 
+test('a block refreshes the plans and their reminders without a socket event', async () => {
+  const { user, server } = await openBlockDialog();
+  const initialRequestCount = server.getRequests('getPlanAgenda').length;
+
+  await pressButton(user, 'Block');
+
+  expect(server.getRequests('getPlanAgenda')).toHaveLength(initialRequestCount + 1);
+});
+
 test('cancelling blocks nobody', async () => {
   const { user, server } = await openBlockDialog();
 

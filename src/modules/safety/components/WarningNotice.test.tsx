@@ -50,6 +50,22 @@ test('a warning stays if the acknowledgement fails', async () => {
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });
 
+test('a warning cannot be postponed while the server works', async () => {
+  await renderWarnedApp();
+
+  expect(screen.queryByRole('button', { name: 'Show me later' })).toBeNull();
+});
+
+test('a server outage does not trap the member behind a warning', async () => {
+  const { user, server } = await renderWarnedApp();
+  server.setError('acknowledgeWarning', 503, 'service_unavailable');
+  await acknowledgeWarning(user);
+
+  await user.press(screen.getByRole('button', { name: 'Show me later' }));
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
 test('a warning does not cover the app while it is offline', async () => {
   const { setOnline } = await renderWarnedApp();
 

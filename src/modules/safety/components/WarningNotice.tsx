@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '@/components';
 import { getErrorText } from '@/modules/shared/errorText';
@@ -19,9 +19,10 @@ export function WarningNotice(): ReactNode {
   const isOnline = useIsOnline();
   const warning = useListWarningsQuery().data?.[0];
   const [acknowledgeWarning, { error }] = useAcknowledgeWarningMutation();
+  const [isPostponed, setIsPostponed] = useState(false);
 
-  // Offline it could not be acknowledged, and would hide the plan that the member is heading to.
-  if (!warning || !isOnline) return null;
+  // While it cannot be acknowledged, it must not hide the plan that the member is heading to.
+  if (!warning || !isOnline || isPostponed) return null;
   return (
     <Dialog
       isOpen
@@ -32,6 +33,8 @@ export function WarningNotice(): ReactNode {
       error={error && getErrorText(error)}
       confirmLabel="I understand"
       onConfirm={async () => acknowledgeWarning({ warningId: warning.id })}
+      cancelLabel="Show me later"
+      onCancel={error && (() => setIsPostponed(true))}
     />
   );
 }

@@ -3,6 +3,7 @@ import { object } from 'yup';
 
 import { type ErrorTexts, getErrorText } from '@/modules/shared/errorText';
 import { createTextSchema } from '@/modules/shared/validation';
+import { hasErrorCode } from '@/store/api/errors';
 import type { ReportReason } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import { useCreateReportMutation } from '@/store/safety/api';
@@ -24,6 +25,13 @@ const ERROR_TEXTS: ErrorTexts = {
     'You’ve already told us that they’re under 18. To tell us more, choose another reason.',
 };
 
+function getRefusalText(error: unknown): string {
+  // The usual text for a limit says to wait, but a report about a child should not.
+  return hasErrorCode(error, 'underage_report_limit_reached')
+    ? 'You’ve reached today’s limit for this reason. Choose Other, and tell us their age in the note.'
+    : getErrorText(error, ERROR_TEXTS);
+}
+
 /** A refused report keeps its values, and `status` holds the text that explains why. */
 export function useReportForm(
   targetId: string,
@@ -42,7 +50,7 @@ export function useReportForm(
         reportCreate: { targetId, reason, note, shouldBlock },
       });
       if (error) {
-        setStatus(getErrorText(error, ERROR_TEXTS));
+        setStatus(getRefusalText(error));
         return;
       }
       resetForm();

@@ -108,6 +108,15 @@ describe('report sheet', () => {
     expect(screen.getByDisplayValue('Asked me for money')).toBeOnTheScreen();
   });
 
+  test('the underage limit offers another way to report', async () => {
+    const { user, server } = await startReport();
+    server.setError('createReport', 429, 'underage_report_limit_reached');
+
+    await sendReport(user);
+
+    expect(screen.getByText(/Choose Other/)).toBeOnTheScreen();
+  });
+
   test('offline, the sheet says that it needs a connection', async () => {
     const { setOnline } = await startReport();
 
