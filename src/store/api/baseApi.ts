@@ -24,7 +24,8 @@ export const baseApi = createApi({
   ],
   // A screen shows cached data at once and refreshes it in the background.
   refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
+  // By default, one stalled request would hold back every invalidation until its timeout.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: (action) =>
     restoreMemberState.match(action) ? action.payload.api : undefined,
   endpoints: () => ({}),

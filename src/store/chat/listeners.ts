@@ -3,7 +3,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { hasErrorCode } from '../api/errors';
 import type { ChatMessage, MatchDetails } from '../api/generatedApi';
 import type { MatchJoinRequest } from '../api/generatedSocketTypes';
-import { setSocketConnected } from '../connection/slice';
 import { socketEvents } from '../connection/socketEvents';
 import type { AppThunk, StartListening } from '../types';
 import { chatApi, getMatchTag, MATCH_LISTS_TAG } from './api';
@@ -57,14 +56,6 @@ export function registerChatListeners(startListening: StartListening): void {
       dispatch(chatApi.util.invalidateTags(['Matches']));
       // The response tells a closed chat, whose messages leave the phone, from a read-only one.
       dispatch(chatApi.util.prefetch('getMatch', { matchId: payload.matchId }, { force: true }));
-    },
-  });
-
-  startListening({
-    actionCreator: setSocketConnected,
-    effect: ({ payload: isConnected }, { dispatch }) => {
-      // A refetch would reuse a request that began before the socket could receive events.
-      if (isConnected) dispatch(chatApi.util.invalidateTags(['Matches']));
     },
   });
 

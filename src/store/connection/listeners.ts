@@ -1,7 +1,7 @@
 import { computeBackoffMs } from '@/services/backoff';
 
-import { baseApi } from '../api/baseApi';
 import { generatedApi } from '../api/generatedApi';
+import { refetchSubscribedQueries } from '../api/refetch';
 import { clearCredentials, setCredentials } from '../session/slice';
 import type { AppThunk, StartListening } from '../types';
 import { refreshServerData, selectIsOnline, setSocketConnected } from './slice';
@@ -66,8 +66,6 @@ export function registerConnectionListeners(startListening: StartListening): voi
 
   startListening({
     actionCreator: refreshServerData,
-    effect: (_, { dispatch }) => {
-      dispatch(baseApi.internalActions.onOnline());
-    },
+    effect: (_, { dispatch }) => dispatch(refetchSubscribedQueries()),
   });
 }
