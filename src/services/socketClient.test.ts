@@ -12,6 +12,8 @@ function connectClient() {
     connected: false,
     connect: jest.fn(),
     disconnect: jest.fn(),
+    timeout: jest.fn().mockReturnThis(),
+    emitWithAck: jest.fn(),
     onAny: jest.fn(),
     off: jest.fn().mockReturnThis(),
     offAny: jest.fn().mockReturnThis(),
@@ -56,4 +58,14 @@ test('sendEvent rejects while disconnected', async () => {
   const { client } = connectClient();
 
   await expect(client.sendEvent('message:send', {})).rejects.toThrow('while disconnected');
+});
+
+test('an acknowledgement timeout ends the connection, which may be half-open', async () => {
+  const { client, socket } = connectClient();
+  socket.connected = true;
+  socket.emitWithAck.mockRejectedValue(new Error('operation has timed out'));
+
+  await expect(client.sendEvent('message:send', {})).rejects.toThrow('timed out');
+
+  expect(socket.disconnect).toHaveBeenCalledTimes(1);
 });

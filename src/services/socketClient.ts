@@ -54,9 +54,16 @@ export function createSocketClient(apiUrl: string): SocketClient {
   }
 
   async function sendEvent<Ack>(eventName: string, payload: object): Promise<Ack> {
+    const socket = currentSocket;
     // Socket.IO would buffer the packet and send it later, out of the caller's order.
-    if (!currentSocket?.connected) throw new Error(`Cannot send ${eventName} while disconnected`);
-    return currentSocket.timeout(ACK_TIMEOUT_MS).emitWithAck(eventName, payload);
+    if (!socket?.connected) throw new Error(`Cannot send ${eventName} while disconnected`);
+    try {
+      return await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(eventName, payload);
+    } catch (error) {
+      // A change of network leaves a half-open connection, which the heartbeat takes 45 s to detect.
+      if (socket.connected) socket.disconnect();
+      throw error;
+    }
   }
 
   return { connect, disconnect, sendEvent };
