@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
+import { App } from '@/App';
 import { STORAGE_KEYS } from '@/services/storage';
 import { getMemberStorageKey } from '@/store/persistence/memberStorage';
 import { MY_USER_ID } from '@test/factories';
 import { InMemoryStorage } from '@test/fakes/storage';
-import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { advanceTime, createTestAdapters, renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 describe('session', () => {
@@ -121,5 +122,45 @@ describe('connection', () => {
     await advanceTime();
 
     expect(screen.getByText('Back online')).toBeOnTheScreen();
+  });
+});
+
+describe('error boundary', () => {
+  const renderError = new Error('Render failed');
+
+  async function renderCrashedApp() {
+    // React logs each error that a boundary catches.
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+    const crashReporter = { reportError: jest.fn() };
+    const Child = jest.fn(() => {
+      throw renderError;
+    });
+    render(
+      <App adapters={createTestAdapters({ adapters: { crashReporter } })}>
+        <Child />
+      </App>,
+    );
+    await advanceTime();
+    consoleSpy.mockRestore();
+    return { crashReporter, Child };
+  }
+
+  test('a render error is reported', async () => {
+    const { crashReporter } = await renderCrashedApp();
+
+    expect(crashReporter.reportError).toHaveBeenCalledWith(renderError);
+  });
+
+  test('"Start again" returns to the tabs', async () => {
+    const { Child } = await renderCrashedApp();
+    Child.mockReturnValue(null);
+
+    await userEvent
+      .setup({ advanceTimers: jest.advanceTimersByTime })
+      .press(screen.getByRole('button', { name: 'Start again' }));
+    await advanceTime();
+    await advanceTime();
+
+    expect(screen.getByLabelText('You')).toBeOnTheScreen();
   });
 });

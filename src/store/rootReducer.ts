@@ -30,15 +30,17 @@ export function rootReducer(state: RootState | undefined, action: UnknownAction)
     return combinedReducer({ api, connection, session }, action);
   }
   if (state && restoreMemberState.match(action)) {
-    return combinedReducer(mergeStoredValues(state, action.payload), action);
+    return combinedReducer(replaceStoredValues(state, action.payload), action);
   }
   return combinedReducer(state, action);
 }
 
-function mergeStoredValues(state: RootState, values: MemberState): RootState {
+/** Builds on the initial state: a late action of the previous member may have changed `state`. */
+function replaceStoredValues(state: RootState, values: MemberState): RootState {
+  const initialState = combinedReducer(undefined, clearCredentials());
   const slices = STORED_SLICE_NAMES.map((name) => [
     name,
-    { ...state[name], stored: { ...state[name].stored, ...values[name] } },
+    { ...state[name], stored: { ...initialState[name].stored, ...values[name] } },
   ]);
   return { ...state, ...Object.fromEntries(slices) };
 }

@@ -1,4 +1,4 @@
-import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import { type BaseQueryFn, QueryStatus } from '@reduxjs/toolkit/query';
 import { type AxiosRequestConfig, isAxiosError } from 'axios';
 
 import type { Adapters } from '@/services/adapters';
@@ -22,12 +22,20 @@ const SESSION_CHANGED_ERROR: ApiError = {
   message: 'The session token changed during the request',
 };
 
+const SESSION_ENDING_ENDPOINTS = ['signOut', 'deleteAccount'];
+
+/** `RootState` is derived from the API, so importing it here would be circular. */
+interface RequestState {
+  session: SessionState;
+  api: { mutations: Record<string, { endpointName: string; status: QueryStatus }> };
+}
+
 /** The one path of every HTTP request: it adds the token, and reports outages, 401 and 403. */
 export const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { body, headers, ...request },
-  { dispatch, getState, extra, signal },
+  { dispatch, endpoint, getState, extra, signal },
 ) => {
-  const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
+  const getToken = (): string | null => (getState() as RequestState).session.token;
   const token = getToken();
 
   const result = await (extra as Adapters).httpClient
@@ -45,11 +53,25 @@ export const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
   // One member's response must not reach the state of the next.
   if (token !== null && token !== getToken()) return { error: SESSION_CHANGED_ERROR };
   if (!signal.aborted) dispatch(setServerReachable(result.error?.code !== UNREACHABLE_CODE));
-  if (result.error?.status === 403 || (result.error?.status === 401 && token !== null)) {
+  const isRevoked =
+    result.error?.status === 401 &&
+    token !== null &&
+    !isEndingSession(getState() as RequestState, endpoint);
+  if (result.error && (isRevoked || result.error.status === 403)) {
     dispatch(rejectSession(result.error.code));
   }
   return result;
 };
+
+/** A 401 for `endpoint` can overtake the response to the request that revoked the session. */
+function isEndingSession({ api }: RequestState, endpoint: string): boolean {
+  return Object.values(api.mutations).some(
+    ({ endpointName, status }) =>
+      status === QueryStatus.pending &&
+      endpointName !== endpoint &&
+      SESSION_ENDING_ENDPOINTS.includes(endpointName),
+  );
+}
 
 function convertError(error: unknown): ApiError {
   if (!isAxiosError(error)) throw error;

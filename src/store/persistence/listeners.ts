@@ -1,5 +1,6 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
+import { OFFLINE_CACHE_SECONDS } from '../api/baseApi';
 import type { RootState } from '../rootReducer';
 import type { StartListening } from '../types';
 import { STORED_SLICE_NAMES } from './actions';
@@ -34,8 +35,12 @@ export function registerPersistenceListeners(startListening: StartListening): vo
 
 /** Keeps the last data of each query, even if its latest refetch is pending or has failed. */
 function buildStoredApiState({ api }: RootState): object {
+  // `keepUnusedDataFor` starts again at each cold start, so it cannot bound the stored size.
+  const oldestTime = Date.now() - OFFLINE_CACHE_SECONDS * 1000;
   const queries = Object.entries(api.queries)
-    .filter(([, query]) => query?.data !== undefined)
+    .filter(
+      ([, query]) => query?.data !== undefined && (query.fulfilledTimeStamp ?? 0) > oldestTime,
+    )
     .map(([key, query]) => [key, { ...query, status: QueryStatus.fulfilled, error: undefined }]);
   return { queries: Object.fromEntries(queries), mutations: {}, provided: api.provided };
 }

@@ -4,7 +4,7 @@ import { type MemberState, STORED_SLICE_NAMES } from './actions';
 
 export type MemberStateName = keyof MemberState;
 
-/** A release that changes a stored shape increments this, and converts older values on load. */
+/** A release that changes a stored shape increments this, and converts in `parseStoredValue`. */
 const FORMAT_VERSION = 1;
 
 export const MEMBER_STATE_NAMES: readonly MemberStateName[] = [...STORED_SLICE_NAMES, 'api'];
@@ -31,13 +31,21 @@ export async function loadMemberState(
       // One unreadable value must not cost the member the others, or stop the app from starting.
       try {
         const json = await storage.getItem(getMemberStorageKey(userId, name));
-        if (json !== null) state[name] = JSON.parse(json).value;
+        if (json !== null) Object.assign(state, { [name]: parseStoredValue(json) });
       } catch (error) {
         onError(error);
       }
     }),
   );
   return state;
+}
+
+function parseStoredValue(json: string): object {
+  const { version, value } = JSON.parse(json);
+  if (version !== FORMAT_VERSION) {
+    throw new Error(`Stored value has version=${version}, expected ${FORMAT_VERSION}`);
+  }
+  return value;
 }
 
 export async function removeMemberValues(
