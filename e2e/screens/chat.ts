@@ -75,6 +75,12 @@ defineScenes('chat', {
     const beforeLoad = (page: Page) => stallRequests(page, '**/messages*');
     return openChat(await openApp(tom, { beforeLoad }), 'Amara');
   },
+  async 'chat, error'({ server, openApp }) {
+    const { tom } = await createConversation(server);
+    const beforeLoad = (page: Page) => failRequests(page, '**/messages*');
+    const page = await openChat(await openApp(tom, { beforeLoad }), 'Amara');
+    return waitForText(page, 'That didn’t load');
+  },
   async 'chat, offline'({ server, openApp }) {
     const { tom, amara, match } = await createConversation(server);
     await server.createPlan(match, amara);

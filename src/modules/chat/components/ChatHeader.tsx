@@ -56,11 +56,11 @@ export function ChatHeader({ match, isClosed }: ChatHeaderProps): ReactNode {
 function Subtitle({ profile: { station, daysLeft } }: { profile: Profile }): ReactNode {
   return (
     <View style={styles.subtitle}>
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.station}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {station.name}
       </Text>
       {daysLeft !== null && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.daysLeft}>
           {`· ${formatDaysLeft(daysLeft)}`}
         </Text>
       )}
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   subtitle: { flexDirection: 'row', gap: SPACING.xs },
-  station: { flexShrink: 1 },
+  daysLeft: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -179,6 +179,16 @@ describe('closing', () => {
     expect(screen.queryByText(/block/i)).toBeNull();
   });
 
+  test('a closed chat stays closed when the connection is lost', async () => {
+    const { server, setOnline, setAppState } = await renderChat({ messages: buildMessages(1) });
+    await closeMatch(server);
+
+    await setOnline(false);
+    await setAppState('active');
+
+    expect(screen.getByText('This chat has ended')).toBeOnTheScreen();
+  });
+
   test('a closed chat can still be reported', async () => {
     const { server, pressButton } = await renderChat({ messages: buildMessages(1) });
     await closeMatch(server);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DetailHeader, Screen } from '@/components';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
@@ -18,7 +18,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const query = useGetMatchQuery({ matchId });
   // The chat list's copy opens the chat at once, and offline.
   const match = useAppSelector((state) => query.currentData ?? selectListedMatch(state, matchId));
-  const isClosed = hasErrorCode(query.error, 'not_found');
+  const isClosed = useIsClosed(query.error);
 
   function renderContent(): ReactNode {
     if (isClosed) return <ClosedChat matchId={matchId} />;
@@ -32,4 +32,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
     <DetailHeader title="Chat" />
   );
   return <Screen header={header}>{renderContent()}</Screen>;
+}
+
+/** True from a 404 until a request succeeds, so that an outage does not reopen the chat. */
+function useIsClosed(error: unknown): boolean {
+  const [wasClosed, setWasClosed] = useState(false);
+  const isClosed = hasErrorCode(error, 'not_found') || (wasClosed && error !== undefined);
+  if (isClosed !== wasClosed) setWasClosed(isClosed);
+  return isClosed;
 }
