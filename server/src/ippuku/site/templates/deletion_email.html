@@ -11,7 +11,7 @@
     error={
       422: "Enter an email address like name@example.com.",
       429: "Too many codes have been asked for. Please try again in an hour.",
-      503: "We couldn’t send the email. Please try again in a moment.",
+      503: "We couldn’t send the email. Check the address, or try again in a moment.",
     }.get(status_code),
   ) }}
   <button class="button">Email me a code</button>
