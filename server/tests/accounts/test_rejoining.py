@@ -2,10 +2,10 @@ import pytest
 from sqlalchemy import select
 
 from ippuku.codes.models import Code, CodeKind, Redemption
-from ippuku.safety.models import AccountWarning, Report, ReportReason
+from ippuku.safety.models import AccountWarning, Block, Report, ReportReason
 from ippuku.users.models import User, UserStatus
 from tests.accounts.established_member import FIRST_NAME, complete_setup, create_established_member
-from tests.auth.email_sign_in import sign_in
+from tests.auth.email_sign_in import EMAIL, read_latest_code, sign_in
 
 
 @pytest.fixture
@@ -39,6 +39,27 @@ async def test_sanction_still_applies(factory, leaver, rejoin, status):
     response = await rejoin()
 
     assert (response.status_code, response.json()["code"]) == (403, f"account_{status}")
+
+
+async def test_ban_outlives_a_second_deletion_on_the_web(factory, leaver, rejoin, smtp_sink):
+    await factory.update_row(leaver.user, status=UserStatus.BANNED)
+    await rejoin()
+    await leaver.client.post("/delete-account/code", data={"email": EMAIL})
+    form = {"email": EMAIL, "code": read_latest_code(smtp_sink)}
+    (await leaver.client.post("/delete-account", data=form)).raise_for_status()
+
+    response = await sign_in(leaver.client, smtp_sink)
+
+    assert response.json()["code"] == "account_banned"
+
+
+async def test_block_outlives_two_deletions(factory, leaver, rejoin):
+    await factory.create_block(blocker=leaver.friend, blocked=leaver.user)
+    await rejoin()
+
+    me = (await rejoin()).json()["me"]
+
+    assert str(await factory.fetch_one(select(Block.blocked_id))) == me["id"]
 
 
 async def test_block_by_another_member_still_applies(factory, leaver, rejoin):

@@ -36,7 +36,7 @@ async def set_birth_date(
 ) -> Me | Response:
     today = get_japan_date(now)
     await record_birth_date(session, user=user, birth_date=body.birth_date, today=today)
-    if error := get_status_error(user):
+    if error := get_status_error(user.status):
         return build_error_response(error)
     return build_me(user, today=today)
 

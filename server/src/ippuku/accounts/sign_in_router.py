@@ -6,7 +6,7 @@ from fastapi import APIRouter, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.accounts.schemas import AppleSignIn, EmailSignIn, SignInResult
-from ippuku.accounts.sign_in import get_or_create_user
+from ippuku.accounts.sign_in import sign_in_subject
 from ippuku.auth.apple import AppleClientDep
 from ippuku.auth.apple_credentials import consume_nonce
 from ippuku.auth.email_codes import verify_email_code
@@ -17,7 +17,7 @@ from ippuku.auth.subjects import compute_apple_subject_hash, compute_email_subje
 from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.database import SessionDep
 from ippuku.core.error_handlers import build_error_response
-from ippuku.core.errors import ServiceUnavailableError
+from ippuku.core.errors import ForbiddenError, ServiceUnavailableError
 from ippuku.core.settings import SettingsDep
 from ippuku.users.me import build_me
 from ippuku.users.models import User
@@ -40,11 +40,17 @@ async def sign_in_with_email(
     if not is_verified:
         return build_error_response(InvalidEmailCodeError("code is wrong, used or expired"))
 
-    subject_hash = compute_email_subject_hash(body.email, secret_key=settings.secret_key)
-    user = await get_or_create_user(session, subject_hash=subject_hash, now=now)
-    user.email = body.email
-    user.tutorial_seen |= body.tutorial_seen
-    return start_session(session, user=user, now=now)
+    result = await sign_in_subject(
+        session,
+        subject_hash=compute_email_subject_hash(body.email, secret_key=settings.secret_key),
+        email=body.email,
+        secret_key=settings.secret_key,
+        now=now,
+    )
+    if isinstance(result, ForbiddenError):
+        return build_error_response(result)
+    result.tutorial_seen |= body.tutorial_seen
+    return start_session(session, user=result, now=now)
 
 
 @router.post("/apple/session", response_model=SignInResult)
@@ -63,16 +69,22 @@ async def sign_in_with_apple(
         body.authorization_code, subject=identity.subject
     )
 
-    subject_hash = compute_apple_subject_hash(identity.subject, secret_key=settings.secret_key)
-    user = await get_or_create_user(session, subject_hash=subject_hash, now=now)
-    user.email = identity.email or user.email
-    user.apple_refresh_token = refresh_token
-    user.tutorial_seen |= body.tutorial_seen
-    return start_session(session, user=user, now=now)
+    result = await sign_in_subject(
+        session,
+        subject_hash=compute_apple_subject_hash(identity.subject, secret_key=settings.secret_key),
+        email=identity.email,
+        secret_key=settings.secret_key,
+        now=now,
+    )
+    if isinstance(result, ForbiddenError):
+        return build_error_response(result)
+    result.apple_refresh_token = refresh_token
+    result.tutorial_seen |= body.tutorial_seen
+    return start_session(session, user=result, now=now)
 
 
 def start_session(session: AsyncSession, *, user: User, now: datetime) -> SignInResult | Response:
-    if error := get_status_error(user):
+    if error := get_status_error(user.status):
         return build_error_response(error)
     return SignInResult(
         token=create_user_session(session, user_id=user.id, now=now),

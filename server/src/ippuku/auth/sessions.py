@@ -51,16 +51,16 @@ async def authenticate_token(session: AsyncSession, *, token: str, now: datetime
     return user_session
 
 
-def get_status_error(user: User) -> ForbiddenError | None:
-    error_class = ERRORS_BY_STATUS.get(user.status)
-    return error_class(f"user_id={user.id} has status={user.status}") if error_class else None
+def get_status_error(status: UserStatus) -> ForbiddenError | None:
+    error_class = ERRORS_BY_STATUS.get(status)
+    return error_class(f"The account has status={status}") if error_class else None
 
 
 def require_active_status(user: User) -> None:
     # A request that has waited for the row lock can find the account deleted.
     if user.status == UserStatus.DELETED:
         raise UnauthenticatedError(f"user_id={user.id} is deleted")
-    if error := get_status_error(user):
+    if error := get_status_error(user.status):
         raise error
 
 

@@ -75,6 +75,8 @@ class User(Base):
     subject_hash: Mapped[bytes | None] = mapped_column(unique=True)
     """Keyed hash of the sign-in subject. A tombstone holds it until the person joins again."""
     email: Mapped[str | None] = mapped_column(index=True)
+    email_hash: Mapped[bytes | None] = mapped_column(index=True)
+    """Keyed hash of `email`. It outlives deletion, and links Apple and email accounts."""
     apple_refresh_token: Mapped[str | None]
 
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
