@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, FIXED_COLORS, RADIUS, SPACING, type Tone } from '@/theme';
@@ -52,16 +52,18 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={() => onCancel?.()}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
         contentContainerStyle={[
           styles.layout,
           { paddingTop: top + SPACING.lg, paddingBottom: bottom + SPACING.lg },
         ]}
       >
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
           <View style={styles.summary}>
             <IconTile name={icon} tone={tone} size={64} isRound />
             <Text role="heading" variant="heading" align="center" style={styles.text}>

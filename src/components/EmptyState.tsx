@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '@/theme';
 
 import { Button } from './Button';
+import { useBottomInset } from './Screen';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -15,8 +16,12 @@ interface EmptyStateProps {
 
 /** Fills the space of missing content with a picture, one sentence and at most one action. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  const paddingBottom = useBottomInset() + SPACING.xl;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {illustration}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}

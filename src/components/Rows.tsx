@@ -69,7 +69,12 @@ export function Row({
       ) : null}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       {content}

@@ -63,6 +63,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <Input
           aria-label={label}
+          accessibilityHint={note}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.matcha}
           maxFontSizeMultiplier={2}

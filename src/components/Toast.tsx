@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +18,7 @@ interface Toast {
 
 const ShowToastContext = createContext<(toast: Toast) => void>(() => undefined);
 
-/** Returns a function that shows a short confirmation or failure above the tab bar. */
+/** Returns a function that shows a short confirmation or failure above the tab bar or keyboard. */
 export function useShowToast(): (toast: Toast) => void {
   return use(ShowToastContext);
 }
@@ -39,14 +39,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.overlay, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[styles.overlay, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+        >
           <Animated.View entering={FadeInDown.duration(DURATION_MS.fast)} style={styles.toast}>
             <Icon name={toast.icon} size={20} color="background" />
             <Text variant="smallStrong" color="background" style={styles.text}>
               {toast.text}
             </Text>
           </Animated.View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ShowToastContext>
   );
