@@ -91,7 +91,7 @@ test('account: signing out revokes the token, and signing in returns', async ({
   await pressButton(page, 'Yes, sign out');
 
   await expectHeading(page, 'Ippuku');
-  await expect(server.callApi(tom, 'GET', '/api/me')).rejects.toThrow('401');
+  await expect(() => expect(server.callApi(tom, 'GET', '/api/me')).rejects.toThrow('401')).toPass();
   await signIn(page, server, tom.email);
   await openYouTab(page);
 });

@@ -1,11 +1,12 @@
 import { endSession } from '../session/thunks';
 import type { AppThunk } from '../types';
-import { accountApi } from './api';
 
-/** Clears the phone even if the server cannot be reached to revoke the session. */
+/** Clears the phone at once, and revokes the session if the server can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(accountApi.endpoints.signOut.initiate());
-    await dispatch(endSession({ isForced: false }));
+  return (dispatch, getState, { httpClient }) => {
+    const headers = { Authorization: `Bearer ${getState().session.token}` };
+    // This bypasses RTK Query, whose pending requests `endSession` aborts.
+    httpClient.delete('/api/auth/session', { headers }).catch(() => undefined);
+    return dispatch(endSession({ isForced: false }));
   };
 }

@@ -101,6 +101,15 @@ describe('sign-out', () => {
     expect(server.getRequests('signOut')[0].token).toBe('token-tom');
   });
 
+  test('leads to Sign-in before the server answers', async () => {
+    const { user, server } = await renderYou();
+    server.setUnresponsive('signOut');
+
+    await pressButtons(user, /Sign out/, 'Yes, sign out');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
   test('clears the phone even without a connection', async () => {
     const { user, adapters, setOnline } = await renderYou();
     await setOnline(false);
