@@ -22,7 +22,8 @@ function getRestriction(rejectionCode: string | null): Restriction {
       return {
         tone: 'neutral',
         title: 'This app is for adults 18+',
-        message: 'Sorry, you can’t use Ippuku. If you entered the wrong date, please write to us.',
+        message:
+          'Sorry, you can’t use Ippuku. This account stays locked, and support can’t reopen it or change its birth date.',
       };
     case 'account_banned':
       return {

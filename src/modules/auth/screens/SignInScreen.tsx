@@ -20,7 +20,7 @@ const SCHEMA = object({ email: string().trim().required('Enter your email addres
 
 const ERROR_TEXTS = {
   invalid_input: 'Enter an email address like name@example.com.',
-  service_unavailable: 'We couldn’t send the email. Please try again in a moment.',
+  service_unavailable: 'We couldn’t send the email. Check the address, or try again in a moment.',
 };
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {

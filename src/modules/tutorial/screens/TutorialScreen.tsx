@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   Button,
@@ -40,6 +41,7 @@ export function TutorialScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const bottomInset = useBottomInset();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
   const isLastSlide = currentIndex === SLIDES.length - 1;
@@ -48,7 +50,7 @@ export function TutorialScreen(): ReactNode {
   useBackHandler(currentIndex > 0, () => scrollToSlide(currentIndex - 1));
 
   function scrollToSlide(index: number): void {
-    pagerRef.current?.scrollTo({ x: index * width });
+    pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
   }
 
   function finishTutorial(): void {
