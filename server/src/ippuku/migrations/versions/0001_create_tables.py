@@ -108,6 +108,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("subject_hash", sa.LargeBinary(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_hash", sa.LargeBinary(), nullable=True),
         sa.Column("apple_refresh_token", sa.Text(), nullable=True),
         sa.Column(
             "status",
@@ -183,6 +184,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND profile_complete AND NOT is_paused"),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
     op.create_index(
         "ix_users_first_name", "users", [sa.literal_column("lower(first_name)"), "id"], unique=False
     )

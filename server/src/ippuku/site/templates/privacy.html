@@ -20,7 +20,7 @@
 
   <h2>Who sees it</h2>
   <ul>
-    <li><strong>Other members</strong> see your first name, age, gender, photos, bio, reason, station and roughly how far it is from theirs. In your last 30 days they see how many are left. They never see your email address or birth date. Everyone can see that you sent them a “my treat”. Members with unlimited access can also see that you sent them a matcha, and the others see only a blurred picture.</li>
+    <li><strong>Other members</strong> see your first name, age, gender, photos, bio, reason, station and roughly how far it is from theirs. In your last 30 days they see how many are left. They never see your email address or birth date. If you send someone a “my treat”, they see that it’s from you. If you send a matcha, they see that only with unlimited access, and otherwise a blurred picture.</li>
     <li><strong>Moderators</strong> can look up your account and profile. When one person reports another, they can read the chat and plans between those two people, and no other chat. We never tell anyone who reported them.</li>
     <li><strong>Suppliers</strong> that host our servers, deliver our email and collect crash reports (Bugsnag) handle data for us. Apple and Google confirm sign-ins and purchases made with them.</li>
     <li><strong>The authorities</strong> receive data when the law requires it, or to protect a child or someone’s life.</li>
