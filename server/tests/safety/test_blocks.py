@@ -1,13 +1,16 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
+from ippuku.accounts.rejoining import inherit_account
 from ippuku.core.cursors import PAGE_SIZE
 from ippuku.matches.models import MatchState
 from ippuku.notifications.sockets import get_user_room
 from ippuku.plans.models import PlanState
 from ippuku.safety.models import Block
+from ippuku.users.models import User, UserStatus
 from tests.auth.email_sign_in import sign_in
 from tests.plans.factories import create_plan
 from tests.safety.factories import reload_row
@@ -92,6 +95,38 @@ async def test_block_on_tombstone_applies_to_new_account(
     await client.put(f"/api/blocks/{first_id}")
 
     assert str(await factory.fetch_one(select(Block.blocked_id))) == second_id
+
+
+async def wait_until_blocked(session, request):
+    """Return once `request` has finished or waits for a lock that `session` holds."""
+    is_waiting = text(
+        "SELECT EXISTS (SELECT FROM pg_locks"
+        " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+    )
+    while not request.done() and not await session.scalar(is_waiting):
+        await asyncio.wait([request], timeout=0.01)
+
+
+async def test_block_during_rejoining_applies_to_new_account(client, factory):
+    tombstone = await factory.create_user(status=UserStatus.DELETED)
+    successor = await factory.create_user()
+
+    async with factory.session_factory.begin() as session:
+        tombstone = await session.get(User, tombstone.id, with_for_update=True)
+        await inherit_account(session, tombstone=tombstone, successor=successor)
+        request = asyncio.create_task(client.put(f"/api/blocks/{tombstone.id}"))
+        await wait_until_blocked(session, request)
+    await request
+
+    assert await factory.fetch_one(select(Block.blocked_id)) == successor.id
+
+
+async def test_list_shows_person_with_two_accounts_once(client, factory, member, target):
+    copied_block = await factory.create_block(blocker=member, blocked=await factory.create_user())
+    await factory.update_row(copied_block, displayed_user_id=target.id)
+    await factory.create_block(blocker=member, blocked=target)
+
+    assert await list_blocked_names(client) == ["Amara"]
 
 
 async def test_list_does_not_reveal_new_account(client, factory, member, target):

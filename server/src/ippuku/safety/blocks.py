@@ -21,6 +21,10 @@ from ippuku.users.models import User
 async def create_block(
     session: AsyncSession, *, notifier: Notifier, blocker: User, user_id: UUID, now: datetime
 ) -> None:
+    # Joining again moves the blocks on `user_id`, so it must not overlap this transaction.
+    await session.execute(
+        select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
+    )
     target_id = await get_target_id(session, user_id=user_id, caller=blocker)
     await lock_pair(session, blocker.id, target_id)
     await session.execute(
@@ -51,11 +55,13 @@ async def get_blocked_user_page(
         select(User.id.label("user_id"), User.first_name, Block.created_at.label("blocked_at"))
         .join_from(Block, User, User.id == Block.displayed_user_id)
         .where(Block.blocker_id == blocker_id)
-        .order_by(Block.created_at.desc(), Block.displayed_user_id.desc())
+        # A person with an Apple and an email account has one row for each.
+        .distinct()
+        .order_by(Block.created_at.desc(), User.id.desc())
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
-        statement = statement.where(tuple_(Block.created_at, Block.displayed_user_id) < cursor)
+        statement = statement.where(tuple_(Block.created_at, User.id) < cursor)
     rows = [BlockedUser.model_validate(row) for row in await session.execute(statement)]
     items, next_cursor = split_page(rows, lambda row: Cursor(row.blocked_at, row.user_id))
     return BlockedUserPage(items=items, next_cursor=next_cursor)
