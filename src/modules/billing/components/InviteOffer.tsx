@@ -25,7 +25,7 @@ export function InviteOffer({ trigger, allowance }: InviteOfferProps): ReactNode
       <Notice
         icon="gift"
         tone="matcha"
-        text="Purchases are unavailable for now. Invite a friend, and you both get 7 days free when they join."
+        text="Purchases are unavailable for now. Invite a friend, and you both get 7 days free."
       />
       {invite && <InviteCard invite={invite} />}
       {!invite && !isError && (
