@@ -18,7 +18,7 @@ from tests.deck.helpers import (
 ROUND_COUNT = 10
 
 
-async def test_simultaneous_mutual_swipes_create_one_match_and_tell_both(
+async def test_simultaneous_mutual_swipes_create_one_match_and_notify_both(
     client, member, create_client, factory, emitted_events
 ):
     others = [await factory.create_member() for _ in range(ROUND_COUNT)]
@@ -29,9 +29,11 @@ async def test_simultaneous_mutual_swipes_create_one_match_and_tell_both(
             send_swipe(client, other, "matcha"), send_swipe(other_client, member, "matcha")
         )
 
-    told_rooms = Counter(room for room, event in emitted_events if isinstance(event, MatchNewEvent))
+    event_counts_by_room = Counter(
+        room for room, event in emitted_events if isinstance(event, MatchNewEvent)
+    )
     assert len(await factory.fetch_all(select(Match))) == ROUND_COUNT
-    assert told_rooms == {
+    assert event_counts_by_room == {
         get_user_room(member.id): ROUND_COUNT,
         **{get_user_room(other.id): 1 for other in others},
     }
