@@ -102,5 +102,11 @@ defineScenes('deck', {
       { firstName: 'Kwame', stationId: 'kyoto-kyoto' },
       { firstName: 'Lena' },
     ]),
+  'incoming swipes, blurred': async (fixtures) => {
+    const page = await openDeck(fixtures);
+    await page.getByRole('tab', { name: /Chats/ }).click();
+    await page.getByText('1 person · See who').waitFor();
+    return page;
+  },
   'incoming swipes, empty': (fixtures) => openIncomingSwipes(fixtures, []),
 });

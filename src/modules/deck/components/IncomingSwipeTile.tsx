@@ -36,8 +36,9 @@ export function IncomingSwipeTile({ card }: { card: DeckCard }): ReactNode {
         <Text variant="subheading" numberOfLines={1}>
           {profile.firstName}, {profile.age}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {formatLocation(profile, viewerCity)}
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          {/* A tile is narrow enough to wrap inside the distance, which gets its own line. */}
+          {formatLocation(profile, viewerCity).replace(' · ', '\n')}
         </Text>
         <Text variant="caption" color={profile.daysLeft === null ? 'textSecondary' : 'treat'}>
           {profile.daysLeft === null

@@ -1,7 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { BlurView } from 'expo-blur';
 import { Image } from 'expo-image';
 import { type ReactNode, use, useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, PhotoOriginContext, TeaBowl, Text, Touchable } from '@/components';
 import type { IncomingSwipeSummary } from '@/store/api/generatedApi';
@@ -10,6 +11,7 @@ import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 const TITLE = 'Wants a matcha with you';
 const PREVIEW_SIZE = 42;
+const BLUR_INTENSITY = 15;
 
 function formatSummary({ count, hasMore }: IncomingSwipeSummary): string {
   if (count === 0) return 'No one waiting right now';
@@ -26,9 +28,11 @@ export function IncomingSwipesRow(): ReactNode {
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   function handlePress(): void {
-    if (summary?.isUnlocked === false)
+    if (summary?.isUnlocked === false) {
       navigation.navigate('Paywall', { trigger: 'incoming_swipes' });
-    else navigation.navigate('IncomingSwipes');
+    } else {
+      navigation.navigate('IncomingSwipes');
+    }
   }
 
   const description = summary ? formatSummary(summary) : 'See who';
@@ -37,14 +41,21 @@ export function IncomingSwipesRow(): ReactNode {
     <Touchable aria-label={`${TITLE}, ${description}`} onPress={handlePress} style={styles.row}>
       <View style={styles.previews}>
         {previewUrls.map((url, index) => (
-          <Image
-            key={index}
-            testID="incoming-preview"
-            source={{ uri: summary?.isUnlocked ? photoOrigin + url : url }}
-            blurRadius={summary?.isUnlocked ? 0 : 2}
-            accessibilityLabel=""
-            style={styles.preview}
-          />
+          <View key={index} style={styles.preview}>
+            <Image
+              source={{ uri: summary?.isUnlocked ? photoOrigin + url : url }}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+            {/* The server has already blurred the image, because on Android this only tints it. */}
+            {!summary?.isUnlocked && (
+              <BlurView
+                testID="preview-blur"
+                intensity={BLUR_INTENSITY}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
         ))}
         {previewUrls.length === 0 && (
           <View style={[styles.preview, styles.emptyPreview]}>
@@ -84,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
   emptyPreview: { alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },

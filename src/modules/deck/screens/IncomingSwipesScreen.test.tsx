@@ -43,6 +43,20 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  { isUnlocked: false, expectedCount: 2 },
+  { isUnlocked: true, expectedCount: 0 },
+])(
+  'the row blurs $expectedCount previews with isUnlocked=$isUnlocked',
+  async ({ isUnlocked, expectedCount }) => {
+    const summary = buildIncomingSwipeSummary({ count: 2, isUnlocked, previewUrls: ['/1', '/2'] });
+
+    await renderChats({ getIncomingSwipeSummary: () => summary });
+
+    expect(screen.queryAllByTestId('preview-blur')).toHaveLength(expectedCount);
+  },
+);
+
 test('the row opens the Paywall for a free member', async () => {
   const { pressButton } = await renderChats({
     getIncomingSwipeSummary: () => buildIncomingSwipeSummary({ count: 5 }),
