@@ -1,27 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button, Notice, useShowToast } from '@/components';
-import { getErrorText } from '@/modules/shared/errorText';
+import { Button, Notice } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { useNow } from '@/modules/shared/hooks/useNow';
+import { usePreferences } from '@/modules/shared/hooks/usePreferences';
 import { getJapanDate } from '@/services/japanTime';
-import { useUpdatePreferencesMutation } from '@/store/account/api';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
-/** At most one thing that the member should put right: a paused profile, or a past departure. */
+/** Shows at most one notice: a paused profile, or else a departure date in the past. */
 export function DeckNotice(): ReactNode {
   const navigation = useNavigation();
-  const showToast = useShowToast();
   const me = useMe();
   const today = getJapanDate(useNow(DATE_CHECK_INTERVAL_MS));
-  const [updatePreferences] = useUpdatePreferencesMutation();
-
-  async function resumeProfile(): Promise<void> {
-    const { error } = await updatePreferences({ preferencesUpdate: { isPaused: false } });
-    if (error) showToast({ icon: 'alert-circle', text: getErrorText(error) });
-  }
+  const { savePreferences } = usePreferences();
 
   if (me?.isPaused) {
     return (
@@ -29,7 +22,14 @@ export function DeckNotice(): ReactNode {
         icon="pause-circle"
         tone="treat"
         text="You’re paused. No one new sees you."
-        action={<Button label="Resume" variant="plain" isCompact onPress={resumeProfile} />}
+        action={
+          <Button
+            label="Resume"
+            variant="plain"
+            isCompact
+            onPress={() => savePreferences({ isPaused: false })}
+          />
+        }
       />
     );
   }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorNotice, OptionRow, Section, Sheet, SwitchRow, Text } from '@/components';
-import { getErrorText } from '@/modules/shared/errorText';
-import { useMe } from '@/modules/shared/hooks/useMe';
-import { useUpdatePreferencesMutation } from '@/store/account/api';
+import { Button, OptionRow, Section, Sheet, SwitchRow, Text } from '@/components';
+import { usePreferences } from '@/modules/shared/hooks/usePreferences';
 import { SPACING } from '@/theme';
 
 const GENDER_FILTER_OPTIONS = [
@@ -19,19 +17,15 @@ interface FilterSheetProps {
 
 /** Each choice is saved as it is made. */
 export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactNode {
-  const me = useMe();
-  const [updatePreferences, { error, isLoading, originalArgs, reset }] =
-    useUpdatePreferencesMutation();
-  const pendingUpdate = isLoading ? originalArgs?.preferencesUpdate : undefined;
-  const preferences = { ...me, ...pendingUpdate };
-
-  function handleClose(): void {
-    reset();
-    onClose();
-  }
+  const { preferences, savePreferences } = usePreferences();
 
   return (
-    <Sheet isOpen={isOpen} title="Filters" onClose={handleClose}>
+    <Sheet
+      isOpen={isOpen}
+      title="Filters"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <Section title="Show me">
         <View role="radiogroup" aria-label="Show me" style={styles.options}>
           {GENDER_FILTER_OPTIONS.map(({ value, title, icon }) => (
@@ -40,7 +34,7 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactNode {
               title={title}
               icon={icon}
               isSelected={preferences.genderFilter === value}
-              onPress={() => updatePreferences({ preferencesUpdate: { genderFilter: value } })}
+              onPress={() => savePreferences({ genderFilter: value })}
             />
           ))}
         </View>
@@ -52,15 +46,11 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactNode {
         <SwitchRow
           icon="eye-off"
           label="Only show me to my gender"
-          description="Your matches can still see you."
+          description="Others won’t see your card or your matchas. Your matches still see you."
           isOn={preferences.isVisibleToSameGenderOnly ?? false}
-          onChange={(isVisibleToSameGenderOnly) =>
-            updatePreferences({ preferencesUpdate: { isVisibleToSameGenderOnly } })
-          }
+          onChange={(isVisibleToSameGenderOnly) => savePreferences({ isVisibleToSameGenderOnly })}
         />
       </Section>
-      <ErrorNotice text={error && getErrorText(error)} />
-      <Button label="Done" onPress={handleClose} />
     </Sheet>
   );
 }
