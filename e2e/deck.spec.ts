@@ -69,7 +69,7 @@ test('acceptance 12: Same gender shows only the member’s own gender', async ({
   await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
 });
 
-test('meeting: undo brings back the last pass, also after a restart', async ({
+test('meeting: undo returns the last passed card, and the server keeps it in the deck', async ({
   server,
   openApp,
 }) => {
@@ -136,5 +136,23 @@ test('deck: a tap pages through photos, and the text opens a profile that can be
   await page.getByRole('button', { name: 'Matcha', exact: true }).click();
 
   await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
+  await expect(page.getByTestId('leaving-card')).toHaveCount(0);
+});
+
+test('accessibility: with reduced motion, a swipe leads to a match without animations', async ({
+  server,
+  openApp,
+}) => {
+  const tom = await server.createMember({ firstName: 'Tom' });
+  await server.createSwipe(await server.createMember({ firstName: 'Amara' }), tom, 'matcha');
+  const page = await openApp(tom, { reducedMotion: 'reduce' });
+
+  await swipeCard(page, 'right');
+
+  await expect(page.getByRole('heading', { name: 'It’s a matcha!' })).toBeVisible();
+  const animationCount = await page.evaluate(
+    () => document.getAnimations().filter((animation) => animation instanceof CSSAnimation).length,
+  );
+  expect(animationCount).toBe(0);
   await expect(page.getByTestId('leaving-card')).toHaveCount(0);
 });

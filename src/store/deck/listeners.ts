@@ -1,8 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { hasErrorCode } from '../api/errors';
 import { socketEvents } from '../connection/socketEvents';
 import type { StartListening } from '../types';
 import { deckApi } from './api';
+import { deckActions } from './slice';
 
 export function registerDeckListeners(startListening: StartListening): void {
   startListening({
@@ -13,6 +15,16 @@ export function registerDeckListeners(startListening: StartListening): void {
       deckApi.endpoints.updatePreferences.matchFulfilled,
     ),
     effect: (_, { dispatch }) => {
+      dispatch(deckApi.util.invalidateTags(['IncomingSwipes']));
+    },
+  });
+
+  // A refresh keeps the top card, even if its member has become hidden.
+  startListening({
+    matcher: deckApi.endpoints.getProfile.matchRejected,
+    effect: ({ meta, payload }, { dispatch }) => {
+      if (!hasErrorCode(payload, 'not_found')) return;
+      dispatch(deckActions.discardMember(meta.arg.originalArgs.userId));
       dispatch(deckApi.util.invalidateTags(['IncomingSwipes']));
     },
   });

@@ -35,7 +35,6 @@ interface DeckState {
   pageError: unknown;
   pendingSwipes: PendingSwipe[];
   motions: CardMotion[];
-  /** Set once the server has stored the pass, so that an undo cannot overtake it. */
   lastPassedCard: DeckCard | null;
 }
 
@@ -87,17 +86,13 @@ export const deckSlice = createSlice({
       if (card && card === state.stored.cards[0]) {
         state.motions.push({ card, kind: payload.kind, direction: 'out' });
       }
-      if (payload.kind === 'pass') state.lastPassedCard = null;
       removeCard(state, payload.targetId);
+      if (payload.kind === 'pass') state.lastPassedCard = card ?? null;
     },
     confirmSwipe(state, { payload: targetId }: PayloadAction<string>) {
-      const swipe = takePendingSwipe(state, targetId);
-      if (swipe?.kind === 'pass') state.lastPassedCard = swipe.card ?? null;
+      takePendingSwipe(state, targetId);
       // The server is answering again, so a page that failed is worth another request.
       state.pageError = null;
-    },
-    discardSwipe(state, { payload: targetId }: PayloadAction<string>) {
-      takePendingSwipe(state, targetId);
     },
     revertSwipe(state, { payload: targetId }: PayloadAction<string>) {
       const swipe = takePendingSwipe(state, targetId);
@@ -106,11 +101,10 @@ export const deckSlice = createSlice({
     returnPassedCard(state, { payload: userId }: PayloadAction<string>) {
       const card = state.lastPassedCard;
       if (card?.profile.id !== userId) return;
-      removeCard(state, userId);
       returnCard(state, card, 'pass');
     },
-    removeHiddenMember(state, { payload: userId }: PayloadAction<string>) {
-      removeCard(state, userId);
+    discardMember(state, { payload: userId }: PayloadAction<string>) {
+      discardMember(state, userId);
     },
     finishExit(state, { payload: userId }: PayloadAction<string>) {
       state.motions = state.motions.filter(
@@ -118,9 +112,16 @@ export const deckSlice = createSlice({
       );
     },
   },
+  selectors: {
+    /** Null while the pass is in flight, because an undo could overtake it. */
+    selectUndoableCard: ({ lastPassedCard, pendingSwipes }) =>
+      pendingSwipes.some((swipe) => swipe.targetId === lastPassedCard?.profile.id)
+        ? null
+        : lastPassedCard,
+  },
   extraReducers: (builder) => {
     builder
-      .addCase(socketEvents.block, (state, { payload }) => removeCard(state, payload.userId))
+      .addCase(socketEvents.block, (state, { payload }) => discardMember(state, payload.userId))
       .addMatcher(isAnyOf(refreshServerData, socketEvents['deck:update']), (state) => {
         deckSlice.caseReducers.markDeckStale(state);
       })
@@ -143,6 +144,7 @@ export const deckSlice = createSlice({
 });
 
 export const deckActions = deckSlice.actions;
+export const { selectUndoableCard } = deckSlice.selectors;
 
 export function isExit(motion: CardMotion): boolean {
   return motion.direction === 'out';
@@ -160,7 +162,15 @@ function removeCard(state: DeckState, userId: string): void {
   if (state.lastPassedCard?.profile.id === userId) state.lastPassedCard = null;
 }
 
+/** Removes the card of `userId`, which a failure of its swipe in flight then cannot return. */
+function discardMember(state: DeckState, userId: string): void {
+  takePendingSwipe(state, userId);
+  removeCard(state, userId);
+}
+
 function returnCard(state: DeckState, card: DeckCard, kind: SwipeKind): void {
+  // A refresh may have brought the card back already.
+  removeCard(state, card.profile.id);
   state.stored.cards.unshift(card);
   state.motions = [
     ...state.motions.filter((motion) => motion.card.profile.id !== card.profile.id),

@@ -5,7 +5,7 @@ import type { SwipeRequest, SwipeResult } from '../api/generatedApi';
 import type { AppThunk } from '../types';
 import { deckApi } from './api';
 import type { PageRequest } from './mergePage';
-import { deckActions } from './slice';
+import { deckActions, selectUndoableCard } from './slice';
 
 const LOW_CARD_COUNT = 8;
 
@@ -58,7 +58,7 @@ export function sendSwipe(swipe: SwipeRequest): AppThunk<Promise<SwipeResult | n
       return result;
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) {
-        dispatch(deckActions.discardSwipe(targetId));
+        dispatch(deckActions.discardMember(targetId));
         return null;
       }
       dispatch(deckActions.revertSwipe(targetId));
@@ -71,13 +71,15 @@ export function sendSwipe(swipe: SwipeRequest): AppThunk<Promise<SwipeResult | n
 
 export function undoLastPass(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const targetId = getState().deck.lastPassedCard?.profile.id;
+    const targetId = selectUndoableCard(getState())?.profile.id;
     if (!targetId) return;
     try {
       await dispatch(undoPass.initiate({ targetId })).unwrap();
       dispatch(deckActions.returnPassedCard(targetId));
     } catch (error) {
-      if (hasErrorCode(error, 'not_found')) dispatch(deckActions.removeHiddenMember(targetId));
+      if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'swipe_final')) {
+        dispatch(deckActions.discardMember(targetId));
+      }
       throw error;
     }
   };
@@ -85,7 +87,8 @@ export function undoLastPass(): AppThunk<Promise<void>> {
 
 function removeIncomingSwipe(senderId: string): AppThunk<unknown> {
   return deckApi.util.updateQueryData('listIncomingSwipePages', undefined, ({ pages }) => {
-    for (const page of pages)
+    for (const page of pages) {
       page.items = page.items.filter((item) => item.profile.id !== senderId);
+    }
   });
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, useShowToast } from '@/components';
 import { getErrorText } from '@/modules/shared/errorText';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import { selectUndoableCard } from '@/store/deck/slice';
 import { undoLastPass } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { SIZE, SPACING } from '@/theme';
@@ -11,7 +12,10 @@ import { SIZE, SPACING } from '@/theme';
 import { SwipeButtons } from './SwipeButtons';
 import { useSwipe } from '../hooks/useSwipe';
 
-const UNDO_ERROR_TEXTS = { not_found: 'That profile is no longer available.' };
+const UNDO_ERROR_TEXTS = {
+  not_found: 'That profile is no longer available.',
+  swipe_final: 'You’ve already sent them a matcha.',
+};
 
 export function DeckControls(): ReactNode {
   const dispatch = useAppDispatch();
@@ -19,7 +23,7 @@ export function DeckControls(): ReactNode {
   const swipe = useSwipe();
   const isOnline = useIsOnline();
   const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
-  const hasPassToUndo = useAppSelector((state) => state.deck.lastPassedCard !== null);
+  const hasPassToUndo = useAppSelector((state) => selectUndoableCard(state) !== null);
   const [isUndoing, setIsUndoing] = useState(false);
   const isUndoShown = topCard !== undefined || hasPassToUndo;
 

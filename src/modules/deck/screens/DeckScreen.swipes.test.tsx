@@ -3,9 +3,11 @@ import { selectionAsync } from 'expo-haptics';
 
 import * as TextModule from '@/components/Text';
 import { dragCard, DRAGS, getTopCard, startDrag } from '@test/deckGestures';
+import { delay } from '@test/delay';
 import { buildDeckCard, buildDeckPage, buildSwipeResult } from '@test/factories/deck';
 import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
+import { ScriptedError } from '@test/server/types';
 
 jest.mock('expo-haptics');
 
@@ -144,6 +146,20 @@ test('a failed swipe returns its card and says why', async () => {
   expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
 });
 
+test('a failed swipe does not return a member who was blocked meanwhile', async () => {
+  const { server } = await renderDeck();
+  server.setHandler('createSwipe', async () => {
+    await delay(2000);
+    throw new ScriptedError(503, 'service_unavailable');
+  });
+  await dragCard('user-amara', DRAGS.right);
+
+  await runExternalEvent(() => server.socket.emitEvent('block', { userId: 'user-amara' }));
+  await advanceTime(2000);
+
+  expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+});
+
 test('the deck moves on silently from a member who was banned after it loaded', async () => {
   const { server } = await renderDeck();
   server.setError('createSwipe', 404, 'not_found');
@@ -162,6 +178,41 @@ test('undo returns the last passed card', async () => {
 
   expect(server.getRequests('undoPass')).toMatchObject([{ params: { target_id: 'user-amara' } }]);
   expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
+});
+
+test('undo returns the last pass when the responses arrive out of order', async () => {
+  const { pressButton, server } = await renderDeck();
+  server.setHandler('createSwipe', async ({ body }) => {
+    if (body.targetId === 'user-amara') await delay(2000);
+    return buildSwipeResult();
+  });
+  await pressButton('Pass');
+  await pressButton('Pass');
+  await advanceTime(2000);
+
+  await pressButton('Undo last pass');
+
+  expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+});
+
+test('undo is disabled while the pass is in flight', async () => {
+  const { pressButton, server } = await renderDeck();
+  server.setUnresponsive('createSwipe');
+
+  await pressButton('Pass');
+
+  expect(screen.getByRole('button', { name: 'Undo last pass' })).toBeDisabled();
+});
+
+test('undo explains that an earlier matcha is final', async () => {
+  const { pressButton, server } = await renderDeck();
+  server.setError('undoPass', 409, 'swipe_final');
+  await pressButton('Pass');
+
+  await pressButton('Undo last pass');
+
+  expect(screen.getByText('You’ve already sent them a matcha.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo last pass' })).toBeDisabled();
 });
 
 test('a matcha cannot be undone', async () => {

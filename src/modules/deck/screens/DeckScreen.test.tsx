@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { dragCard, DRAGS, getTopCard, tapCard } from '@test/deckGestures';
+import { delay } from '@test/delay';
 import { buildMe, buildPhoto } from '@test/factories';
 import { buildAccess, buildAllowance } from '@test/factories/billing';
 import { buildDeckCard, buildDeckPage } from '@test/factories/deck';
@@ -52,6 +53,19 @@ describe('a card', () => {
     await tapCard('details-user-amara');
 
     expect(server.getRequests('getProfile')[0].params).toEqual({ user_id: 'user-amara' });
+  });
+
+  test('leaves the deck when its profile is no longer available', async () => {
+    const names = [...'ABCDEFGHIJKL'];
+    const { server, user } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
+    server.setHandler('getDeckPage', () => buildDeckPage(names.slice(1), true));
+    server.setError('getProfile', 404, 'not_found');
+
+    await tapCard('details-user-a');
+    await user.press(screen.getByRole('button', { name: 'Go back' }));
+    await advanceTime();
+
+    expect(getTopCard().getByText('B')).toBeOnTheScreen();
   });
 
   test('leaves the deck when its member is blocked', async () => {
@@ -173,6 +187,22 @@ describe('the filter sheet', () => {
     expect(server.getRequests('updatePreferences')).toMatchObject([
       { body: { isVisibleToSameGenderOnly: true } },
     ]);
+  });
+
+  test('shows a save that fails after the sheet has closed', async () => {
+    const { user } = await renderDeck({
+      updatePreferences: async () => {
+        await delay(2000);
+        throw new ScriptedError(503, 'service_unavailable');
+      },
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await user.press(screen.getByRole('switch', { name: /Only show me to my gender/ }));
+    await user.press(screen.getByRole('button', { name: 'Done' }));
+    await advanceTime(2000);
+
+    expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
   });
 
   test('shows a failed save and keeps the old choice', async () => {
