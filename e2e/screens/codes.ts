@@ -1,14 +1,28 @@
 import { openFromYou } from '../pages/profile';
-import { defineScenes, failRequests, stallRequests } from '../support';
+import { defineScenes, failRequests, goOffline, stallRequests } from '../support';
+
+async function openUnclaimedCoupon({ server, openApp }) {
+  const tom = await server.createMember();
+  await server.createCode({ code: 'MATCHA5', matchas: 5 });
+  await server.createRedemption(tom, 'MATCHA5');
+  const page = await openApp(tom);
+  await openFromYou(page, /Coupons/);
+  await page.getByRole('button', { name: 'Claim', exact: true }).waitFor();
+  return page;
+}
 
 defineScenes('codes', {
-  'coupon to claim': async ({ server, openApp }) => {
-    const tom = await server.createMember();
-    await server.createCode({ code: 'MATCHA5', matchas: 5 });
-    await server.createRedemption(tom, 'MATCHA5');
-    const page = await openApp(tom);
-    await openFromYou(page, /Coupons/);
-    await page.getByRole('button', { name: 'Claim', exact: true }).waitFor();
+  'coupon to claim': openUnclaimedCoupon,
+  'coupon claiming': async (fixtures) => {
+    const page = await openUnclaimedCoupon(fixtures);
+    await stallRequests(page, '**/api/coupons/claim');
+    await page.getByRole('button', { name: 'Claim', exact: true }).click();
+    return page;
+  },
+  'coupons offline': async (fixtures) => {
+    const page = await openUnclaimedCoupon(fixtures);
+    await goOffline(page);
+    await page.getByText('You’re offline').waitFor();
     return page;
   },
   'no coupons': async ({ server, openApp }) => {

@@ -2,7 +2,7 @@ import type { Me } from '@/store/api/generatedApi';
 
 import { pressButton } from '../pages/accounts';
 import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from '../pages/profile';
-import { defineScenes, failRequests, stallRequests } from '../support';
+import { defineScenes, failRequests, goOffline, stallRequests } from '../support';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
 
@@ -63,6 +63,19 @@ defineScenes('setup', {
     await page.getByRole('textbox', { name: CODE_FIELD_NAME }).fill('MATCHA6');
     await pressButton(page, 'Start swiping');
     await page.getByRole('button', { name: 'Continue without a code' }).waitFor();
+    return page;
+  },
+  submitting: async (fixtures) => {
+    const page = await openSetup(fixtures, 'code');
+    await stallRequests(page, '**/api/me/profile');
+    await pressButton(page, 'Start swiping');
+    return page;
+  },
+  offline: async (fixtures) => {
+    const page = await openSetup(fixtures, 'code');
+    await goOffline(page);
+    await pressButton(page, 'Start swiping');
+    await page.getByText(/needs a connection/).waitFor();
     return page;
   },
 });
