@@ -99,8 +99,9 @@ async def seed_plan(context: SeedContext, spec: PlanSpec) -> Plan:
 
 async def get_nearest_place_columns(context: SeedContext, user_id: UUID) -> dict[str, object]:
     stations = await context.session.scalars(select(Station).join(User).where(User.id == user_id))
-    places = await get_nearest_places(context.session, station=stations.one())
-    return build_place_columns(places[0])
+    station = stations.one()
+    places_by_station_id = await get_nearest_places(context.session, stations=[station])
+    return build_place_columns(places_by_station_id[station.id][0])
 
 
 def get_japan_time(context: SeedContext, *, day_offset: int, time_of_day: time) -> datetime:

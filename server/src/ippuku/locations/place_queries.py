@@ -1,13 +1,19 @@
 """The places that members are offered. A hidden place is never among them."""
 
+from collections.abc import Collection
 from functools import cache
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Select, and_, any_, bindparam, exists, func, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
-from ippuku.locations.distance import KM_PER_DEGREE, build_distance_km, compute_distance_km
+from ippuku.locations.distance import (
+    KM_PER_DEGREE,
+    PointParameters,
+    build_distance_km,
+    compute_distance_km,
+)
 from ippuku.locations.models import Place, Station
 from ippuku.locations.place_schemas import MeetingPlace, build_meeting_place
 
@@ -38,60 +44,71 @@ def has_places(station: type[Station]) -> ColumnElement[bool]:
 
 # Both statements are cached because building one takes longer than running it.
 @cache
-def build_nearest_places_statement() -> Select[Place]:
+def build_nearest_places_statement() -> Select[str, Place]:
     distance_km = build_distance_km(Station, Place.lat, Place.lng).label("distance_km")
     branches = (
-        select(Place, distance_km)
+        select(Place.id, distance_km)
         .ext(distinct_on(Place.search_key))
-        .join_from(Station, Place, is_offered_near(Station))
-        .where(Station.id == bindparam("station_id"))
+        .where(is_offered_near(Station))
         .order_by(Place.search_key, distance_km, Place.id)
-        .subquery()
+        .correlate(Station)
+        .lateral()
     )
-    return (
-        select(aliased(Place, branches))
+    nearest = (
+        select(branches)
         .order_by(branches.c.distance_km, branches.c.id)
         .limit(SUGGESTION_COUNT)
+        .lateral()
+    )
+    return (
+        select(Station.id, Place)
+        .join_from(Station, nearest, true())
+        .join(Place, Place.id == nearest.c.id)
+        .where(Station.id == any_(bindparam("station_ids")))
+        .order_by(nearest.c.distance_km, nearest.c.id)
     )
 
 
 @cache
 def build_halfway_statement() -> Select[Station]:
-    first, second = aliased(Station), aliased(Station)
+    first = PointParameters(bindparam("first_lat"), bindparam("first_lng"))
+    second = PointParameters(bindparam("second_lat"), bindparam("second_lng"))
     longer_km = func.greatest(
         build_distance_km(first, Station.lat, Station.lng),
         build_distance_km(second, Station.lat, Station.lng),
     ).label("longer_km")
-    ranked = (
-        select(Station, longer_km)
-        .join_from(Station, first, first.id == bindparam("first_station_id"))
-        .join_from(Station, second, second.id == bindparam("second_station_id"))
-        .order_by(longer_km)
-        # This makes PostgreSQL sort first, and look for places only until one station has them.
-        .offset(0)
-        .subquery()
-    )
-    station = aliased(Station, ranked)
+    # The offset makes PostgreSQL sort first, and look for places only until one station has them.
+    ranked = select(Station, longer_km).order_by(longer_km).offset(0).subquery()
     minimum_km = (
         select(ranked.c.longer_km)
-        .where(has_places(station))
+        .where(has_places(aliased(Station, ranked)))
         .order_by(ranked.c.longer_km)
         .limit(1)
-        .correlate(None)
         .scalar_subquery()
     )
     return (
-        select(station)
-        .where(ranked.c.longer_km <= minimum_km + INTERCHANGE_TOLERANCE_KM, has_places(station))
-        .order_by(func.cardinality(station.lines).desc(), ranked.c.longer_km, station.id)
+        select(Station)
+        .where(longer_km <= minimum_km + INTERCHANGE_TOLERANCE_KM, has_places(Station))
+        .order_by(func.cardinality(Station.lines).desc(), longer_km, Station.id)
         .limit(1)
     )
 
 
-async def get_nearest_places(session: AsyncSession, *, station: Station) -> list[MeetingPlace]:
-    """Return the places nearest `station`, with only the nearest branch of a chain."""
-    places = await session.scalars(build_nearest_places_statement(), {"station_id": station.id})
-    return [build_meeting_place(place, station=station) for place in places]
+async def get_nearest_places(
+    session: AsyncSession, *, stations: Collection[Station]
+) -> dict[str, list[MeetingPlace]]:
+    """Return the places nearest each station, by station id, with one branch of each chain."""
+    station_ids = [station.id for station in stations]
+    result = await session.execute(build_nearest_places_statement(), {"station_ids": station_ids})
+    rows = result.all()
+    return {
+        station.id: [
+            build_meeting_place(place, station=station)
+            for station_id, place in rows
+            if station_id == station.id
+        ]
+        for station in stations
+    }
 
 
 async def find_halfway_station(
@@ -103,8 +120,13 @@ async def find_halfway_station(
     """
     if compute_distance_km(first_station, second_station) > MAX_HALFWAY_SEPARATION_KM:
         return None
-    station_ids = {"first_station_id": first_station.id, "second_station_id": second_station.id}
-    return (await session.scalars(build_halfway_statement(), station_ids)).first()
+    coordinates = {
+        "first_lat": first_station.lat,
+        "first_lng": first_station.lng,
+        "second_lat": second_station.lat,
+        "second_lng": second_station.lng,
+    }
+    return (await session.scalars(build_halfway_statement(), coordinates)).first()
 
 
 async def find_meeting_place(

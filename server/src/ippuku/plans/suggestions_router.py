@@ -29,10 +29,12 @@ async def get_place_suggestions(
     halfway_station = await find_halfway_station(
         session, first_station=own_station, second_station=other_station
     )
+    stations = [station for station in (own_station, halfway_station, other_station) if station]
+    places_by_station_id = await get_nearest_places(session, stations=stations)
     return PlaceSuggestions(
-        near_me=await get_nearest_places(session, station=own_station),
-        halfway=halfway_station and await get_nearest_places(session, station=halfway_station),
-        near_other=await get_nearest_places(session, station=other_station),
+        near_me=places_by_station_id[own_station.id],
+        halfway=places_by_station_id[halfway_station.id] if halfway_station else None,
+        near_other=places_by_station_id[other_station.id],
     )
 
 
