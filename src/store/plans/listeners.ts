@@ -58,6 +58,14 @@ export function registerPlansListeners(startListening: StartListening): void {
     },
   });
 
+  // The blocker receives `block` instead of `match:closed`.
+  startListening({
+    actionCreator: socketEvents.block,
+    effect: (_, { dispatch }) => {
+      dispatch(plansApi.util.invalidateTags([AGENDA_TAG]));
+    },
+  });
+
   startListening({
     actionCreator: clearCredentials,
     effect: (_, { extra }) => extra.reminders.replaceReminders([]),

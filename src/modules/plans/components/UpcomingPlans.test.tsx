@@ -126,6 +126,24 @@ describe('reminders', () => {
     expect(adapters.reminders.replaceReminders).toHaveBeenLastCalledWith([]);
   });
 
+  test('blocking the other member withdraws it', async () => {
+    const { server, adapters, setPlans } = await renderPlanApp([ACCEPTED_PLAN]);
+    setPlans([]);
+
+    await runExternalEvent(() => server.socket.emitEvent('block', { userId: 'user-amara' }));
+
+    expect(adapters.reminders.replaceReminders).toHaveBeenLastCalledWith([]);
+  });
+
+  test('one that launched the app opens its chat', async () => {
+    const { adapters, restartApp } = await renderPlanApp([ACCEPTED_PLAN]);
+    adapters.reminders.subscribeToPresses.mockImplementationOnce((onPress) => onPress(MATCH_ID));
+
+    await restartApp();
+
+    expect(await screen.findByText('You’re both in')).toBeVisible();
+  });
+
   test('signing out withdraws it', async () => {
     const { server, adapters, setAppState } = await renderPlanApp([ACCEPTED_PLAN]);
     server.setError('getMe', 401, 'unauthenticated');
