@@ -152,6 +152,20 @@ test('meeting: an unmatch leaves a notice that the plan is off', async ({ server
   await expect(page.getByText('Next plan')).toBeHidden();
 });
 
+test('a sheet that is opened while it is closing opens again', async ({ server, openApp }) => {
+  const { tom } = await createPair(server);
+  const page = await openApp(tom);
+  await openChat(page);
+  const sheet = await openPlanSheet(page);
+  await sheet.getByRole('tab', { name: 'Halfway' }).click();
+  await sheet.getByRole('button', { name: 'Close' }).click();
+
+  // A real click would wait until the backdrop has gone.
+  await page.getByRole('button', { name: 'Make plan' }).dispatchEvent('click');
+
+  await expect(sheet.getByRole('tab', { name: 'Near me', selected: true })).toBeInViewport();
+});
+
 test('offline: an accepted plan is readable after a cold start', async ({ server, openApp }) => {
   const { tom, amara, match } = await createPair(server);
   await server.createPlan(match, amara, { state: 'accepted', placeText: 'Yoyogi Park' });

@@ -4,16 +4,24 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { createContext, type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, TextInput, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useHiddenScreens } from './SheetProvider';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
+import { useSheetPresentation } from './useSheetPresentation';
+
+/** Room for the hint or error under a field. */
+const INPUT_NOTE_HEIGHT = 32;
 
 export const IsInSheetContext = createContext(false);
 
@@ -32,32 +40,32 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented would stop it from presenting again.
-  const isPresentedRef = useRef(false);
+  const presentationProps = useSheetPresentation(isOpen, onClose);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
   const [actionsHeight, setActionsHeight] = useState(0);
   useBackHandler(isOpen, onClose);
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+  useAnnouncement(isOpen ? title : null);
+  useHiddenScreens(isOpen);
 
   const topInset = insets.top + SPACING.sm;
   const bottomPadding = insets.bottom + SPACING.lg;
   const footerHeight = actionsHeight + bottomPadding;
+
+  /** The keyboard shrinks a tall sheet, which can leave the field below it or behind the footer. */
+  function scrollToFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
+    if (!KeyboardController.isVisible() || !contentRef.current) return;
+    const visibleHeight = nativeEvent.layout.height - footerHeight - INPUT_NOTE_HEIGHT;
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_left, top, _width, inputHeight) => {
+      const offset = Math.min(top, top + inputHeight - visibleHeight);
+      if (offset > 0) scrollRef.current?.scrollTo({ y: offset, animated: false });
+    });
+  }
+
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...presentationProps}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -68,7 +76,6 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={handleDismiss}
     >
       <View
         role="dialog"
@@ -77,8 +84,12 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
         onAccessibilityEscape={onClose}
         style={styles.dialog}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.content}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={scrollToFocusedInput}
+        >
+          <View ref={contentRef} style={styles.content}>
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
@@ -105,8 +116,19 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
   );
 }
 
+/** Screen readers skip it, and use the Close button. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+    />
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {

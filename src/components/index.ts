@@ -16,6 +16,7 @@ export * from './Screen';
 export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export * from './Skeleton';
 export * from './TeaBowl';
 export * from './Text';

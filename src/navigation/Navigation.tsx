@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { ToastProvider } from '@/components';
+import { SheetProvider, ToastProvider } from '@/components';
 import { ConnectionBanner } from '@/modules/shared/components/ConnectionBanner';
 import { useAppSelector } from '@/store/hooks';
 import { type Colors, useColors } from '@/theme';
@@ -27,11 +26,11 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer theme={createNavigationTheme(colors)} onReady={hideAsync}>
       <ToastProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <ConnectionBanner>
             <RootNavigator />
           </ConnectionBanner>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ToastProvider>
     </NavigationContainer>
   );
