@@ -46,6 +46,7 @@ async def delete_user(
     erase_personal_columns(user)
     await session.flush()
 
+    await revoke_user_sessions(session, notifier=notifier, user_id=user.id)
     photo_ids = await session.scalars(select(Photo.id).where(Photo.owner_id == user.id))
     await remove_photos(session, storage=storage, photo_ids=photo_ids.all(), now=now)
 
@@ -56,10 +57,6 @@ async def delete_user(
     await delete_billing_data(session, user_id=user.id)
     for column in DELETED_REFERENCES:
         await session.execute(delete(column.class_).where(column == user.id))
-
-    # The sockets close last. If they closed before the files were deleted, the app would get a
-    # 401 before this request's response, and treat the deletion as a forced sign-out.
-    await revoke_user_sessions(session, notifier=notifier, user_id=user.id)
 
 
 def erase_personal_columns(user: User) -> None:
