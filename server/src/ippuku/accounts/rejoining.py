@@ -1,12 +1,13 @@
 """What a new account inherits from the same person's earlier ones, so deletion evades nothing."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
 from sqlalchemy import func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ippuku.billing.member_data import transfer_allowance
+from ippuku.billing.member_data import transfer_allowance, transfer_purchases
 from ippuku.codes.models import Redemption
 from ippuku.safety.models import AccountWarning, Block, Report
 from ippuku.users.models import User, UserStatus
@@ -22,7 +23,9 @@ INHERITED_REFERENCES = [
 ]
 
 
-async def inherit_account(session: AsyncSession, *, tombstone: User, successor: User) -> None:
+async def inherit_account(
+    session: AsyncSession, *, tombstone: User, successor: User, now: datetime
+) -> None:
     successor.status = tombstone.retained_status or UserStatus.ACTIVE
     successor.is_suspended_by_moderator = tombstone.is_suspended_by_moderator
     tombstone.successor_id = successor.id
@@ -31,6 +34,9 @@ async def inherit_account(session: AsyncSession, *, tombstone: User, successor: 
             update(column.class_).where(column == tombstone.id).values({column: successor.id})
         )
     await transfer_allowance(session, deleted_user_id=tombstone.id, new_user_id=successor.id)
+    await transfer_purchases(
+        session, deleted_user_id=tombstone.id, new_user_id=successor.id, now=now
+    )
 
 
 async def get_accounts_with_email(session: AsyncSession, email_hash: bytes) -> Sequence[User]:

@@ -67,5 +67,5 @@ async def create_user(
     session.add(user)
     await session.flush()
     if tombstone:
-        await inherit_account(session, tombstone=tombstone, successor=user)
+        await inherit_account(session, tombstone=tombstone, successor=user, now=now)
     return user
