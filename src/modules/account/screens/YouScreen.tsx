@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, RowGroup, ScrollScreen, TabHeader } from '@/components';
+import { MissingPhotoNotice } from '@/modules/profile/components/MissingPhotoNotice';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { SPACING } from '@/theme';
 
@@ -20,6 +21,7 @@ export function YouScreen(): ReactNode {
   return (
     <ScrollScreen header={<TabHeader title="You" />} contentStyle={styles.content}>
       <ProfileSummary profile={me.profile} />
+      <MissingPhotoNotice />
       <MatchaSection />
       <RowGroup title="Safety">
         <Row
