@@ -118,6 +118,20 @@ defineScenes('onboarding', {
 });
 
 defineScenes('account', {
+  loading: async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember(), {
+      beforeLoad: (page) => stallRequests(page),
+    });
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    return page;
+  },
+  'load failed': async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember(), {
+      beforeLoad: (page) => failRequests(page),
+    });
+    await expectHeading(page, 'That didn’t load');
+    return page;
+  },
   you: (fixtures) => openYou(fixtures),
   'you end': async (fixtures) => {
     const page = await openYou(fixtures);
