@@ -3,10 +3,11 @@ from datetime import timedelta
 
 import pytest
 
-from ippuku.billing.member_data import transfer_purchases
 from ippuku.billing.stores import create_stores
 from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.users.models import UserStatus
+from tests.accounts.established_member import complete_setup, create_established_member
+from tests.auth.email_sign_in import sign_in
 from tests.billing.api import fetch_access_end, fetch_bonus_balance, submit_receipt
 from tests.conftest import START_TIME
 
@@ -191,17 +192,16 @@ async def test_production_stores_reject_fake_receipt(
 
 
 async def test_joining_again_returns_all_unused_paid_days(
-    app, clock, factory, create_client, client, member, google_play, delete_member
+    clock, factory, create_client, smtp_sink, google_play
 ):
+    client = await create_client()
+    buyer = await create_established_member(client, factory=factory, smtp_sink=smtp_sink)
     for _ in range(2):
-        await submit_receipt(client, google_play.buy_product(member, "week_unlimited"))
-    await delete_member()
+        await submit_receipt(client, google_play.buy_product(buyer.user, "week_unlimited"))
+    await client.delete("/api/me")
     clock.advance_time(timedelta(days=2))
-    successor = await factory.create_member()
 
-    async with app.state.session_factory.begin() as session:
-        await transfer_purchases(
-            session, deleted_user_id=member.id, new_user_id=successor.id, now=clock.get_time()
-        )
+    await sign_in(client, smtp_sink)
+    await complete_setup(client)
 
-    assert await fetch_access_end(await create_client(successor)) == START_TIME + timedelta(days=14)
+    assert await fetch_access_end(client) == START_TIME + timedelta(days=14)
