@@ -13,7 +13,8 @@ from dev.push import FakePushSender
 from dev.smtp_sink import SmtpSink
 from ippuku.adapters import Adapters
 from ippuku.app import create_app
-from ippuku.core.settings import Settings
+from ippuku.core.database import create_database_engine
+from ippuku.core.settings import DatabaseSettings, Settings
 from ippuku.migrations.runner import migrate_database
 from ippuku.photos.storage import DirectoryPhotoStorage
 from tests.factories import Factory
@@ -29,6 +30,15 @@ def migrated_engine():
         engine = create_engine(url, pool_pre_ping=True)
         yield engine
         engine.dispose()
+
+
+@pytest.fixture(scope="session")
+async def app_engine(migrated_engine):
+    """Shared by every test's app, which then reuses its connections and compiled statements."""
+    database_url = migrated_engine.url.render_as_string(hide_password=False)
+    engine = create_database_engine(DatabaseSettings(database_url=database_url))
+    yield engine
+    await engine.dispose()
 
 
 @pytest.fixture
@@ -83,11 +93,11 @@ def adapters(clock, photo_storage, push_sender):
 
 
 @pytest.fixture
-async def app(settings, adapters):
+async def app(settings, adapters, app_engine, monkeypatch):
+    monkeypatch.setattr("ippuku.app.create_database_engine", lambda _settings: app_engine)
     app = create_app(settings, adapters)
     yield app
     await app.state.notification_channels.task_runner.wait_for_tasks()
-    await app.state.engine.dispose()
 
 
 @pytest.fixture

@@ -19,7 +19,8 @@ STARTUP_RETRY_COUNT = 8
 def install_directory(tmp_path_factory):
     directory = tmp_path_factory.mktemp("installed")
     venv.create(directory, with_pip=True)
-    subprocess.run([directory / "bin/pip", "install", "--quiet", SERVER_DIRECTORY], check=True)
+    command = [directory / "bin/pip", "install", "--quiet", "--no-compile", SERVER_DIRECTORY]
+    subprocess.run(command, check=True)
     return directory
 
 
