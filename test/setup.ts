@@ -23,6 +23,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React reads this clock and captures a stack for every element that it renders. The preset's
+// clock is a mock that records each call, and Jest's own limit is 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 15;
+
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });
 
