@@ -7,6 +7,7 @@ const GENERATED_FILES = [
   'server/openapi.json',
   'src/store/api/generatedApi.ts',
   'src/store/api/generatedLimits.ts',
+  'src/store/api/generatedSocketTypes.ts',
 ];
 
 const previousContents = GENERATED_FILES.map((file) => readFileSync(file, 'utf8'));
