@@ -1,9 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
 import { PHONE } from './e2e/support/devices';
 
 const SCREENSHOT_TITLE = /screenshot: /;
+// Each worker's server can open 20 of PostgreSQL's default 100 connections.
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +15,8 @@ export default defineConfig({
   testMatch: ['*.spec.ts', 'screens/*.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // One more than the core count, because a worker is idle while it waits for an animation.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
