@@ -14,6 +14,9 @@ from pydantic import SecretStr
 
 from ippuku.core.errors import RateLimitError, ServiceUnavailableError
 
+# A request holds a database connection while it waits for Redis.
+REDIS_TIMEOUT_SECONDS = 2
+
 
 @dataclass(frozen=True)
 class RateLimit:
@@ -29,6 +32,7 @@ class RateLimiter:
                 f"async+{redis_url.get_secret_value()}",
                 implementation="redispy",
                 wrap_exceptions=True,
+                socket_timeout=REDIS_TIMEOUT_SECONDS,
             )
             if redis_url
             else MemoryStorage()
