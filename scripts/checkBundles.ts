@@ -7,6 +7,13 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_000_000;
+const EXPORT_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without these values, the minifier removes the entry point's code that depends on them.
+  EXPO_PUBLIC_API_URL: 'https://ippuku.test',
+  EXPO_PUBLIC_BUGSNAG_API_KEY: 'a-key-that-only-this-check-uses',
+};
 const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|test)\/|^\/?src\/.*\.test\.tsx?$/;
 // React Native ships no Hermes compiler for Linux on Arm, so the size there is that of the source.
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -38,7 +45,7 @@ execFileSync(
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ],
-  { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  { stdio: 'inherit', env: { ...process.env, ...EXPORT_ENVIRONMENT } },
 );
 
 const { fileMetadata } = readJson<{ fileMetadata: Record<string, { bundle: string }> }>(
