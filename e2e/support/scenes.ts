@@ -1,9 +1,9 @@
 /** A scene is a screen in one state. Each gets an accessibility test and a set of screenshots. */
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { findBlockingViolations, installAxe } from './accessibility';
 import { type Device, LAPTOP, PHONE, SMALL_PHONE } from './devices';
 import { expect, type Fixtures, test } from './fixtures';
 
@@ -12,7 +12,6 @@ type SceneSteps = (fixtures: Fixtures) => Promise<Page>;
 
 export const SCREENSHOT_DIRECTORY = 'screenshots';
 const SCHEME_TIMEOUT_MS = 15_000;
-const BLOCKING_IMPACTS = ['serious', 'critical'];
 // Longer than the app's transitions and springs, which no browser event reports.
 const ANIMATION_DURATION_MS = 600;
 
@@ -21,12 +20,12 @@ export function defineScenes(feature: string, stepsByName: Record<string, SceneS
     test(`accessibility: ${feature}, ${name}`, async ({ server, clock, openApp, openWebPage }) => {
       const page = await reachScene({ server, clock, openApp, openWebPage });
 
-      await waitForRendering(page);
-      expect(await findBlockingViolations(createAxeBuilder(page))).toEqual([]);
+      await Promise.all([installAxe(page), waitForRendering(page)]);
+      expect(await findBlockingViolations(page)).toEqual([]);
 
       await switchToDarkScheme(page);
-      const contrastCheck = createAxeBuilder(page).withRules('color-contrast');
-      expect(await findBlockingViolations(contrastCheck), 'dark scheme').toEqual([]);
+      const darkViolations = await findBlockingViolations(page, { runOnly: 'color-contrast' });
+      expect(darkViolations, 'dark scheme').toEqual([]);
     });
 
     // An open sheet does not follow a resize, so the scene is reached once on each phone.
@@ -59,20 +58,6 @@ function bindDevice(openApp: Fixtures['openApp'], device: Device): Fixtures['ope
         await options?.beforeLoad?.(page);
       },
     });
-}
-
-function createAxeBuilder(page: Page): AxeBuilder {
-  // Both options save time: no selectors for passing nodes, and no extra page to merge frames in.
-  return new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
-}
-
-async function findBlockingViolations(axeBuilder: AxeBuilder): Promise<string[]> {
-  const { violations } = await axeBuilder.analyze();
-  return violations
-    .filter(({ impact }) => impact && BLOCKING_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
-    );
 }
 
 async function saveScreenshots(
