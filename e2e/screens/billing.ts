@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buyProduct, openPaywall, openSubscription } from '../pages/billing';
+import { buyProduct, openPaywall, openSubscription, startPurchase } from '../pages/billing';
 import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
 
 /** Returns the steps that open a free member's Paywall, run `act`, and wait for `text`. */
@@ -42,6 +42,14 @@ defineScenes('billing', {
     (page) => buyProduct(page, 'Week unlimited', 'failure'),
     'didn’t go through',
   ),
+  'paywall, purchasing': reachPaywallState(
+    (page) => startPurchase(page, 'Week unlimited'),
+    'Decline the card',
+  ),
+  'paywall, cancelled': reachPaywallState(
+    (page) => buyProduct(page, 'Week unlimited', 'cancel'),
+    'cancelled',
+  ),
   'paywall, pending': reachPaywallState(
     (page) => buyProduct(page, 'Month unlimited', 'pending'),
     'payment is pending',
@@ -70,6 +78,14 @@ defineScenes('billing', {
     });
     await openSubscription(page);
     await page.getByRole('heading', { name: 'Subscription' }).waitFor();
+    return page;
+  },
+  'subscription, error': async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember(), {
+      beforeLoad: (blankPage) => failRequests(blankPage, '**/api/allowance'),
+    });
+    await openSubscription(page);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
     return page;
   },
   'subscription, renewing': async ({ server, openApp }) => {
