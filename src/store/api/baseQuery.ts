@@ -22,8 +22,6 @@ const SESSION_CHANGED_ERROR: ApiError = {
   message: 'The session token changed during the request',
 };
 
-const SESSION_ENDING_ENDPOINTS = ['signOut', 'deleteAccount'];
-
 /** `RootState` is derived from the API, so importing it here would be circular. */
 interface RequestState {
   session: SessionState;
@@ -56,20 +54,18 @@ export const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
   const isRevoked =
     result.error?.status === 401 &&
     token !== null &&
-    !isEndingSession(getState() as RequestState, endpoint);
+    (endpoint === 'deleteAccount' || !isDeletingAccount(getState() as RequestState));
   if (result.error && (isRevoked || result.error.status === 403)) {
     dispatch(rejectSession(result.error.code));
   }
   return result;
 };
 
-/** A 401 for `endpoint` can overtake the response to the request that revoked the session. */
-function isEndingSession({ api }: RequestState, endpoint: string): boolean {
+/** Another request's 401 can overtake the response to the deletion that revoked the session. */
+function isDeletingAccount({ api }: RequestState): boolean {
   return Object.values(api.mutations).some(
     ({ endpointName, status }) =>
-      status === QueryStatus.pending &&
-      endpointName !== endpoint &&
-      SESSION_ENDING_ENDPOINTS.includes(endpointName),
+      endpointName === 'deleteAccount' && status === QueryStatus.pending,
   );
 }
 

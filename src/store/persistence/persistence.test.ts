@@ -2,7 +2,7 @@ import { buildMe, MY_USER_ID } from '@test/factories';
 import { createTestAdapters } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
-import { signOut } from '../account/thunks';
+import { accountApi } from '../account/api';
 import { OFFLINE_CACHE_SECONDS } from '../api/baseApi';
 import { addReceipt, selectReceipts } from '../billing/slice';
 import { setDraft } from '../chat/slice';
@@ -120,19 +120,18 @@ describe('sign-out', () => {
     expect(selectReceipts(store.getState())).toEqual([]);
   });
 
-  test('a 401 that overtakes its response does not make it a forced one', async () => {
-    const { server, store, getMemberKeys } = await restoreStore({ isReachable: true });
-    store.dispatch(enqueueMessage({ matchId: 'match-amara', body: 'Hi', recipientName: 'Amara' }));
-    server.setHandler('signOut', () => {
+  test('a 401 that overtakes the response to a deletion does not force one', async () => {
+    const { server, store } = await restoreStore({ isReachable: true });
+    server.setHandler('deleteAccount', () => {
       server.setError('getMe', 401, 'unauthenticated');
       server.socket.setReachable(false);
       return new Promise((resolve) => setTimeout(resolve, 100));
     });
 
-    void store.dispatch(signOut());
-    await jest.advanceTimersByTimeAsync(SAVE_TIMEOUT_MS);
+    const deletion = store.dispatch(accountApi.endpoints.deleteAccount.initiate());
+    await jest.advanceTimersByTimeAsync(100);
 
-    expect(getMemberKeys()).toEqual([]);
+    expect((await deletion).error).toBeUndefined();
     expect(store.getState().session.rejectionCode).toBeNull();
   });
 });
