@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from pydantic import SecretStr
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,6 +12,7 @@ from ippuku.auth.sessions import get_status_error
 from ippuku.auth.subjects import compute_email_subject_hash
 from ippuku.core.clock import get_japan_date
 from ippuku.core.errors import ForbiddenError
+from ippuku.core.locks import acquire_advisory_lock
 from ippuku.safety.sanctions import get_effective_status
 from ippuku.users.models import User, UserStatus
 
@@ -46,9 +47,7 @@ async def sign_in_subject(
 async def lock_subject(session: AsyncSession, *, subject_hash: bytes) -> User | None:
     """Lock `subject_hash` until the transaction ends, and return its account or tombstone."""
     # A first sign-in has no row to lock, and two at once must create one account.
-    await session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(subject_hash.hex(), 0)))
-    )
+    await acquire_advisory_lock(session, f"subject:{subject_hash.hex()}")
     return await session.scalar(
         select(User)
         .options(joinedload(User.station))

@@ -4,10 +4,11 @@ import math
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.core.clock import get_japan_date
+from ippuku.core.locks import acquire_advisory_lock
 from ippuku.matches.service import find_match
 from ippuku.notifications.notifier import Notifier
 from ippuku.safety.blocks import create_block
@@ -92,8 +93,7 @@ async def enforce_report_limits(
     now: datetime,
 ) -> None:
     """Count stored reports, so that neither a restart nor joining again resets a limit."""
-    lock_key = func.hashtextextended(f"reports:{reporter_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"reports:{reporter_id}")
     recent_reports = (
         await session.execute(
             select(Report.reason, Report.created_at).where(

@@ -2,8 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from ippuku.core.locks import acquire_advisory_lock
 
 
 async def lock_pair(session: AsyncSession, first_user_id: UUID, second_user_id: UUID) -> None:
@@ -12,4 +13,4 @@ async def lock_pair(session: AsyncSession, first_user_id: UUID, second_user_id: 
     A swipe, block or unmatch takes it before it reads. Row locks would deadlock on mutual swipes.
     """
     pair_key = ":".join(sorted([str(first_user_id), str(second_user_id)]))
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(pair_key, 0))))
+    await acquire_advisory_lock(session, f"pair:{pair_key}")
