@@ -86,7 +86,7 @@ defineScenes('plans', {
     const page = await showSheet(fixtures, { amaraSpec: { daysLeft: 3 } });
     await page.getByRole('button', { name: 'More times' }).click();
     await page.getByRole('button', { name: 'Saturday 23 January 2027' }).click();
-    await page.getByText(/last day/).scrollIntoViewIfNeeded();
+    await page.getByText(/last day/).waitFor();
     return page;
   },
   async 'sheet invalid'(fixtures) {

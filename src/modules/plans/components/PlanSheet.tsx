@@ -5,6 +5,7 @@ import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { Drink, PlanDetails, Profile } from '@/store/api/generatedApi';
 import { useGetPlaceSuggestionsQuery } from '@/store/plans/api';
 
+import { LastDayWarning } from './LastDayWarning';
 import { PlaceSection } from './PlaceSection';
 import { TimeSection } from './TimeSection';
 import { usePlanContext } from '../hooks/usePlanContext';
@@ -48,6 +49,7 @@ export function PlanSheet({
       onClose={onClose}
       footer={
         <>
+          <LastDayWarning date={form.values.date} otherProfile={otherProfile} now={context.now} />
           <ErrorNotice text={form.status ?? describeInvalidField(form)} />
           <Button
             label="Send plan"
@@ -67,7 +69,7 @@ export function PlanSheet({
         suggestionsQuery={suggestionsQuery}
         otherFirstName={otherProfile.firstName}
       />
-      <TimeSection form={form} otherProfile={otherProfile} now={context.now} />
+      <TimeSection form={form} now={context.now} />
       <Section title="Drink">
         <ChoiceChips
           label="Drink"

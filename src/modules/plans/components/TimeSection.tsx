@@ -1,39 +1,23 @@
 import { type ReactNode, useState } from 'react';
 
-import { ErrorNotice, Notice, TextField } from '@/components';
+import { ErrorNotice, TextField } from '@/components';
 import { DatePicker } from '@/components/DatePicker';
-import { useMe } from '@/modules/shared/hooks/useMe';
-import type { Profile } from '@/store/api/generatedApi';
 
 import { ChipScroller } from './ChipScroller';
 import { FormSection } from './FormSection';
 import type { PlanForm } from '../hooks/usePlanForm';
-import {
-  buildDayChoices,
-  buildTimeChoices,
-  findLastDayWarning,
-  getDateRange,
-  parseTimeText,
-} from '../planSchedule';
+import { buildDayChoices, buildTimeChoices, getDateRange, parseTimeText } from '../planSchedule';
 
 interface TimeSectionProps {
   form: PlanForm;
-  otherProfile: Profile;
   now: number;
 }
 
-export function TimeSection({ form, otherProfile, now }: TimeSectionProps): ReactNode {
+export function TimeSection({ form, now }: TimeSectionProps): ReactNode {
   const [hasCalendar, setHasCalendar] = useState(false);
-  const ownDaysLeft = useMe()?.profile?.daysLeft ?? null;
   const { date, timeText } = form.values;
   const time = parseTimeText(timeText);
   const error = form.submitCount > 0 ? form.errors.timeText : null;
-  const lastDayWarning =
-    findLastDayWarning(date, {
-      daysLeft: otherProfile.daysLeft,
-      owner: `${otherProfile.firstName}’s`,
-      now,
-    }) ?? findLastDayWarning(date, { daysLeft: ownDaysLeft, owner: 'your', now });
   const setDate = (value: string): unknown => form.setFieldValue('date', value);
   const setTimeText = (value: string): unknown => form.setFieldValue('timeText', value);
 
@@ -78,7 +62,6 @@ export function TimeSection({ form, otherProfile, now }: TimeSectionProps): Reac
           <ErrorNotice text={error} />
         </>
       )}
-      {lastDayWarning && <Notice icon="hourglass" tone="treat" text={lastDayWarning} />}
     </FormSection>
   );
 }
