@@ -1,5 +1,6 @@
 import type { PlanPage } from '@/store/api/generatedApi';
 
+import { waitUntilSaved } from './pages/chat';
 import {
   createPair,
   getPlanCard,
@@ -11,9 +12,6 @@ import {
   typePlace,
 } from './pages/plans';
 import { expect, goOffline, makeServerUnreachable, restoreNetwork, test } from './support';
-
-// The app saves its cache 300 ms after a change.
-const CACHE_SAVE_DELAY_MS = 1000;
 
 test('acceptance 8: "I’m in" accepts the plan on both phones', async ({ server, openApp }) => {
   const { tom, amara } = await createPair(server);
@@ -172,7 +170,7 @@ test('offline: an accepted plan is readable after a cold start', async ({ server
   const page = await openApp(tom);
   await openChats(page);
   await page.getByText('Saturday works for me').waitFor();
-  await page.waitForTimeout(CACHE_SAVE_DELAY_MS);
+  await waitUntilSaved(page, 'Yoyogi Park', 'Saturday works for me');
   await goOffline(page);
 
   await page.reload();
