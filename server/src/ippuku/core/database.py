@@ -7,7 +7,7 @@ from typing import Annotated
 
 import structlog
 from fastapi import Depends, Request
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -24,6 +24,7 @@ AfterCommitCallback = Callable[[], Awaitable[object]]
 # Only the last "@" before the path ends the credentials.
 AT_SIGN_IN_CREDENTIALS = re.compile(r"@(?=[^/]*@)")
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+PREPARED_STATEMENT_COUNT = 500
 
 logger = structlog.get_logger()
 
@@ -41,7 +42,14 @@ def describe_database_error(error: DBAPIError) -> str:
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     statement_timeout_ms = round(settings.database_statement_timeout_seconds * 1000)
-    return create_async_engine(
+    session_options = [
+        f"statement_timeout={statement_timeout_ms}",
+        "timezone=UTC",
+        "jit=off",
+        # The default of 4 suits spinning disks, and makes a busy member's matches a full scan.
+        "random_page_cost=1.1",
+    ]
+    engine = create_async_engine(
         parse_database_url(settings.database_url.get_secret_value()),
         pool_size=settings.database_pool_size,
         pool_timeout=settings.database_pool_timeout_seconds,
@@ -51,9 +59,16 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": 5,
-            "options": f"-c statement_timeout={statement_timeout_ms} -c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {option}" for option in session_options),
         },
     )
+    event.listen(engine.sync_engine, "connect", enlarge_statement_cache)
+    return engine
+
+
+def enlarge_statement_cache(connection: AdaptedConnection, _record: object) -> None:
+    """psycopg keeps 100 prepared statements by default, which is fewer than the server has."""
+    connection.driver_connection.prepared_max = PREPARED_STATEMENT_COUNT
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

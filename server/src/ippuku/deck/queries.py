@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Float, Integer, Select, bindparam, literal_column, select, true
+from sqlalchemy import Float, Integer, Select, bindparam, case, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -24,10 +24,15 @@ VIEWER_STATION = PointParameters(
     lat=bindparam("viewer_lat", type_=Float), lng=bindparam("viewer_lng", type_=Float)
 )
 
-IS_OTHER_CITY = (Station.city != bindparam("viewer_city")).label("is_other_city")
-DISTANCE_KM = build_distance_km(VIEWER_STATION, Station.lat, Station.lng).label("distance_km")
-STATION_ORDER = (IS_OTHER_CITY, DISTANCE_KM, Station.id)
+DISTANCE_KM = build_distance_km(VIEWER_STATION, Station.lat, Station.lng)
+# Longer than any distance in Japan, so the viewer's city comes first. PostgreSQL sorts by this one
+# number much faster than by a flag and then the distance.
+OTHER_CITY_OFFSET_KM = case((Station.city == bindparam("viewer_city"), 0), else_=10_000)
+STATION_ORDER = ((DISTANCE_KM + OTHER_CITY_OFFSET_KM).label("rank"), Station.id)
 ORDER_WITHIN_STATION = (User.last_active_date.desc(), User.id)
+LOAD_STATION = joinedload(User.station).load_only(
+    Station.name, Station.city, Station.lat, Station.lng
+)
 
 
 @cache
@@ -35,7 +40,7 @@ def build_treat_senders_statement(gender_filter: GenderFilter) -> Select[User]:
     return (
         select(User)
         .join(Swipe, Swipe.from_id == User.id)
-        .options(joinedload(User.station))
+        .options(LOAD_STATION)
         .where(
             Swipe.to_id == VIEWER.id,
             Swipe.kind == literal_column("'treat'"),
@@ -67,8 +72,8 @@ def build_nearest_members_statement(gender_filter: GenderFilter) -> Select[User]
     return (
         select(User)
         .join(page, page.c.user_id == User.id)
-        .options(joinedload(User.station))
-        .order_by(page.c.is_other_city, page.c.distance_km, page.c.id, *ORDER_WITHIN_STATION)
+        .options(LOAD_STATION)
+        .order_by(page.c.rank, page.c.id, *ORDER_WITHIN_STATION)
     )
 
 
