@@ -7,9 +7,9 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { type Adapters, createNativeAdapters } from '@/services/adapters';
 
+import { FakeStorePrompt } from './FakeStorePrompt';
 import { TestLogins } from './TestLogins';
 import { createDevBilling } from './billing';
-import { FakeStorePrompt } from './FakeStorePrompt';
 import { createPreviewAdapters } from './previewAdapters';
 
 /** Set by `npm run dev`. The exported preview has none, and is served by the API itself. */
