@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useRef, useState } from 'react';
+import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import { type LayoutChangeEvent, TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { useHiddenScreens } from './SheetProvider';
+import { useHiddenScreens, WindowTopInsetContext } from './SheetProvider';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
@@ -48,7 +48,7 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
   useAnnouncement(isOpen ? title : null);
   useHiddenScreens(isOpen);
 
-  const topInset = insets.top + SPACING.sm;
+  const topInset = use(WindowTopInsetContext) + SPACING.sm;
   const bottomPadding = insets.bottom + SPACING.lg;
   const footerHeight = actionsHeight + bottomPadding;
 

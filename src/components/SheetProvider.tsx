@@ -9,13 +9,18 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** The window's own top inset. A screen's is 0 while the connection banner is above it. */
+export const WindowTopInsetContext = createContext(0);
 
 /** Renders sheets above `children`, which are the screens. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   const isCovered = openSheetCount > 0;
+  const { top } = useSafeAreaInsets();
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
@@ -26,7 +31,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
           importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
           style={styles.screens}
         >
-          {children}
+          <WindowTopInsetContext value={top}>{children}</WindowTopInsetContext>
         </View>
       </BottomSheetModalProvider>
     </SetOpenSheetCountContext>
