@@ -79,10 +79,20 @@ async function saveScreenshots(
     }
   }
 
+  await resetClippedContainers(page);
   await waitForRendering(page);
   await saveScheme('light');
   await switchToDarkScheme(page);
   await saveScheme('dark');
+}
+
+/** A click on a rising sheet makes Playwright scroll the sheet's container, which no finger can. */
+async function resetClippedContainers(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('#root div')) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
 }
 
 /** Chromium can drop the change event of a media query, so this repeats until the page follows. */
