@@ -25,7 +25,7 @@ export function registerSafetyListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketEvents.block,
     effect: (_, { dispatch }) => {
-      dispatch(util.invalidateTags(['Blocks', 'PastChats', 'Plans']));
+      dispatch(util.invalidateTags(['Blocks', 'PastChats']));
     },
   });
 
