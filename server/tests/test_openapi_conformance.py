@@ -5,7 +5,6 @@ import json
 import socket
 import sys
 from dataclasses import replace
-from pathlib import Path
 
 import pytest
 import uvicorn
@@ -82,7 +81,9 @@ async def working_directory(app, factory, member, settings, photo_storage, clock
 @pytest.mark.parametrize("selection", ["exclude", "include"], ids=["harmless", "destructive"])
 async def test_responses_conform_to_openapi_document(origin, working_directory, selection):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         "openapi.json",
         f"--url={origin}",

@@ -107,13 +107,15 @@ async def wait_until_blocked(session, request):
         await asyncio.wait([request], timeout=0.01)
 
 
-async def test_block_during_rejoining_applies_to_new_account(client, factory):
+async def test_block_during_rejoining_applies_to_new_account(client, factory, clock):
     tombstone = await factory.create_user(status=UserStatus.DELETED)
     successor = await factory.create_user()
 
     async with factory.session_factory.begin() as session:
         tombstone = await session.get(User, tombstone.id, with_for_update=True)
-        await inherit_account(session, tombstone=tombstone, successor=successor)
+        await inherit_account(
+            session, tombstone=tombstone, successor=successor, now=clock.get_time()
+        )
         request = asyncio.create_task(client.put(f"/api/blocks/{tombstone.id}"))
         await wait_until_blocked(session, request)
     await request
