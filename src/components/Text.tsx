@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, TEXT_STYLES, type TextVariant, useColors } from '@/theme';
@@ -9,6 +9,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
 };
+
+/** How far the system's text size can enlarge text. A layout that cannot scroll lowers it. */
+export const MaxFontScaleContext = createContext(2);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,9 +27,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_FONT_SCALES[variant] ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

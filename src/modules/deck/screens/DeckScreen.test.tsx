@@ -22,6 +22,12 @@ function renderCard(...args: Parameters<typeof buildDeckCard>) {
 }
 
 describe('a card', () => {
+  test('limits text scaling, because it cannot scroll', async () => {
+    await renderCard({ daysLeft: 12 });
+
+    expect(screen.getByText('12 days left')).toHaveProp('maxFontSizeMultiplier', 1.3);
+  });
+
   test('shows the badge, the chips and a city that is not the viewer’s', async () => {
     const station = { id: 'osaka-namba', name: 'Namba', city: 'osaka' };
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen, TabHeader, useAnnouncement } from '@/components';
+import { IconButton, MaxFontScaleContext, Screen, TabHeader, useAnnouncement } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { CITY_LABELS } from '@/modules/shared/profileText';
 import { useAppSelector } from '@/store/hooks';
@@ -16,6 +16,9 @@ import { DeckFallback } from '../components/DeckFallback';
 import { DeckNotice } from '../components/DeckNotice';
 import { FilterSheet } from '../components/FilterSheet';
 import { useDeckLoading } from '../hooks/useDeckLoading';
+
+/** The card cannot scroll. The profile that it opens shows the same text at any size. */
+const MAX_FONT_SCALE = 1.3;
 
 export function DeckScreen(): ReactNode {
   const me = useMe();
@@ -43,7 +46,9 @@ export function DeckScreen(): ReactNode {
   return (
     <Screen header={header}>
       <View style={styles.content}>
-        <DeckNotice />
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <DeckNotice />
+        </MaxFontScaleContext>
         <View style={styles.deck}>
           {!topCard && (
             <View style={StyleSheet.absoluteFill}>
@@ -51,7 +56,9 @@ export function DeckScreen(): ReactNode {
             </View>
           )}
           <View style={styles.stack}>
-            <CardStack />
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <CardStack />
+            </MaxFontScaleContext>
           </View>
           <DeckControls />
         </View>
