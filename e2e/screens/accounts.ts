@@ -147,6 +147,21 @@ defineScenes('account', {
     await expect(page.getByText('Unlimited', { exact: true }).last()).toBeVisible();
     return page;
   },
+  crash: async ({ server, openApp }) => {
+    const tom = await server.createMember();
+    const me = await server.callApi<object>(tom, 'GET', '/api/me');
+    const page = await openApp(tom, {
+      beforeLoad: async (newPage) => {
+        // React logs the error that this profile without a station causes.
+        await newPage.addInitScript('console.error = () => {}');
+        await newPage.route('**/api/me', (route) =>
+          route.fulfill({ json: { ...me, profile: {} } }),
+        );
+      },
+    });
+    await page.getByText('We spilled something').waitFor();
+    return page;
+  },
   'you offline': async (fixtures) => {
     const page = await openYou(fixtures);
     await goOffline(page);
