@@ -1,4 +1,4 @@
-"""Moving-window rate limits, shared between processes when Redis is configured."""
+"""Rate limits, shared between processes when Redis is configured. A window starts at first use."""
 
 import math
 import time
@@ -8,7 +8,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from limits import parse
 from limits.aio.storage import MemoryStorage, RedisStorage
-from limits.aio.strategies import MovingWindowRateLimiter
+from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
 from pydantic import SecretStr
 
@@ -37,7 +37,9 @@ class RateLimiter:
             if redis_url
             else MemoryStorage()
         )
-        self._strategy = MovingWindowRateLimiter(storage)
+        # In memory, a moving window starts a thread job for every key on each use, which stalls
+        # the event loop once a few thousand members are active.
+        self._strategy = FixedWindowRateLimiter(storage)
 
     async def enforce_limit(self, limit: RateLimit, *, key: object) -> None:
         """Count one use of `limit` by `key`, or raise `RateLimitError`."""
