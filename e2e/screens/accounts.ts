@@ -149,13 +149,14 @@ defineScenes('account', {
   },
   crash: async ({ server, openApp }) => {
     const tom = await server.createMember();
-    const me = await server.callApi<object>(tom, 'GET', '/api/me');
+    const { profile } = await server.callApi<{ profile: object }>(tom, 'GET', '/api/me');
+    const cards = [{ profile: { ...profile, firstName: {} }, isTreat: false }];
     const page = await openApp(tom, {
       beforeLoad: async (newPage) => {
-        // React logs the error that this profile without a station causes.
+        // React logs the error that a name which is not text causes.
         await newPage.addInitScript('console.error = () => {}');
-        await newPage.route('**/api/me', (route) =>
-          route.fulfill({ json: { ...me, profile: {} } }),
+        await newPage.route('**/api/deck', (route) =>
+          route.fulfill({ json: { cards, hasMore: false } }),
         );
       },
     });
