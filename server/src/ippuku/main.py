@@ -7,6 +7,7 @@ from ippuku.app import create_app
 from ippuku.auth.apple import create_apple_client
 from ippuku.billing.stores import create_stores
 from ippuku.core.clock import SystemClock
+from ippuku.core.garbage_collection import configure_garbage_collector
 from ippuku.core.logging import configure_logging
 from ippuku.core.settings import Settings
 from ippuku.photos.storage import DirectoryPhotoStorage
@@ -24,4 +25,6 @@ def create_production_adapters(settings: Settings) -> Adapters:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    configure_garbage_collector()
+    return app
