@@ -9,7 +9,7 @@ from pathlib import Path
 from typing import Any
 
 import psutil
-from pydantic import SecretStr
+from pydantic import BaseModel, SecretStr
 
 from ippuku.core.settings import Settings
 
@@ -21,8 +21,12 @@ def find_free_port() -> int:
 
 def build_environment(settings: Settings) -> dict[str, str]:
     """Return the environment variables from which a server process reads `settings`."""
+    return os.environ | format_settings(settings)
+
+
+def format_settings(settings: BaseModel, *, prefix: str = "") -> dict[str, str]:
     values = settings.model_dump(exclude_unset=True, exclude_none=True)
-    return os.environ | {name.upper(): format_setting(value) for name, value in values.items()}
+    return {prefix + name.upper(): format_setting(value) for name, value in values.items()}
 
 
 def format_setting(value: object) -> str:
@@ -41,8 +45,8 @@ async def run_process(
     finally:
         with suppress(psutil.NoSuchProcess):
             parent = psutil.Process(process.pid)
-            for member in [parent, *parent.children(recursive=True)]:
-                member.kill()
+            for running_process in [parent, *parent.children(recursive=True)]:
+                running_process.kill()
         await process.wait()
 
 

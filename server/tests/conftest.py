@@ -9,10 +9,12 @@ from sqlalchemy import create_engine, event
 
 from dev.clock import FakeClock
 from dev.databases import create_temporary_database, delete_member_data
+from dev.mocks.apple_sign_in import APPLE_SETTINGS, MockAppleSignIn
 from dev.push import FakePushSender
 from dev.smtp_sink import SmtpSink
 from ippuku.adapters import Adapters
 from ippuku.app import create_app
+from ippuku.auth.apple import HttpAppleClient
 from ippuku.core.database import create_database_engine
 from ippuku.core.settings import DatabaseSettings, Settings
 from ippuku.migrations.runner import migrate_database
@@ -98,6 +100,15 @@ async def app(settings, adapters, app_engine, monkeypatch):
     app = create_app(settings, adapters)
     yield app
     await app.state.notification_channels.task_runner.wait_for_tasks()
+
+
+@pytest.fixture
+async def apple(app):
+    """Apple's sign-in endpoints, which `app` then calls through its real client."""
+    mock = MockAppleSignIn()
+    async with mock.run_server():
+        app.state.apple_client = HttpAppleClient(APPLE_SETTINGS, origin=mock.url)
+        yield mock
 
 
 @pytest.fixture

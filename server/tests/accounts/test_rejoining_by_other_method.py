@@ -1,6 +1,5 @@
 """A person deletes an Apple or email account, and joins by the other method with its address."""
 
-from dataclasses import replace
 from functools import partial
 
 import pytest
@@ -8,42 +7,31 @@ from sqlalchemy import func, select
 
 from ippuku.users.models import User, UserStatus
 from tests.accounts.established_member import complete_setup
-from tests.auth.apple_mock import AppleMock
+from tests.auth.apple_sign_in import sign_in_with_apple
 from tests.auth.email_sign_in import EMAIL, sign_in
 
 
-@pytest.fixture
-async def apple():
-    async with AppleMock().run_server() as apple_mock:
-        yield apple_mock
-
-
-@pytest.fixture
-def adapters(adapters, apple):
-    return replace(adapters, apple_client=apple.client)
-
-
 @pytest.fixture(params=[("apple", "email"), ("email", "apple")], ids="-then-".join)
-def methods(request, anonymous_client, apple, smtp_sink):
+def sign_in_functions(request, anonymous_client, apple, smtp_sink):
     """Return the functions that sign in to the first account and to the second."""
     functions = {
-        "apple": partial(apple.sign_in, anonymous_client, email=EMAIL),
+        "apple": partial(sign_in_with_apple, anonymous_client, apple, email=EMAIL),
         "email": partial(sign_in, anonymous_client, smtp_sink),
     }
     return [functions[name] for name in request.param]
 
 
 @pytest.fixture
-async def first_user(factory, methods):
-    await methods[0]()
+async def first_user(factory, sign_in_functions):
+    await sign_in_functions[0]()
     return await factory.fetch_one(select(User))
 
 
 @pytest.fixture
-def rejoin(anonymous_client, methods):
+def rejoin(anonymous_client, sign_in_functions):
     async def delete_and_sign_in():
         await anonymous_client.delete("/api/me")
-        return await methods[1]()
+        return await sign_in_functions[1]()
 
     return delete_and_sign_in
 
@@ -65,20 +53,20 @@ async def test_refusal_creates_no_account(factory, first_user, rejoin):
     assert await factory.fetch_one(select(func.count(User.id))) == 1
 
 
-async def test_ban_applies_without_a_deletion(factory, first_user, methods):
+async def test_ban_applies_without_a_deletion(factory, first_user, sign_in_functions):
     await factory.update_row(first_user, status=UserStatus.BANNED)
 
-    response = await methods[1]()
+    response = await sign_in_functions[1]()
 
     assert response.json()["code"] == "account_banned"
 
 
-async def test_reinstatement_ends_the_refusal(factory, first_user, rejoin, methods):
+async def test_reinstatement_ends_the_refusal(factory, first_user, rejoin, sign_in_functions):
     await factory.update_row(first_user, status=UserStatus.BANNED)
     await rejoin()
     await factory.update_row(first_user, retained_status=UserStatus.ACTIVE)
 
-    response = await methods[1]()
+    response = await sign_in_functions[1]()
 
     assert response.status_code == 200
 

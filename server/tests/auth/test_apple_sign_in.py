@@ -1,34 +1,22 @@
 import asyncio
-from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
-from pydantic import ValidationError
 from sqlalchemy import select
 
+from dev.mocks.apple_sign_in import RELAY_EMAIL
 from ippuku.auth.apple import create_apple_client
 from ippuku.auth.apple_credentials import retry_apple_revocations
 from ippuku.auth.models import AppleRevocation
-from tests.auth.apple_mock import RELAY_EMAIL, AppleMock
+from tests.auth.apple_sign_in import SESSION_URL, create_credential, sign_in_with_apple
 from tests.auth.email_sign_in import sign_in
 
-SESSION_URL = "/api/auth/apple/session"
-
-
-@pytest.fixture
-async def apple():
-    async with AppleMock().run_server() as apple_mock:
-        yield apple_mock
-
-
-@pytest.fixture
-def adapters(adapters, apple):
-    return replace(adapters, apple_client=apple.client)
+OUTAGE = (503, "Service Unavailable")
 
 
 async def test_valid_credential_starts_a_session(anonymous_client, apple):
-    await apple.sign_in(anonymous_client)
+    await sign_in_with_apple(anonymous_client, apple)
 
     response = await anonymous_client.get("/api/me")
 
@@ -36,9 +24,9 @@ async def test_valid_credential_starts_a_session(anonymous_client, apple):
 
 
 async def test_account_is_keyed_by_subject(anonymous_client, apple):
-    first_response = await apple.sign_in(anonymous_client)
+    first_response = await sign_in_with_apple(anonymous_client, apple)
 
-    second_response = await apple.sign_in(anonymous_client, email="new@example.com")
+    second_response = await sign_in_with_apple(anonymous_client, apple, email="new@example.com")
 
     assert second_response.json()["me"]["id"] == first_response.json()["me"]["id"]
 
@@ -46,13 +34,15 @@ async def test_account_is_keyed_by_subject(anonymous_client, apple):
 async def test_account_is_not_merged_with_an_email_account(anonymous_client, apple, smtp_sink):
     email_response = await sign_in(anonymous_client, smtp_sink, RELAY_EMAIL)
 
-    apple_response = await apple.sign_in(anonymous_client)
+    apple_response = await sign_in_with_apple(anonymous_client, apple)
 
     assert apple_response.json()["me"]["id"] != email_response.json()["me"]["id"]
 
 
 async def test_concurrent_first_sign_ins_create_one_account(anonymous_client, apple):
-    responses = await asyncio.gather(*[apple.sign_in(anonymous_client) for _ in range(4)])
+    responses = await asyncio.gather(
+        *[sign_in_with_apple(anonymous_client, apple) for _ in range(4)]
+    )
 
     assert len({response.json()["me"]["id"] for response in responses}) == 1
 
@@ -61,7 +51,7 @@ async def test_concurrent_first_sign_ins_create_one_account(anonymous_client, ap
     "claims", [{"email_verified": "false"}, {"email_verified": False}, {"email": None}]
 )
 async def test_unverified_or_absent_email_is_not_stored(anonymous_client, apple, claims):
-    response = await apple.sign_in(anonymous_client, **claims)
+    response = await sign_in_with_apple(anonymous_client, apple, **claims)
 
     assert response.json()["me"]["email"] is None
 
@@ -81,12 +71,12 @@ async def test_unverified_or_absent_email_is_not_stored(anonymous_client, apple,
     ],
 )
 async def test_invalid_identity_token_is_refused(anonymous_client, apple, token_arguments):
-    response = await apple.sign_in(anonymous_client, **token_arguments)
+    response = await sign_in_with_apple(anonymous_client, apple, **token_arguments)
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_apple_credential")
 
 
-async def test_malformed_identity_token_is_refused(anonymous_client):
+async def test_malformed_identity_token_is_refused(anonymous_client, apple):
     body = {"identityToken": "トークン", "authorizationCode": "code"}
 
     response = await anonymous_client.post(SESSION_URL, json=body)
@@ -95,7 +85,7 @@ async def test_malformed_identity_token_is_refused(anonymous_client):
 
 
 async def test_nonce_is_single_use(anonymous_client, apple):
-    credential = await apple.create_credential(anonymous_client)
+    credential = await create_credential(anonymous_client, apple)
     await anonymous_client.post(SESSION_URL, json=credential)
 
     response = await anonymous_client.post(
@@ -106,7 +96,7 @@ async def test_nonce_is_single_use(anonymous_client, apple):
 
 
 async def test_nonce_expires_after_ten_minutes(anonymous_client, apple, clock):
-    credential = await apple.create_credential(anonymous_client)
+    credential = await create_credential(anonymous_client, apple)
     clock.advance_time(timedelta(minutes=10))
 
     response = await anonymous_client.post(SESSION_URL, json=credential)
@@ -115,7 +105,7 @@ async def test_nonce_expires_after_ten_minutes(anonymous_client, apple, clock):
 
 
 async def test_unknown_authorization_code_is_refused(anonymous_client, apple):
-    credential = await apple.create_credential(anonymous_client)
+    credential = await create_credential(anonymous_client, apple)
 
     response = await anonymous_client.post(
         SESSION_URL, json=credential | {"authorizationCode": "unknown"}
@@ -125,19 +115,29 @@ async def test_unknown_authorization_code_is_refused(anonymous_client, apple):
 
 
 @pytest.mark.parametrize("path", ["/auth/keys", "/auth/token"])
-async def test_outage_is_retryable(anonymous_client, apple, path):
-    credential = await apple.create_credential(anonymous_client)
-    apple.failing_paths = {path}
+@pytest.mark.parametrize("failure", [OUTAGE, (200, "<html>"), (200, "{}")], ids=str)
+async def test_outage_is_retryable(anonymous_client, apple, path, failure):
+    credential = await create_credential(anonymous_client, apple)
+    apple.failures_by_path[path] = failure
     first_response = await anonymous_client.post(SESSION_URL, json=credential)
-    apple.failing_paths = set()
+    apple.failures_by_path.clear()
 
     second_response = await anonymous_client.post(SESSION_URL, json=credential)
 
     assert (first_response.status_code, second_response.status_code) == (503, 200)
 
 
+async def test_refused_client_secret_is_named(anonymous_client, apple):
+    apple.failures_by_path["/auth/token"] = (400, '{"error": "invalid_client"}')
+
+    response = await sign_in_with_apple(anonymous_client, apple)
+
+    assert response.status_code == 503
+    assert "error=invalid_client" in response.json()["message"]
+
+
 async def test_deletion_revokes_the_refresh_token(anonymous_client, apple):
-    await apple.sign_in(anonymous_client)
+    await sign_in_with_apple(anonymous_client, apple)
 
     await anonymous_client.delete("/api/me")
 
@@ -145,22 +145,22 @@ async def test_deletion_revokes_the_refresh_token(anonymous_client, apple):
 
 
 async def test_outage_does_not_prevent_deletion(anonymous_client, apple):
-    await apple.sign_in(anonymous_client)
-    apple.failing_paths = {"/auth/revoke"}
+    await sign_in_with_apple(anonymous_client, apple)
+    apple.failures_by_path["/auth/revoke"] = OUTAGE
 
     response = await anonymous_client.delete("/api/me")
 
     assert response.status_code == 204
 
 
-async def test_revocation_is_retried_after_an_outage(anonymous_client, apple, factory):
-    await apple.sign_in(anonymous_client)
-    apple.failing_paths = {"/auth/revoke"}
+async def test_revocation_is_retried_after_an_outage(app, anonymous_client, apple, factory):
+    await sign_in_with_apple(anonymous_client, apple)
+    apple.failures_by_path["/auth/revoke"] = OUTAGE
     await anonymous_client.delete("/api/me")
-    apple.failing_paths = set()
+    apple.failures_by_path.clear()
 
     async with factory.session_factory.begin() as session:
-        await retry_apple_revocations(session, apple_client=apple.client)
+        await retry_apple_revocations(session, apple_client=app.state.apple_client)
 
     assert apple.revoked_tokens == [apple.issued_tokens[0]]
     assert await factory.fetch_all(select(AppleRevocation)) == []
@@ -169,13 +169,6 @@ async def test_revocation_is_retried_after_an_outage(anonymous_client, apple, fa
 async def test_sign_in_is_unavailable_without_apple_settings(app, anonymous_client, apple):
     app.state.apple_client = create_apple_client()
 
-    response = await apple.sign_in(anonymous_client)
+    response = await sign_in_with_apple(anonymous_client, apple)
 
     assert response.status_code == 503
-
-
-def test_incomplete_apple_settings_are_an_error(monkeypatch):
-    monkeypatch.setenv("APPLE_SIGN_IN_BUNDLE_ID", "app.ippuku")
-
-    with pytest.raises(ValidationError, match="team_id"):
-        create_apple_client()

@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.mocks.app_store import APP_APPLE_ID, BUNDLE_ID
+from dev.mocks.certificates import CertificateChain, create_root_certificate
 from ippuku.billing.models import Allowance
 from tests.billing.api import fetch_access, fetch_access_end, fetch_bonus_balance, submit_receipt
-from tests.billing.certificate_authority import CertificateChain, create_root_certificate
-from tests.billing.mock_app_store import APP_APPLE_ID, BUNDLE_ID
 from tests.conftest import START_TIME
 
 
@@ -28,7 +28,7 @@ async def grace_ends_at(clock, app_store, subscription):
 
 @pytest.mark.parametrize("environment", ["Production", "Sandbox"])
 async def test_notification_grants_without_receipt(client, member, app_store, environment):
-    transaction = app_store.create_transaction(member, "matcha_pack", environment=environment)
+    transaction = app_store.create_transaction(member.id, "matcha_pack", environment=environment)
 
     await app_store.send_notification("ONE_TIME_CHARGE", transaction)
 
@@ -117,7 +117,7 @@ async def test_repeated_refund_removes_matchas_once(client, buy_product, app_sto
 
 
 async def test_receipt_submitted_after_its_refund_grants_nothing(client, member, app_store):
-    transaction = app_store.create_transaction(member, "week_unlimited")
+    transaction = app_store.create_transaction(member.id, "week_unlimited")
     receipt = app_store.create_receipt(transaction)
     await app_store.send_refund(transaction)
 
@@ -159,7 +159,7 @@ async def test_late_notification_does_not_undo_refund(client, clock, app_store, 
 
 async def test_notification_from_another_root_is_rejected(member, app_store):
     app_store.chain = CertificateChain(create_root_certificate())
-    transaction = app_store.create_transaction(member, "matcha_pack")
+    transaction = app_store.create_transaction(member.id, "matcha_pack")
 
     response = await app_store.post_notification(
         app_store.create_notification("ONE_TIME_CHARGE", transaction)

@@ -4,16 +4,16 @@ from uuid import uuid4
 
 import pytest
 
+from dev.mocks.certificates import CertificateChain, create_root_certificate
 from ippuku.billing.stores.app_store import APPLE_ROOT_CERTIFICATE
 from tests.billing.api import fetch_access, fetch_bonus_balance, submit_receipt
-from tests.billing.certificate_authority import CertificateChain, create_root_certificate
 from tests.conftest import START_TIME
 
 
 @pytest.fixture
 def submit_pack(client, member, app_store):
     async def submit(**fields):
-        transaction = app_store.create_transaction(member, "matcha_pack", **fields)
+        transaction = app_store.create_transaction(member.id, "matcha_pack", **fields)
         receipt = app_store.create_receipt(transaction) | {"productId": "matcha_pack"}
         return await submit_receipt(client, receipt)
 

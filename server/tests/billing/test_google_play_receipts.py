@@ -11,11 +11,11 @@ from tests.conftest import START_TIME
 
 @pytest.fixture
 def pack_receipt(member, google_play):
-    return google_play.buy_product(member, "matcha_pack")
+    return google_play.buy_product(member.id, "matcha_pack")
 
 
 async def test_product_is_granted_and_consumed(client, member, google_play):
-    receipt = google_play.buy_product(member, "week_unlimited")
+    receipt = google_play.buy_product(member.id, "week_unlimited")
 
     await submit_receipt(client, receipt)
 
@@ -24,7 +24,7 @@ async def test_product_is_granted_and_consumed(client, member, google_play):
 
 
 async def test_subscription_is_granted_and_acknowledged(client, member, google_play):
-    receipt = google_play.buy_subscription(member)
+    receipt = google_play.buy_subscription(member.id)
 
     await submit_receipt(client, receipt)
 
@@ -45,7 +45,7 @@ async def test_subscription_is_granted_and_acknowledged(client, member, google_p
     ],
 )
 async def test_subscription_state_decides_access(client, member, google_play, state, expected):
-    receipt = google_play.buy_subscription(member)
+    receipt = google_play.buy_subscription(member.id)
     google_play.update_subscription(receipt, state)
 
     response = await submit_receipt(client, receipt)
@@ -54,7 +54,7 @@ async def test_subscription_state_decides_access(client, member, google_play, st
 
 
 async def test_pending_product_is_not_granted_yet(client, member, google_play):
-    receipt = google_play.buy_product(member, "matcha_pack", purchaseState=2)
+    receipt = google_play.buy_product(member.id, "matcha_pack", purchaseState=2)
 
     response = await submit_receipt(client, receipt)
 
@@ -62,7 +62,7 @@ async def test_pending_product_is_not_granted_yet(client, member, google_play):
 
 
 async def test_canceled_product_grants_nothing(client, member, google_play):
-    receipt = google_play.buy_product(member, "matcha_pack", purchaseState=1)
+    receipt = google_play.buy_product(member.id, "matcha_pack", purchaseState=1)
 
     response = await submit_receipt(client, receipt)
 
@@ -152,10 +152,12 @@ async def test_access_token_is_reused(client, google_play, pack_receipt):
 async def test_linked_subscription_ends_replaced_one_for_good(
     client, member, factory, create_client, google_play
 ):
-    old_receipt = google_play.buy_subscription(member)
+    old_receipt = google_play.buy_subscription(member.id)
     await submit_receipt(client, old_receipt)
     other_member = await factory.create_member()
-    receipt = google_play.buy_subscription(other_member, linkedPurchaseToken=old_receipt["token"])
+    receipt = google_play.buy_subscription(
+        other_member.id, linkedPurchaseToken=old_receipt["token"]
+    )
 
     await submit_receipt(await create_client(other_member), receipt)
     await submit_receipt(client, old_receipt)

@@ -27,8 +27,10 @@ async def test_pack_receipt_submitted_ten_times_concurrently_adds_20_once(
     client, member, app_store, google_play, store
 ):
     receipt = {
-        "app_store": app_store.create_receipt(app_store.create_transaction(member, "matcha_pack")),
-        "google_play": google_play.buy_product(member, "matcha_pack"),
+        "app_store": app_store.create_receipt(
+            app_store.create_transaction(member.id, "matcha_pack")
+        ),
+        "google_play": google_play.buy_product(member.id, "matcha_pack"),
     }[store]
 
     responses = await asyncio.gather(*(submit_receipt(client, receipt) for _ in range(10)))
@@ -38,7 +40,7 @@ async def test_pack_receipt_submitted_ten_times_concurrently_adds_20_once(
 
 
 async def test_receipt_and_notification_together_grant_once(client, member, app_store):
-    transaction = app_store.create_transaction(member, "week_unlimited")
+    transaction = app_store.create_transaction(member.id, "week_unlimited")
 
     await asyncio.gather(
         submit_receipt(client, app_store.create_receipt(transaction)),
@@ -49,7 +51,7 @@ async def test_receipt_and_notification_together_grant_once(client, member, app_
 
 
 async def test_quantity_multiplies_pack(client, member, app_store):
-    transaction = app_store.create_transaction(member, "matcha_pack", quantity=3)
+    transaction = app_store.create_transaction(member.id, "matcha_pack", quantity=3)
 
     response = await submit_receipt(client, app_store.create_receipt(transaction))
 
@@ -63,7 +65,7 @@ async def test_purchase_notifies_members_devices(member, buy_product, emitted_ev
 
 
 async def test_receipt_of_another_account_is_refused(member, other_client, app_store):
-    receipt = app_store.create_receipt(app_store.create_transaction(member, "week_unlimited"))
+    receipt = app_store.create_receipt(app_store.create_transaction(member.id, "week_unlimited"))
 
     response = await submit_receipt(other_client, receipt)
 
@@ -110,7 +112,7 @@ async def test_restore_does_not_grant_pack_again(
 async def test_pack_approved_after_deletion_is_granted_once_to_next_account(
     member, app_store, delete_member, other_client
 ):
-    transaction = app_store.create_transaction(member, "matcha_pack")
+    transaction = app_store.create_transaction(member.id, "matcha_pack")
     await delete_member()
     await app_store.send_notification("ONE_TIME_CHARGE", transaction)
 
@@ -123,7 +125,7 @@ async def test_pack_approved_after_deletion_is_granted_once_to_next_account(
 async def test_week_approved_after_deletion_starts_when_claimed(
     member, clock, app_store, delete_member, other_client
 ):
-    transaction = app_store.create_transaction(member, "week_unlimited")
+    transaction = app_store.create_transaction(member.id, "week_unlimited")
     await delete_member()
     await app_store.send_notification("ONE_TIME_CHARGE", transaction)
     clock.advance_time(timedelta(days=10))
@@ -197,7 +199,7 @@ async def test_joining_again_returns_all_unused_paid_days(
     client = await create_client()
     buyer = await create_established_member(client, factory=factory, smtp_sink=smtp_sink)
     for _ in range(2):
-        await submit_receipt(client, google_play.buy_product(buyer.user, "week_unlimited"))
+        await submit_receipt(client, google_play.buy_product(buyer.user.id, "week_unlimited"))
     await client.delete("/api/me")
     clock.advance_time(timedelta(days=2))
 

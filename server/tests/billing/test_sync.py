@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from typer.testing import CliRunner
 
+from dev.processes import format_settings
 from ippuku.billing.stores.google_play import GooglePlay
 from ippuku.billing.sync import sync_google_play
 from ippuku.cli import cli
@@ -24,19 +25,16 @@ def run_sync(app, clock, google_play_settings):
 
 @pytest.fixture
 def run_command(settings, google_play_settings):
-    environment = {
-        "DATABASE_URL": settings.database_url.get_secret_value(),
-        "GOOGLE_PLAY__PACKAGE_NAME": google_play_settings.package_name,
-        "GOOGLE_PLAY__SERVICE_ACCOUNT_FILE": str(google_play_settings.service_account_file),
-        "GOOGLE_PLAY__API_URL": google_play_settings.api_url,
-    }
+    environment = format_settings(settings) | format_settings(
+        google_play_settings, prefix="GOOGLE_PLAY__"
+    )
     # The command starts its own event loop, while this one serves the mock.
     return lambda: asyncio.to_thread(CliRunner().invoke, cli, ["billing", "sync"], env=environment)
 
 
 @pytest.fixture
 async def subscription(client, member, google_play):
-    receipt = google_play.buy_subscription(member)
+    receipt = google_play.buy_subscription(member.id)
     await submit_receipt(client, receipt)
     return receipt
 
@@ -87,7 +85,7 @@ async def test_sync_skips_recently_checked_subscription(google_play, subscriptio
 
 
 async def test_sync_consumes_product_after_outage(client, member, google_play, run_sync):
-    receipt = google_play.buy_product(member, "matcha_pack")
+    receipt = google_play.buy_product(member.id, "matcha_pack")
     google_play.failure_statuses_by_method["POST"] = 503
     await submit_receipt(client, receipt)
     google_play.failure_statuses_by_method.clear()
@@ -118,7 +116,7 @@ async def test_voided_subscription_stays_withdrawn(client, google_play, subscrip
 
 async def test_command_withdraws_each_voided_pack_once(client, member, google_play, run_command):
     for _ in range(3):
-        await submit_receipt(client, google_play.buy_product(member, "matcha_pack"))
+        await submit_receipt(client, google_play.buy_product(member.id, "matcha_pack"))
     google_play.voided_order_ids = ["GPA.1", "GPA.unknown", "GPA.3"]
 
     outputs = [(await run_command()).output for _ in range(2)]

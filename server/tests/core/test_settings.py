@@ -22,3 +22,8 @@ def test_error_names_the_variable_without_its_value(settings):
 def test_database_url_of_another_system_is_rejected(settings):
     with pytest.raises(ValidationError, match="must start with postgresql://"):
         Settings(**dict(settings) | {"database_url": "mysql://db.test/ippuku"})
+
+
+def test_redis_url_without_a_scheme_is_rejected(settings):
+    with pytest.raises(ValidationError, match="must start with redis://"):
+        Settings(**dict(settings) | {"redis_url": "redis.test:6379"})

@@ -1,36 +1,46 @@
 """Calls to Apple: identity token verification, the code exchange and revocation."""
 
+import json
 import os
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from typing import Annotated, Protocol
 
 import httpx
 import jwt
 from anyio import to_thread
 from fastapi import Depends, Request
-from pydantic import BaseModel, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BaseModel, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
 
 from ippuku.auth.errors import InvalidAppleCredentialError
 from ippuku.core.errors import ServiceUnavailableError
+from ippuku.core.settings import require_signing_key
 from ippuku.core.text import fold_text
 
 APPLE_ORIGIN = "https://appleid.apple.com"
 TIMEOUT_SECONDS = 5
 CLOCK_SKEW_LEEWAY = timedelta(minutes=1)
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
+# PyJWKClient does not wrap a connection reset or a response that is not JSON.
+KEY_FETCH_ERRORS = (
+    jwt.PyJWKClientConnectionError,
+    jwt.PyJWKSetError,
+    ConnectionError,
+    json.JSONDecodeError,
+)
 
 
-class AppleSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="APPLE_SIGN_IN_")
-
-    bundle_id: str
+class AppleSettings(BaseSettings, env_ignore_empty=True, hide_input_in_errors=True):
+    apple_sign_in_bundle_id: str
     """The only accepted audience, so a token that was issued to Expo Go is refused."""
-    team_id: str
-    key_id: str
-    private_key: SecretStr
-    """The PEM text of the `.p8` key that `key_id` names."""
+    apple_sign_in_team_id: str
+    apple_sign_in_key_id: str
+    apple_sign_in_private_key: Annotated[
+        SecretStr, AfterValidator(partial(require_signing_key, algorithm="ES256"))
+    ]
+    """The text of the `.p8` file."""
 
 
 @dataclass(frozen=True)
@@ -65,11 +75,19 @@ class TokenResponse(BaseModel):
     refresh_token: str
 
 
+class ErrorResponse(BaseModel):
+    error: str
+
+
 class HttpAppleClient:
     def __init__(self, settings: AppleSettings, *, origin: str = APPLE_ORIGIN) -> None:
         self._settings = settings
         self._origin = origin
-        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
+        self._private_key = jwt.Key.load(
+            settings.apple_sign_in_private_key.get_secret_value(), "ES256"
+        )
+        # Loading the CA certificates for each request would block the event loop for 25 ms.
+        self._ssl_context = httpx.create_ssl_context()
         self._key_client = jwt.PyJWKClient(f"{origin}/auth/keys", timeout=TIMEOUT_SECONDS)
 
     async def verify_identity_token(self, identity_token: str) -> AppleIdentity:
@@ -82,12 +100,12 @@ class HttpAppleClient:
                 identity_token,
                 key,
                 algorithms=["RS256"],
-                audience=self._settings.bundle_id,
+                audience=self._settings.apple_sign_in_bundle_id,
                 issuer=APPLE_ORIGIN,
                 leeway=CLOCK_SKEW_LEEWAY,
                 options={"require": ["exp", "iat", "sub"]},
             )
-        except jwt.PyJWKClientConnectionError as error:
+        except KEY_FETCH_ERRORS as error:
             raise ServiceUnavailableError("Apple's signing keys are unavailable") from error
         except jwt.PyJWTError as error:
             raise InvalidAppleCredentialError(
@@ -101,10 +119,13 @@ class HttpAppleClient:
         response = await self._post_form(
             "/auth/token", {"code": authorization_code, "grant_type": "authorization_code"}
         )
-        if response.is_client_error and "invalid_grant" in response.text:
+        if get_error_code(response) == "invalid_grant":
             raise InvalidAppleCredentialError("authorization_code is used or expired")
         require_success(response)
-        tokens = TokenResponse.model_validate_json(response.content)
+        try:
+            tokens = TokenResponse.model_validate_json(response.content)
+        except ValidationError:
+            raise ServiceUnavailableError("Apple's response is not a valid TokenResponse") from None
         if (await self.verify_identity_token(tokens.id_token)).subject != subject:
             raise InvalidAppleCredentialError("authorization_code belongs to another subject")
         return tokens.refresh_token
@@ -115,11 +136,13 @@ class HttpAppleClient:
 
     async def _post_form(self, path: str, form: dict[str, str]) -> httpx.Response:
         credentials = {
-            "client_id": self._settings.bundle_id,
+            "client_id": self._settings.apple_sign_in_bundle_id,
             "client_secret": self._create_client_secret(),
         }
         try:
-            async with httpx.AsyncClient(base_url=self._origin, timeout=TIMEOUT_SECONDS) as client:
+            async with httpx.AsyncClient(
+                base_url=self._origin, verify=self._ssl_context, timeout=TIMEOUT_SECONDS
+            ) as client:
                 return await client.post(path, data=credentials | form)
         except httpx.TransportError as error:
             raise ServiceUnavailableError(f"Apple did not answer at path={path}") from error
@@ -129,26 +152,34 @@ class HttpAppleClient:
         # Apple checks these times against its own clock, so they are always the system's.
         now = datetime.now(UTC)
         claims = {
-            "iss": settings.team_id,
-            "sub": settings.bundle_id,
+            "iss": settings.apple_sign_in_team_id,
+            "sub": settings.apple_sign_in_bundle_id,
             "aud": APPLE_ORIGIN,
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, self._private_key, headers={"kid": settings.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": settings.apple_sign_in_key_id})
+
+
+def get_error_code(response: httpx.Response) -> str | None:
+    """Return the OAuth error code. A wrong team id, key id or key gives `invalid_client`."""
+    try:
+        return ErrorResponse.model_validate_json(response.content).error
+    except ValidationError:
+        return None
 
 
 def require_success(response: httpx.Response) -> None:
     if not response.is_success:
         raise ServiceUnavailableError(
             f"Apple answered path={response.url.path} with status={response.status_code}"
+            f" and error={get_error_code(response)}"
         )
 
 
 def create_apple_client() -> AppleClient | None:
     """Return None if no `APPLE_SIGN_IN_*` variable is set. An incomplete set is an error."""
-    prefix = AppleSettings.model_config["env_prefix"]
-    if not any(name.startswith(prefix) for name in os.environ):
+    if not any(os.environ.get(name.upper()) for name in AppleSettings.model_fields):
         return None
     return HttpAppleClient(AppleSettings())
 

@@ -4,6 +4,7 @@ import re
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
+import jwt
 from fastapi import Depends, Request
 from pydantic import (
     AfterValidator,
@@ -26,6 +27,20 @@ def require_postgresql_scheme(url: SecretStr) -> SecretStr:
     if not re.match(r"postgres(ql)?(\+psycopg)?://", url.get_secret_value()):
         raise ValueError("must start with postgresql://")
     return url
+
+
+def require_redis_scheme(url: SecretStr) -> SecretStr:
+    if not re.match(r"(rediss?|unix)://", url.get_secret_value()):
+        raise ValueError("must start with redis:// or rediss://")
+    return url
+
+
+def require_signing_key(pem: SecretStr, *, algorithm: str) -> SecretStr:
+    try:
+        jwt.Key.load(pem.get_secret_value(), algorithm)
+    except jwt.InvalidKeyError:
+        raise ValueError(f"must be an {algorithm} key in PEM format, with line breaks") from None
+    return pem
 
 
 def remove_trailing_slash(url: str) -> str:
@@ -54,8 +69,8 @@ class Settings(DatabaseSettings):
     extra_origins: CommaSeparated[Origin] = []
     """Further origins that may call the API and open a socket."""
     trusted_proxies: CommaSeparated[IPvAnyNetwork] = []
-    """Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed."""
-    redis_url: SecretStr | None = None
+    """Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are trusted."""
+    redis_url: Annotated[SecretStr, AfterValidator(require_redis_scheme)] | None = None
     photo_directory: Path
 
     smtp_host: str

@@ -1,15 +1,17 @@
 """Authorised requests to the purchases resources of the Google Play Developer API."""
 
 import time
+from functools import partial
 from http import HTTPStatus
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 import httpx
 import jwt
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import AfterValidator, BaseModel, SecretStr, ValidationError
 
 from ippuku.billing.errors import StoreUnavailableError
 from ippuku.billing.stores.settings import GooglePlaySettings
+from ippuku.core.settings import require_signing_key
 
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
@@ -18,7 +20,7 @@ TOKEN_EXPIRY_MARGIN_SECONDS = 60
 # Short, because the request holds a database connection during the lookup.
 REQUEST_TIMEOUT_SECONDS = 4
 
-# Google's answers about the purchase itself. Any other failure may pass on a retry.
+# Statuses that describe the purchase itself. Any other failure can be transient.
 REFUSAL_STATUSES = {
     HTTPStatus.BAD_REQUEST,
     HTTPStatus.NOT_FOUND,
@@ -29,9 +31,13 @@ REFUSAL_STATUSES = {
 Body = TypeVar("Body", bound=BaseModel)
 
 
-class ServiceAccountKey(BaseModel):
+class ServiceAccountKey(
+    BaseModel, title="GOOGLE_PLAY__SERVICE_ACCOUNT_FILE", hide_input_in_errors=True
+):
     client_email: str
-    private_key: SecretStr
+    private_key: Annotated[
+        SecretStr, AfterValidator(partial(require_signing_key, algorithm="RS256"))
+    ]
     token_uri: str
 
 

@@ -2,30 +2,37 @@
 
 from datetime import datetime, timedelta
 from itertools import count
-from uuid import uuid4
+from typing import Any
+from uuid import UUID, uuid4
+
+from dev.mocks.certificates import CertificateChain
+from ippuku.billing.stores.settings import AppStoreSettings
+from ippuku.core.clock import Clock
 
 BUNDLE_ID = "test.ippuku.app"
 APP_APPLE_ID = 1234567890
 SUBSCRIPTION_DURATION = timedelta(days=31)
+APP_STORE_SETTINGS = AppStoreSettings(bundle_id=BUNDLE_ID, app_apple_id=APP_APPLE_ID)
+
+Fields = dict[str, Any]
 
 
 class MockAppStore:
-    def __init__(self, chain, clock, notification_client):
+    def __init__(self, chain: CertificateChain, clock: Clock) -> None:
         self.chain = chain
         self._clock = clock
-        self._notification_client = notification_client
         self._transaction_ids = count(2_000_000_000)
 
-    def create_transaction(self, user, product_id, **fields):
+    def create_transaction(self, user_id: UUID, product_id: str, **fields: object) -> Fields:
         now = self._clock.get_time()
         transaction_id = str(next(self._transaction_ids))
-        transaction = {
+        transaction: Fields = {
             "transactionId": transaction_id,
             "originalTransactionId": transaction_id,
             "bundleId": BUNDLE_ID,
             "productId": product_id,
             "quantity": 1,
-            "appAccountToken": str(user.id),
+            "appAccountToken": str(user_id),
             "purchaseDate": now,
             "environment": "Production",
         }
@@ -33,18 +40,20 @@ class MockAppStore:
             transaction["expiresDate"] = now + SUBSCRIPTION_DURATION
         return transaction | fields
 
-    def create_renewal(self, transaction):
+    def create_renewal(self, transaction: Fields) -> Fields:
         return transaction | {
             "transactionId": str(next(self._transaction_ids)),
             "purchaseDate": transaction["expiresDate"],
             "expiresDate": transaction["expiresDate"] + SUBSCRIPTION_DURATION,
         }
 
-    def create_receipt(self, transaction):
+    def create_receipt(self, transaction: Fields) -> dict[str, str]:
         token = self.sign_fields(transaction)
         return {"store": "app_store", "productId": transaction["productId"], "token": token}
 
-    def create_notification(self, notification_type, transaction, **renewal_fields):
+    def create_notification(
+        self, notification_type: str, transaction: Fields, **renewal_fields: object
+    ) -> dict[str, str]:
         environment = transaction["environment"]
         data = {
             "bundleId": BUNDLE_ID,
@@ -63,20 +72,7 @@ class MockAppStore:
         }
         return {"signedPayload": self.sign_fields(payload)}
 
-    async def post_notification(self, notification):
-        return await self._notification_client.post(
-            "/api/app-store/notifications", json=notification
-        )
-
-    async def send_notification(self, notification_type, transaction, **renewal_fields):
-        notification = self.create_notification(notification_type, transaction, **renewal_fields)
-        (await self.post_notification(notification)).raise_for_status()
-
-    async def send_refund(self, transaction):
-        revocation = {"revocationDate": self._clock.get_time()}
-        await self.send_notification("REFUND", transaction | revocation)
-
-    def sign_fields(self, fields):
+    def sign_fields(self, fields: Fields) -> str:
         payload = {
             name: round(value.timestamp() * 1000) if isinstance(value, datetime) else value
             for name, value in (fields | {"signedDate": self._clock.get_time()}).items()

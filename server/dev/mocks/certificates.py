@@ -2,6 +2,7 @@
 
 import base64
 from datetime import UTC, datetime
+from typing import Self
 
 import jwt
 from cryptography import x509
@@ -16,11 +17,29 @@ VALID_UNTIL = datetime(2036, 1, 1, tzinfo=UTC)
 
 
 class Certificate:
-    def __init__(self, name, *, issuer=None, is_ca, oid=None, valid_until=VALID_UNTIL):
+    def __init__(
+        self,
+        name: str,
+        *,
+        issuer: Self | None = None,
+        is_ca: bool,
+        oid: str | None = None,
+        valid_until: datetime = VALID_UNTIL,
+    ) -> None:
         self.key = ec.generate_private_key(ec.SECP256R1())
         self.name = x509.Name.from_rfc4514_string(f"CN={name}")
         issuer = issuer or self
-        key_usage = x509.KeyUsage(not is_ca, False, False, False, False, is_ca, is_ca, False, False)
+        key_usage = x509.KeyUsage(
+            digital_signature=not is_ca,
+            content_commitment=False,
+            key_encipherment=False,
+            data_encipherment=False,
+            key_agreement=False,
+            key_cert_sign=is_ca,
+            crl_sign=is_ca,
+            encipher_only=False,
+            decipher_only=False,
+        )
         builder = (
             x509.CertificateBuilder()
             .subject_name(self.name)
@@ -45,20 +64,20 @@ class Certificate:
         self.der = builder.sign(issuer.key, hashes.SHA256()).public_bytes(Encoding.DER)
 
 
-def create_root_certificate():
+def create_root_certificate() -> Certificate:
     return Certificate("Test Root", is_ca=True)
 
 
 class CertificateChain:
     def __init__(
         self,
-        root,
+        root: Certificate,
         *,
-        leaf_oid=LEAF_OID,
-        intermediate_oid=INTERMEDIATE_OID,
-        is_intermediate_ca=True,
-        leaf_valid_until=VALID_UNTIL,
-    ):
+        leaf_oid: str | None = LEAF_OID,
+        intermediate_oid: str | None = INTERMEDIATE_OID,
+        is_intermediate_ca: bool = True,
+        leaf_valid_until: datetime = VALID_UNTIL,
+    ) -> None:
         intermediate = Certificate(
             "Test Intermediate", issuer=root, is_ca=is_intermediate_ca, oid=intermediate_oid
         )
@@ -72,7 +91,7 @@ class CertificateChain:
         self.signing_key = leaf.key
         self.x5c = [base64.b64encode(item.der).decode() for item in (leaf, intermediate, root)]
 
-    def sign_payload(self, payload):
+    def sign_payload(self, payload: dict[str, object]) -> str:
         return jwt.encode(
             payload, jwt.Key.load(self.signing_key, "ES256"), headers={"x5c": self.x5c}
         )

@@ -1,35 +1,47 @@
 """Google's token endpoint and purchases resources, served on loopback."""
 
 import json
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from itertools import count
+from pathlib import Path
+from typing import Any
+from uuid import UUID
 
 import jwt
 from aiohttp import web
 from aiohttp.test_utils import TestServer
+from aiohttp.typedefs import Handler
+from cryptography.hazmat.primitives.asymmetric import rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+
+from ippuku.billing.stores.settings import GooglePlaySettings
+from ippuku.core.clock import Clock
 
 PACKAGE_NAME = "test.ippuku.app"
 CLIENT_EMAIL = "billing@ippuku.test"
 ACCESS_TOKEN = "mock-access-token"
 BASE_PATH = f"/androidpublisher/v3/applications/{PACKAGE_NAME}/purchases"
 SUBSCRIPTION_DURATION = timedelta(days=31)
+SERVICE_ACCOUNT_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+
+Fields = dict[str, Any]
+Receipt = dict[str, str]
 
 
 class MockGooglePlay:
-    def __init__(self, private_key, clock):
-        self.purchases_by_token = {}
-        self.voided_order_ids = []
-        self.failure_statuses_by_method = {}
+    def __init__(self, clock: Clock) -> None:
+        self.purchases_by_token: dict[str, Fields] = {}
+        self.voided_order_ids: list[str] = []
+        self.failure_statuses_by_method: dict[str, int] = {}
         self.token_request_count = 0
         self.lookup_count = 0
-        self._private_key = private_key
         self._clock = clock
         self._order_numbers = count(1)
 
     @asynccontextmanager
-    async def run_server(self):
+    async def run_server(self) -> AsyncIterator[None]:
         app = web.Application(middlewares=[self._check_request])
         app.add_routes(
             [
@@ -50,28 +62,32 @@ class MockGooglePlay:
             self.url = f"http://127.0.0.1:{self.server.port}"
             yield
 
-    def write_service_account_file(self, path):
-        pem = self._private_key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    def create_settings(self, directory: Path) -> GooglePlaySettings:
+        """Write a service account file to `directory`, and return settings for this mock."""
+        pem = SERVICE_ACCOUNT_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
         key = {
             "client_email": CLIENT_EMAIL,
             "private_key": pem.decode(),
             "token_uri": f"{self.url}/token",
         }
+        path = directory / "service-account.json"
         path.write_text(json.dumps(key))
-        return path
+        return GooglePlaySettings(
+            package_name=PACKAGE_NAME, service_account_file=path, api_url=self.url
+        )
 
-    def buy_product(self, user, product_id, **fields):
+    def buy_product(self, user_id: UUID, product_id: str, **fields: object) -> Receipt:
         purchase = {
             "orderId": f"GPA.{next(self._order_numbers)}",
             "productId": product_id,
             "purchaseState": 0,
             "consumptionState": 0,
             "purchaseTimeMillis": str(round(self._clock.get_time().timestamp() * 1000)),
-            "obfuscatedExternalAccountId": str(user.id),
+            "obfuscatedExternalAccountId": str(user_id),
         }
         return self._store_purchase(product_id, purchase | fields)
 
-    def buy_subscription(self, user, **fields):
+    def buy_subscription(self, user_id: UUID, **fields: object) -> Receipt:
         now = self._clock.get_time()
         line_item = {
             "productId": "monthly_subscription",
@@ -84,25 +100,25 @@ class MockGooglePlay:
             "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
             "startTime": now.isoformat(),
             "lineItems": [line_item],
-            "externalAccountIdentifiers": {"obfuscatedExternalAccountId": str(user.id)},
+            "externalAccountIdentifiers": {"obfuscatedExternalAccountId": str(user_id)},
         }
         return self._store_purchase("monthly_subscription", purchase | fields)
 
-    def get_purchase(self, receipt):
+    def get_purchase(self, receipt: Receipt) -> Fields:
         return self.purchases_by_token[receipt["token"]]
 
-    def update_subscription(self, receipt, state, **line_item_fields):
+    def update_subscription(self, receipt: Receipt, state: str, **line_item_fields: object) -> None:
         purchase = self.get_purchase(receipt)
         purchase["subscriptionState"] = f"SUBSCRIPTION_STATE_{state}"
         purchase["lineItems"][0].update(line_item_fields)
 
-    def _store_purchase(self, product_id, purchase):
+    def _store_purchase(self, product_id: str, purchase: Fields) -> Receipt:
         token = f"token-{len(self.purchases_by_token)}.AO-J1Oy"
         self.purchases_by_token[token] = purchase
         return {"store": "google_play", "productId": product_id, "token": token}
 
     @web.middleware
-    async def _check_request(self, request, handler):
+    async def _check_request(self, request: web.Request, handler: Handler) -> web.StreamResponse:
         if request.path == "/token":
             return await handler(request)
         if request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}":
@@ -111,12 +127,12 @@ class MockGooglePlay:
             return web.Response(status=status)
         return await handler(request)
 
-    async def _create_access_token(self, request):
+    async def _create_access_token(self, request: web.Request) -> web.Response:
         self.token_request_count += 1
         form = await request.post()
         claims = jwt.decode(
-            form["assertion"],
-            jwt.Key.load(self._private_key.public_key(), "RS256"),
+            str(form["assertion"]),
+            jwt.Key.load(SERVICE_ACCOUNT_KEY.public_key(), "RS256"),
             ["RS256"],
             audience=f"{self.url}/token",
             issuer=CLIENT_EMAIL,
@@ -125,31 +141,31 @@ class MockGooglePlay:
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
         return web.json_response({"access_token": ACCESS_TOKEN, "expires_in": 3599})
 
-    def _find_purchase(self, request):
+    def _find_purchase(self, request: web.Request) -> Fields:
         if purchase := self.purchases_by_token.get(request.match_info["token"]):
             return purchase
         raise web.HTTPNotFound
 
-    async def _get_purchase(self, request):
+    async def _get_purchase(self, request: web.Request) -> web.Response:
         self.lookup_count += 1
         return web.json_response(self._find_purchase(request))
 
-    async def _consume(self, request):
+    async def _consume(self, request: web.Request) -> web.Response:
         purchase = self._find_purchase(request)
         if purchase["consumptionState"] == 1:
             raise web.HTTPBadRequest
         purchase["consumptionState"] = 1
         return web.Response(status=204)
 
-    async def _acknowledge(self, request):
+    async def _acknowledge(self, request: web.Request) -> web.Response:
         self._find_purchase(request)["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
         return web.Response(status=204)
 
-    async def _list_voided_purchases(self, request):
+    async def _list_voided_purchases(self, request: web.Request) -> web.Response:
         """Return one order on each page."""
         assert request.query["type"] == "1"
         index = int(request.query.get("token", 0))
-        page = {
+        page: Fields = {
             "voidedPurchases": [
                 {"orderId": order_id, "purchaseToken": "voided-token"}
                 for order_id in self.voided_order_ids[index : index + 1]
