@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from ippuku.accounts.profile_router import router as profile_router
 from ippuku.accounts.router import router as accounts_router
+from ippuku.accounts.sign_in_router import router as sign_in_router
 from ippuku.auth.router import router as auth_router
 from ippuku.billing.router import router as billing_router
 from ippuku.chat.router import router as chat_router
@@ -24,6 +25,7 @@ MAX_BODY_BYTES = 64 * 1024
 
 API_ROUTERS = [
     auth_router,
+    sign_in_router,
     accounts_router,
     profile_router,
     locations_router,

@@ -15,17 +15,10 @@ from tests.accounts.established_member import (
     BIRTH_DATE,
     DEPARTURE_DATE,
     FIRST_NAME,
-    create_established_member,
 )
 from tests.auth.email_sign_in import EMAIL
 
 PERSONAL_VALUES = [EMAIL, FIRST_NAME, BIO, BIRTH_DATE, DEPARTURE_DATE]
-
-
-@pytest.fixture
-async def leaver(create_client, factory, smtp_sink):
-    client = await create_client()
-    return await create_established_member(client, factory=factory, smtp_sink=smtp_sink)
 
 
 async def find_tables_containing(factory, values):
@@ -44,74 +37,74 @@ def list_photo_files(settings):
     return [path for path in settings.photo_directory.rglob("*") if path.is_file()]
 
 
-async def file_report(create_client, leaver):
-    friend_client = await create_client(leaver.friend)
-    body = {"targetId": str(leaver.user.id), "reason": "spam"}
+async def file_report(create_client, account):
+    friend_client = await create_client(account.friend)
+    body = {"targetId": str(account.user.id), "reason": "spam"}
     (await friend_client.post("/api/reports", json=body)).raise_for_status()
 
 
-async def test_no_table_keeps_personal_data(factory, leaver):
+async def test_no_table_keeps_personal_data(factory, account):
     assert await find_tables_containing(factory, PERSONAL_VALUES) == {"users"}
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
     assert await find_tables_containing(factory, PERSONAL_VALUES) == set()
 
 
-async def test_no_photo_file_remains(leaver, settings):
+async def test_no_photo_file_remains(account, settings):
     assert list_photo_files(settings)
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
     assert list_photo_files(settings) == []
 
 
-async def test_only_a_report_keeps_its_snapshot(create_client, factory, leaver):
-    await file_report(create_client, leaver)
+async def test_only_a_report_keeps_its_snapshot(create_client, factory, account):
+    await file_report(create_client, account)
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
     assert await find_tables_containing(factory, PERSONAL_VALUES) == {"reports"}
 
 
-async def test_open_report_keeps_only_the_reported_photo(create_client, leaver, settings):
-    await file_report(create_client, leaver)
+async def test_open_report_keeps_only_the_reported_photo(create_client, account, settings):
+    await file_report(create_client, account)
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
     photo_ids = {path.name.split(".")[0] for path in list_photo_files(settings)}
-    assert photo_ids == {str(leaver.photo_id)}
+    assert photo_ids == {str(account.photo_id)}
 
 
-async def test_swipes_and_own_blocks_are_deleted(factory, leaver):
-    await leaver.client.delete("/api/me")
+async def test_swipes_and_own_blocks_are_deleted(factory, account):
+    await account.client.delete("/api/me")
 
     assert await factory.fetch_all(select(Swipe)) == []
     assert await factory.fetch_all(select(Block)) == []
 
 
-async def test_every_phone_is_signed_out(create_client, leaver):
-    other_client = await create_client(leaver.user)
+async def test_every_phone_is_signed_out(create_client, account):
+    other_client = await create_client(account.user)
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
     assert (await other_client.get("/api/me")).status_code == 401
 
 
-async def test_other_person_can_still_read_the_chat(create_client, leaver):
-    friend_client = await create_client(leaver.friend)
+async def test_other_person_can_still_read_the_chat(create_client, account):
+    friend_client = await create_client(account.friend)
 
-    await leaver.client.delete("/api/me")
+    await account.client.delete("/api/me")
 
-    response = await friend_client.get(f"/api/matches/{leaver.match.id}/messages")
+    response = await friend_client.get(f"/api/matches/{account.match.id}/messages")
     assert "Hello from me" in response.text
 
 
-async def test_accepted_plan_is_cancelled_with_a_notice(factory, leaver):
-    await leaver.client.delete("/api/me")
+async def test_accepted_plan_is_cancelled_with_a_notice(factory, account):
+    await account.client.delete("/api/me")
 
     assert await factory.fetch_one(select(Plan.state)) == PlanState.CANCELLED
-    assert await factory.fetch_one(select(PlanNotice.user_id)) == leaver.friend.id
+    assert await factory.fetch_one(select(PlanNotice.user_id)) == account.friend.id
 
 
 @pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.BANNED, UserStatus.UNDERAGE])

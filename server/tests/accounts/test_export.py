@@ -6,19 +6,13 @@ from datetime import timedelta
 import pytest
 
 from ippuku.photos.schemas import PhotoSize
-from tests.accounts.established_member import BIO, BIRTH_DATE, create_established_member
+from tests.accounts.established_member import BIO, BIRTH_DATE
 from tests.auth.email_sign_in import EMAIL
 
 
 @pytest.fixture
-async def owner(create_client, factory, smtp_sink):
-    client = await create_client()
-    return await create_established_member(client, factory=factory, smtp_sink=smtp_sink)
-
-
-@pytest.fixture
-async def export_url(owner):
-    return (await owner.client.post("/api/me/data-export-link")).json()["url"]
+async def export_url(account):
+    return (await account.client.post("/api/me/data-export-link")).json()["url"]
 
 
 @pytest.fixture
@@ -28,9 +22,9 @@ async def archive(anonymous_client, export_url):
 
 
 def test_archive_holds_the_account(archive):
-    account = json.loads(archive.read("account.json"))
+    record = json.loads(archive.read("account.json"))
 
-    assert (account["email"], account["birthDate"], account["bio"]) == (EMAIL, BIRTH_DATE, BIO)
+    assert (record["email"], record["birthDate"], record["bio"]) == (EMAIL, BIRTH_DATE, BIO)
 
 
 def test_archive_holds_the_members_activity(archive):
@@ -41,14 +35,14 @@ def test_archive_holds_the_members_activity(archive):
     assert [swipe["kind"] for swipe in activity["swipes"]] == ["matcha"]
 
 
-async def test_archive_holds_the_profile_photos(archive, owner, photo_storage):
-    expected_content = await photo_storage.read_file(owner.photo_id, PhotoSize.CARD)
+async def test_archive_holds_the_profile_photos(archive, account, photo_storage):
+    expected_content = await photo_storage.read_file(account.photo_id, PhotoSize.CARD)
 
     assert archive.read("photos/1.webp") == expected_content
 
 
-def test_archive_holds_nothing_about_another_member(archive, owner):
-    friend = owner.friend
+def test_archive_holds_nothing_about_another_member(archive, account):
+    friend = account.friend
     values = [str(friend.id), friend.first_name, friend.email, friend.bio, "Hello from them"]
 
     content = b"".join(archive.read(name) for name in archive.namelist())
@@ -64,8 +58,8 @@ async def test_link_expires_after_five_minutes(anonymous_client, clock, export_u
     assert response.status_code == 404
 
 
-async def test_sign_out_ends_the_link(anonymous_client, export_url, owner):
-    await owner.client.delete("/api/auth/session")
+async def test_sign_out_ends_the_link(anonymous_client, export_url, account):
+    await account.client.delete("/api/auth/session")
 
     response = await anonymous_client.get(export_url)
 

@@ -149,7 +149,7 @@ async def test_access_token_is_reused(client, google_play, pack_receipt):
     assert google_play.token_request_count == 1
 
 
-async def test_linked_subscription_ends_replaced_one_for_good(
+async def test_linked_subscription_ends_replaced_one_permanently(
     client, member, factory, create_client, google_play
 ):
     old_receipt = google_play.buy_subscription(member.id)

@@ -96,7 +96,7 @@ async def test_sync_consumes_product_after_outage(client, member, google_play, r
     assert await fetch_bonus_balance(client) == 20
 
 
-async def test_sync_continues_past_forgotten_token(clock, google_play, subscription, run_sync):
+async def test_sync_continues_after_unknown_token(clock, google_play, subscription, run_sync):
     google_play.purchases_by_token.clear()
     clock.advance_time(timedelta(days=1))
 

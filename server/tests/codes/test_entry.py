@@ -95,7 +95,9 @@ async def test_refused_code_leaves_setup_incomplete(factory, newcomer):
 async def test_concurrent_entries_stop_at_max_uses(factory, newcomers):
     await create_code(factory, max_uses=3)
 
-    responses = await asyncio.gather(*(each.complete_profile(code="MATCHA5") for each in newcomers))
+    responses = await asyncio.gather(
+        *(newcomer.complete_profile(code="MATCHA5") for newcomer in newcomers)
+    )
 
     assert sorted(response.status_code for response in responses) == [200] * 3 + [422] * 5
     assert len(await factory.fetch_all(select(Redemption))) == 3

@@ -52,7 +52,7 @@ async def test_concurrent_completions_reward_once(factory, member, invite_code, 
 
 
 async def test_concurrent_invitees_each_extend_the_trial(factory, member, invite_code, newcomers):
-    await asyncio.gather(*(each.complete_profile(code=invite_code) for each in newcomers))
+    await asyncio.gather(*(newcomer.complete_profile(code=invite_code) for newcomer in newcomers))
 
     assert (await list_end_times(factory, member))[-1] == START_TIME + timedelta(days=7 * 8)
 

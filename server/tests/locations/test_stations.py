@@ -22,7 +22,8 @@ async def test_list_has_exactly_the_stations_of_the_city(client):
 async def test_station_carries_its_neighbourhoods(client):
     stations = await list_stations(client, "osaka")
 
-    assert [each["name"] for each in stations if "Dotonbori" in each["aliases"]] == ["Namba"]
+    names = [station["name"] for station in stations if "Dotonbori" in station["aliases"]]
+    assert names == ["Namba"]
 
 
 async def test_list_takes_one_statement(client, record_statements):

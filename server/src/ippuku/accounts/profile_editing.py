@@ -7,12 +7,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from ippuku.accounts.errors import BirthDateRequiredError, ProfileAlreadyCompleteError
 from ippuku.accounts.profile_schemas import ProfileInput, ProfileSetupInput
 from ippuku.auth.sessions import require_active_status
+from ippuku.codes.invite_codes import get_or_create_invite_code
 from ippuku.codes.redemptions import enter_code
-from ippuku.codes.service import create_invite_code
 from ippuku.core.clock import get_japan_date
-from ippuku.core.errors import ConflictError, InvalidFieldError
+from ippuku.core.errors import InvalidFieldError
 from ippuku.locations.models import Station
 from ippuku.notifications.notifier import Notifier
 from ippuku.photos.models import Photo, PhotoReference
@@ -21,14 +22,6 @@ from ippuku.photos.storage import PhotoStorage
 from ippuku.users.models import User
 
 MAX_STAY_DURATION = timedelta(days=3660)
-
-
-class ProfileAlreadyCompleteError(ConflictError):
-    code = "profile_already_complete"
-
-
-class BirthDateRequiredError(ConflictError):
-    code = "birth_date_required"
 
 
 async def complete_setup(
@@ -43,7 +36,7 @@ async def complete_setup(
     await apply_profile(session, user=user, body=body, today=get_japan_date(now))
     if body.code:
         await enter_code(session, notifier=notifier, user=user, typed_code=body.code, now=now)
-    await create_invite_code(session, user_id=user.id, now=now)
+    await get_or_create_invite_code(session, user_id=user.id, now=now)
     user.profile_complete = True
 
 

@@ -4,7 +4,6 @@ from ippuku.accounts.age_gate import record_birth_date
 from ippuku.accounts.deletion import delete_user
 from ippuku.accounts.export_links import create_export_url
 from ippuku.accounts.schemas import BirthDateUpdate, DataExportLink, PreferencesUpdate, PublicConfig
-from ippuku.accounts.sign_in_router import router as sign_in_router
 from ippuku.auth.apple import AppleClientDep
 from ippuku.auth.dependencies import CurrentSession, CurrentUser
 from ippuku.auth.sessions import get_status_error, require_active_status
@@ -17,7 +16,6 @@ from ippuku.photos.storage import PhotoStorageDep
 from ippuku.users.me import Me, build_me
 
 router = APIRouter()
-router.include_router(sign_in_router)
 
 
 @router.get("/config", tags=["config"])

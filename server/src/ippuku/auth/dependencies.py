@@ -1,4 +1,4 @@
-"""Who is calling: the client address, and the three levels of access for a member route."""
+"""The client address, and the three levels of access that a member route can require."""
 
 from typing import Annotated
 

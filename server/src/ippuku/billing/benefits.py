@@ -102,7 +102,7 @@ async def set_subscription_end(
             store_transaction_id=purchase.transaction_id,
         )
         session.add(entitlement)
-    # News of a renewal can arrive late. Queued days that ran meanwhile are returned.
+    # A renewal can be reported late, so queued days that elapsed in between are restored.
     since = min(entitlement.ends_at, now) if ends_at > now else now
     entitlement.ends_at = ends_at
     await reschedule_entitlements(session, user_id=purchase.user_id, since=since)

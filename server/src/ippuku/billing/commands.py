@@ -10,7 +10,7 @@ from ippuku.core.clock import SystemClock
 from ippuku.core.database import create_database_engine, create_session_factory
 from ippuku.core.settings import DatabaseSettings
 
-billing_commands = typer.Typer(help="Keep purchases in step with the stores.")
+billing_commands = typer.Typer(help="Synchronise purchases with the stores.", no_args_is_help=True)
 
 
 @billing_commands.command("sync")

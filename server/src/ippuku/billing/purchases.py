@@ -32,7 +32,7 @@ async def claim_transaction(
     if owner.id != user_id and owner.status != UserStatus.DELETED:
         raise PurchaseOwnerError(f"The transaction does not belong to user_id={user_id}")
 
-    purchase = await store_transaction(session, transaction=transaction, user_id=user_id, now=now)
+    purchase = await upsert_purchase(session, transaction=transaction, user_id=user_id, now=now)
     is_active = False
     # The receipt on the phone can be an earlier period of a subscription that has renewed since.
     for related in await list_related_purchases(session, original_ids=[purchase.original_id]):
@@ -53,7 +53,7 @@ async def record_transaction(
     owner = await find_owner(session, transaction=transaction)
     if owner is None:
         return None
-    return await store_transaction(session, transaction=transaction, user_id=owner.id, now=now)
+    return await upsert_purchase(session, transaction=transaction, user_id=owner.id, now=now)
 
 
 async def refund_transaction(session: AsyncSession, *, transaction_id: str, now: datetime) -> bool:
@@ -85,7 +85,7 @@ async def find_owner(session: AsyncSession, *, transaction: StoreTransaction) ->
     return await session.get(User, related_purchases[-1].user_id) if related_purchases else buyer
 
 
-async def store_transaction(
+async def upsert_purchase(
     session: AsyncSession, *, transaction: StoreTransaction, user_id: UUID, now: datetime
 ) -> Purchase:
     """Insert the purchase for `user_id`, or update it. The caller holds `lock_purchase`."""

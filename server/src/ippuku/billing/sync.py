@@ -12,7 +12,7 @@ from ippuku.billing.stores.google_play import GooglePlay
 from ippuku.billing.stores.transactions import StoreTransaction
 from ippuku.core.database import SessionFactory, open_transaction
 
-# Google forgets a subscription 60 days after it expires.
+# Google answers 410 for a subscription that expired over 60 days ago.
 MAX_LAPSE_DURATION = timedelta(days=60)
 # Google refunds a purchase that is neither acknowledged nor consumed within 3 days.
 MAX_UNFINISHED_DURATION = timedelta(days=3)
@@ -62,7 +62,7 @@ async def refresh_purchase(
     product_id: ProductId,
     now: datetime,
 ) -> StoreTransaction | None:
-    """Store the state that Google reports. If it reports no payment, the stored dates stand."""
+    """Store the state that Google reports. Without a payment, the stored dates are kept."""
     try:
         transaction = await google_play.verify_receipt(token=token, product_id=product_id, now=now)
     except (ReceiptRejectedError, PurchasePendingError):

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from ippuku.auth.dependencies import CurrentMember, CurrentUser
+from ippuku.codes.invite_codes import count_completed_invitees, get_or_create_invite_code
 from ippuku.codes.redemptions import (
     CODE_LOOKUP_LIMIT,
     INVITE_TRIAL_DAYS,
@@ -10,7 +11,6 @@ from ippuku.codes.redemptions import (
     lock_enterable_code,
 )
 from ippuku.codes.schemas import CodeInput, CodeOffer, Coupon, CouponList, InviteSummary
-from ippuku.codes.service import count_completed_invitees, create_invite_code
 from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
 from ippuku.core.rate_limits import RateLimiterDep
@@ -55,7 +55,7 @@ async def claim_coupon(
 async def get_invite(
     member: CurrentMember, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> InviteSummary:
-    code = await create_invite_code(session, user_id=member.id, now=now)
+    code = await get_or_create_invite_code(session, user_id=member.id, now=now)
     return InviteSummary(
         code=code,
         url=f"{settings.public_url}/invite/{code}",

@@ -5,10 +5,10 @@ from fastapi import APIRouter, Request, Response
 from pydantic import ValidationError
 
 from ippuku.codes.errors import CodeTakenError
+from ippuku.codes.invite_codes import generate_code
 from ippuku.codes.models import CodeKind
 from ippuku.codes.redemptions import find_closure_reason
 from ippuku.codes.schemas import WellFormedCode
-from ippuku.codes.service import generate_code
 from ippuku.codes.staff_codes import create_staff_code, disable_staff_code, list_staff_codes
 from ippuku.console.codes_form import ERROR_TEXTS, CodeForm
 from ippuku.console.dependencies import CurrentStaff

@@ -46,7 +46,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         f"statement_timeout={statement_timeout_ms}",
         "timezone=UTC",
         "jit=off",
-        # The default of 4 suits spinning disks, and makes a busy member's matches a full scan.
+        # The default of 4 suits spinning disks, and makes the match list a sequential scan.
         "random_page_cost=1.1",
     ]
     engine = create_async_engine(

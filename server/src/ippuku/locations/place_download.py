@@ -1,4 +1,4 @@
-"""The place data with staff edits, which the ODbL requires us to offer to every user."""
+"""The place data with staff edits, which the ODbL requires to be offered to every user."""
 
 import csv
 import io

@@ -13,7 +13,7 @@ class AppStoreSettings(BaseModel):
 class GooglePlaySettings(BaseModel):
     package_name: str
     service_account_file: FilePath
-    """The JSON key of a service account that may view orders and manage subscriptions."""
+    """The JSON key of a service account that may view financial data and manage orders."""
     api_url: str = "https://androidpublisher.googleapis.com"
 
 

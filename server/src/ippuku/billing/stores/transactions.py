@@ -27,7 +27,7 @@ class StoreTransaction:
     """The member whose id the app gave to the store at purchase."""
     purchased_at: datetime
     reported_at: datetime | None
-    """When the store reported this state. None for a receipt that cannot tell of later changes."""
+    """When the store reported this state. None for a receipt, whose state can be stale."""
     period: SubscriptionPeriod | None = None
     is_refunded: bool | None = None
     """None if the report does not say."""

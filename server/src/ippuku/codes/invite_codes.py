@@ -19,8 +19,7 @@ def generate_code() -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(GENERATED_CODE_LENGTH))
 
 
-async def create_invite_code(session: AsyncSession, *, user_id: UUID, now: datetime) -> str:
-    """Return the member's invite code, which is created on the first call."""
+async def get_or_create_invite_code(session: AsyncSession, *, user_id: UUID, now: datetime) -> str:
     statement = select(Code.code).where(Code.owner_id == user_id)
     # The insert does nothing if the random code is taken or a concurrent call has created one.
     while (code := await session.scalar(statement)) is None:
