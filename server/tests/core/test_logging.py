@@ -5,8 +5,10 @@ import pytest
 import structlog
 from sqlalchemy import text
 
+from ippuku.core.background import BackgroundTaskRunner
 from ippuku.core.database import SessionDep
 from ippuku.core.logging import configure_logging
+from ippuku.notifications.mail import Mail, Mailer
 
 EMAIL = "tom@example.com"
 
@@ -62,3 +64,21 @@ async def test_exception_entry_has_stack_trace_without_sql_values(client, failin
     assert "DataError" in exception
     assert "in cast_email" in exception
     assert EMAIL not in exception
+
+
+async def test_unavailable_service_is_logged_with_its_reason(client, settings, read_log):
+    settings.smtp_security = "starttls"
+
+    await client.post("/api/auth/email/code", json={"email": EMAIL})
+
+    assert json.loads(read_log().splitlines()[0])["reason"] == "SMTP failed with SMTPException"
+
+
+async def test_failed_background_mail_is_logged_with_its_reason(settings, read_log):
+    settings.smtp_security = "starttls"
+    task_runner = BackgroundTaskRunner()
+
+    task_runner.start_task(Mailer(settings).send_mail(Mail(EMAIL, "Hi", "Hi")))
+    await task_runner.wait_for_tasks()
+
+    assert json.loads(read_log())["reason"] == "SMTP failed with SMTPException"

@@ -5,6 +5,8 @@ from collections.abc import Coroutine
 
 import structlog
 
+from ippuku.core.errors import ServiceUnavailableError
+
 logger = structlog.get_logger()
 
 
@@ -25,5 +27,7 @@ class BackgroundTaskRunner:
     async def _run_task(coroutine: Coroutine[object, object, object]) -> None:
         try:
             await coroutine
+        except ServiceUnavailableError as error:
+            logger.error("service_unavailable", reason=str(error))
         except Exception:
             logger.exception("background_task_failed")

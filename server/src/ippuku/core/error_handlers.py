@@ -46,6 +46,8 @@ def get_field_name(location: Sequence[str | int]) -> str:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        if isinstance(error, ServiceUnavailableError):
+            logger.error("service_unavailable", reason=str(error))
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)

@@ -79,5 +79,7 @@ class InternalServerError(ApiError):
 
 
 class ServiceUnavailableError(ApiError):
+    """`message` is logged for the operator, so it must contain no personal data."""
+
     status_code = 503
     code = "service_unavailable"
