@@ -17,9 +17,11 @@ from ippuku.users.models import User
 
 async def seed_account(context: SeedContext, spec: AccountSpec) -> User:
     email = spec.email or f"member-{uuid4().hex[:8]}@example.com"
+    email_hash = compute_email_subject_hash(email, secret_key=context.settings.secret_key)
     user = User(
         email=email,
-        subject_hash=compute_email_subject_hash(email, secret_key=context.settings.secret_key),
+        email_hash=email_hash,
+        subject_hash=email_hash,
         birth_date=spec.birth_date,
         status=spec.status,
         last_active_date=get_japan_date(context.now),
