@@ -43,6 +43,17 @@ async def test_expired_member_session_is_deleted(factory, member, clock, run_cle
     assert await factory.fetch_all(select(UserSession)) == []
 
 
+async def test_push_token_of_expired_session_is_unregistered(
+    client, clock, push_sender, run_cleanup
+):
+    (await client.put("/api/auth/push-token", json={"token": "phone-token"})).raise_for_status()
+    clock.advance_time(timedelta(days=91))
+
+    await run_cleanup()
+
+    assert push_sender.user_ids_by_token == {}
+
+
 async def test_photo_outside_any_profile_is_deleted(factory, member, clock, run_cleanup):
     await factory.update_row(member, photos=[])
     clock.advance_time(timedelta(days=8))

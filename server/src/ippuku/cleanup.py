@@ -18,7 +18,9 @@ async def delete_expired_data(session: AsyncSession, *, adapters: Adapters) -> d
     await session.execute(text("SET LOCAL statement_timeout = 0"))
     now = adapters.clock.get_time()
     counts = {
-        "expired codes and sessions": await delete_expired_credentials(session, now=now),
+        "expired codes and sessions": await delete_expired_credentials(
+            session, push_sender=adapters.push_sender, now=now
+        ),
         "expired staff sessions": await delete_expired_staff_sessions(session, now=now),
         "orphaned photos": await delete_orphaned_photos(
             session, storage=adapters.photo_storage, now=now

@@ -17,6 +17,8 @@ async def test_cleanup_deletes_only_expired_codes_nonces_and_sessions(
     await client.post("/api/auth/apple/nonce")
 
     async with factory.session_factory.begin() as session:
-        count = await delete_expired_credentials(session, now=clock.get_time() + elapsed_time)
+        count = await delete_expired_credentials(
+            session, push_sender=None, now=clock.get_time() + elapsed_time
+        )
 
     assert count == expected_count
