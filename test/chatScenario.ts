@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ChatMessage, MatchDetails } from '@/store/api/generatedApi';
-import type { MessageSendRequest } from '@/store/api/generatedSocketTypes';
+import type { ChatMessage, MatchDetails, MessageSendRequest } from '@/store/api/generatedApi';
 
 import { MY_USER_ID } from './factories';
 import { buildMatch, buildMessage } from './factories/chat';

@@ -52,6 +52,7 @@ PROFILE = {
     "photoIds": ["{photo_id}"],
     "stationId": "tokyo-shibuya",
 }
+MESSAGE = {"matchId": "{match_id}", "body": "Hello", "clientId": "first"}
 PLAN = {"placeText": "Yoyogi Park", "startsAt": "2027-01-12T06:00:00Z", "drink": "matcha"}
 RECEIPT = {"store": "app_store", "productId": "matcha_pack", "token": "unsigned"}
 
@@ -78,6 +79,7 @@ MEMBER_ROWS = [
     Row("GET /api/matches/{match_id}", allow_partner(200)),
     Row("POST /api/matches/{match_id}/close", allow_partner(204)),
     Row("GET /api/matches/{match_id}/messages", allow_partner(200)),
+    Row("POST /api/messages", allow_partner(200), MESSAGE),
     Row("PUT /api/matches/{match_id}/read-marker", allow_partner(204), {"sequence": 1}),
     Row("GET /api/unread-total", allow_active(200)),
     Row("GET /api/matches/{match_id}/place-suggestions", allow_partner(200)),

@@ -194,6 +194,13 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/api/messages`,
+        method: "POST",
+        body: queryArg.messageSendRequest,
+      }),
+    }),
     updateReadMarker: build.mutation<
       UpdateReadMarkerApiResponse,
       UpdateReadMarkerApiArg
@@ -470,6 +477,11 @@ export type ListMessagesApiArg = {
   beforeSequence?: number | null;
   afterSequence?: number | null;
   limit?: number;
+};
+export type SendMessageApiResponse =
+  /** status 200 Successful Response */ ChatMessage;
+export type SendMessageApiArg = {
+  messageSendRequest: MessageSendRequest;
 };
 export type UpdateReadMarkerApiResponse = unknown;
 export type UpdateReadMarkerApiArg = {
@@ -813,6 +825,11 @@ export type MessagePage = {
   messages: ChatMessage[];
   hasMore: boolean;
 };
+export type MessageSendRequest = {
+  matchId: string;
+  body: string;
+  clientId: string;
+};
 export type ReadMarker = {
   sequence: number;
 };
@@ -945,6 +962,7 @@ export const {
   useGetMatchQuery,
   useCloseMatchMutation,
   useListMessagesQuery,
+  useSendMessageMutation,
   useUpdateReadMarkerMutation,
   useGetUnreadTotalQuery,
   useGetPlaceSuggestionsQuery,

@@ -10,7 +10,6 @@ export type SocketPayload =
   | MatchNewEvent
   | MessageNewEvent
   | MessageSendAck
-  | MessageSendRequest
   | PlanNewEvent
   | PlanUpdateEvent
   | SocketCredentials
@@ -71,14 +70,6 @@ export interface ChatMessage {
 }
 export interface MessageSendAck {
   message: ChatMessage;
-}
-/**
- * Sent as `message:send`. Repeating a `clientId` returns the message that is already stored.
- */
-export interface MessageSendRequest {
-  matchId: string;
-  body: string;
-  clientId: string;
 }
 export interface PlanNewEvent {
   plan: PlanDetails;

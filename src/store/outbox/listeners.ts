@@ -1,10 +1,7 @@
 import { computeBackoffMs } from '@/services/backoff';
 
-import type {
-  MessageSendAck,
-  MessageSendRequest,
-  SocketErrorAck,
-} from '../api/generatedSocketTypes';
+import type { MessageSendRequest } from '../api/generatedApi';
+import type { MessageSendAck, SocketErrorAck } from '../api/generatedSocketTypes';
 import { receiveMessage } from '../chat/listeners';
 import { selectIsSocketConnected } from '../connection/slice';
 import type { AppThunk, RootState, StartListening } from '../types';

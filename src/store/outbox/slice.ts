@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
-import type { MessageSendRequest } from '../api/generatedSocketTypes';
+import type { MessageSendRequest } from '../api/generatedApi';
 import { addMessages, restartThread } from '../chat/slice';
 
 export interface OutboxMessage extends MessageSendRequest {

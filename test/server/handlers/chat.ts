@@ -1,4 +1,4 @@
-import { buildMatch } from '../../factories/chat';
+import { buildMatch, buildMessage } from '../../factories/chat';
 import type { Handlers } from '../types';
 
 export function createChatHandlers(): Handlers {
@@ -7,6 +7,7 @@ export function createChatHandlers(): Handlers {
     getMatch: ({ params }) => buildMatch({ id: String(params.match_id) }),
     closeMatch: () => null,
     listMessages: () => ({ messages: [], hasMore: false }),
+    sendMessage: ({ body }) => buildMessage(1, body),
     updateReadMarker: () => null,
     getUnreadTotal: () => ({ unreadCount: 0 }),
   };

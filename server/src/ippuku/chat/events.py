@@ -23,7 +23,7 @@ class MatchJoinRequest(SocketPayload):
 
 
 class MessageSendRequest(SocketPayload):
-    """Sent as `message:send`. Repeating a `clientId` returns the message that is already stored."""
+    """Sent as `message:send` or by HTTP. Repeating a `clientId` returns the stored message."""
 
     match_id: UUID
     body: Annotated[str, StringConstraints(min_length=1, max_length=1000), NormalizedText]

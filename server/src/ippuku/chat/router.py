@@ -3,11 +3,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from ippuku.auth.dependencies import CurrentMember
+from ippuku.auth.dependencies import CurrentMember, CurrentSession
+from ippuku.chat import sending
+from ippuku.chat.events import MessageSendRequest
 from ippuku.chat.queries import count_unread_messages, get_message_page
-from ippuku.chat.schemas import MessagePage, ReadMarker, SequenceNumber, UnreadTotal
-from ippuku.chat.service import advance_read_marker
+from ippuku.chat.read_markers import advance_read_marker
+from ippuku.chat.schemas import ChatMessage, MessagePage, ReadMarker, SequenceNumber, UnreadTotal
+from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
+from ippuku.core.rate_limits import RateLimiterDep
+from ippuku.notifications.notifier import NotifierDep
 from ippuku.users.match_access import get_readable_match
 
 router = APIRouter(tags=["chat"])
@@ -30,6 +35,28 @@ async def list_messages(
         before_sequence=before_sequence,
         after_sequence=after_sequence,
         limit=limit,
+    )
+
+
+@router.post("/messages")
+async def send_message(
+    request: MessageSendRequest,
+    user: CurrentMember,
+    user_session: CurrentSession,
+    session: SessionDep,
+    notifier: NotifierDep,
+    rate_limiter: RateLimiterDep,
+    now: NowDep,
+) -> ChatMessage:
+    """Do what `message:send` does, for a network that blocks WebSockets."""
+    await rate_limiter.enforce_limit(sending.MESSAGE_RATE_LIMIT, key=user.id)
+    return await sending.send_message(
+        session,
+        notifier=notifier,
+        sender_id=user.id,
+        session_id=user_session.id,
+        request=request,
+        now=now,
     )
 
 

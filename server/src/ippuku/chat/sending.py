@@ -14,6 +14,7 @@ from ippuku.chat.events import MessageNewEvent, MessageSendRequest
 from ippuku.chat.models import Message
 from ippuku.chat.schemas import ChatMessage
 from ippuku.core.errors import UnauthenticatedError
+from ippuku.core.rate_limits import RateLimit
 from ippuku.matches.models import Match
 from ippuku.notifications.notifier import Notifier
 from ippuku.notifications.push import PushPayload
@@ -24,6 +25,8 @@ from ippuku.users.match_access import (
     require_writable_match,
 )
 from ippuku.users.models import User
+
+MESSAGE_RATE_LIMIT = RateLimit("messages", "120/minute")
 
 Sender = aliased(User)
 

@@ -17,20 +17,16 @@ from ippuku.chat.events import (
     MessageSendRequest,
     SocketCredentials,
 )
-from ippuku.chat.sending import send_message
+from ippuku.chat.sending import MESSAGE_RATE_LIMIT, send_message
 from ippuku.core.clock import Clock
 from ippuku.core.database import SessionFactory, open_transaction
-from ippuku.core.errors import (
-    UnauthenticatedError,
-)
-from ippuku.core.rate_limits import RateLimit, RateLimiter
+from ippuku.core.errors import UnauthenticatedError
+from ippuku.core.rate_limits import RateLimiter
 from ippuku.core.schemas import SocketPayload
 from ippuku.matches.models import Match
 from ippuku.notifications.notifier import NotificationChannels, Notifier
 from ippuku.notifications.sockets import get_match_room, get_session_room, get_user_room
 from ippuku.users.match_access import get_readable_match, is_active_match_of
-
-MESSAGE_RATE_LIMIT = RateLimit("messages", "120/minute")
 
 Payload = TypeVar("Payload", bound=SocketPayload)
 

@@ -1,4 +1,4 @@
-"""Reading a chat. `sending.py` writes to it."""
+"""How far each member has read a chat."""
 
 from uuid import UUID
 
