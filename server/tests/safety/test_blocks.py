@@ -2,7 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from ippuku.accounts.rejoining import inherit_account
 from ippuku.core.cursors import PAGE_SIZE
@@ -12,6 +12,7 @@ from ippuku.plans.models import PlanState
 from ippuku.safety.models import Block
 from ippuku.users.models import User, UserStatus
 from tests.auth.email_sign_in import sign_in
+from tests.locks import wait_until_blocked
 from tests.plans.factories import create_plan
 from tests.safety.factories import reload_row
 
@@ -95,16 +96,6 @@ async def test_block_on_tombstone_applies_to_new_account(
     await client.put(f"/api/blocks/{first_id}")
 
     assert str(await factory.fetch_one(select(Block.blocked_id))) == second_id
-
-
-async def wait_until_blocked(session, request):
-    """Return once `request` has finished or waits for a lock that `session` holds."""
-    is_waiting = text(
-        "SELECT EXISTS (SELECT FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-    )
-    while not request.done() and not await session.scalar(is_waiting):
-        await asyncio.wait([request], timeout=0.01)
 
 
 async def test_block_during_rejoining_applies_to_new_account(client, factory, clock):

@@ -7,14 +7,11 @@ from sqlalchemy import select
 from ippuku.matches.models import MatchState
 from ippuku.plans.models import PlanState
 from ippuku.safety.models import Block, Report
-from ippuku.users.models import UserStatus
+from ippuku.users.locks import lock_pair
+from ippuku.users.models import User, UserStatus
+from tests.locks import wait_until_blocked
 from tests.plans.factories import create_plan
-from tests.safety.factories import (
-    create_report,
-    get_status,
-    post_report,
-    reload_row,
-)
+from tests.safety.factories import create_report, get_status, post_report, reload_row
 
 
 async def test_report_keeps_profile_as_it_was(client, factory, target):
@@ -155,3 +152,16 @@ async def test_simultaneous_mutual_reports_are_both_stored(
     )
 
     assert len(await factory.fetch_all(select(Report))) == 2
+
+
+async def test_report_does_not_deadlock_with_first_swipe_of_targets_day(
+    client, factory, member, target
+):
+    async with factory.session_factory.begin() as session:
+        # The update of `last_active_date` locks the swiper's row before the pair.
+        await session.get(User, target.id, with_for_update={"key_share": True})
+        report_task = asyncio.create_task(post_report(client, target))
+        await wait_until_blocked(session, report_task)
+        await lock_pair(session, member.id, target.id)
+
+    assert (await report_task).status_code == 204

@@ -3,10 +3,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased
 
 from ippuku.billing.allowance import charge_matcha
 from ippuku.core.errors import NotFoundError
@@ -18,11 +18,13 @@ from ippuku.matches.service import create_match, find_match
 from ippuku.notifications.events import DeckUpdateEvent
 from ippuku.notifications.notifier import Notifier
 from ippuku.notifications.push import PushPayload
-from ippuku.users.locks import lock_pair
-from ippuku.users.models import User
+from ippuku.users.locks import lock_pair_for_swipe
+from ippuku.users.models import User, UserStatus
 from ippuku.users.visibility import is_visible_to
 
 FINAL_KINDS = {SwipeKind.MATCHA, SwipeKind.TREAT}
+
+Swiper = aliased(User)
 
 
 async def record_swipe(
@@ -67,11 +69,11 @@ async def undo_pass(session: AsyncSession, *, swiper: User, target_id: UUID) -> 
 
 
 async def lock_visible_target(session: AsyncSession, *, swiper: User, target_id: UUID) -> User:
-    await lock_pair(session, swiper.id, target_id)
+    await lock_pair_for_swipe(session, swiper.id, target_id)
+    # The swiper can have been banned or deleted since the request was authenticated.
+    is_swiper_active = exists().where(Swiper.id == swiper.id, Swiper.status == UserStatus.ACTIVE)
     target = await session.scalar(
-        select(User)
-        .options(joinedload(User.station))
-        .where(User.id == target_id, is_visible_to(swiper))
+        select(User).where(User.id == target_id, is_visible_to(swiper), is_swiper_active)
     )
     if target is None:
         raise build_hidden_target_error(target_id)

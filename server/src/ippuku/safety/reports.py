@@ -43,9 +43,9 @@ async def file_report(
     await enforce_report_limits(
         session, reporter_id=reporter.id, target_id=target_id, reason=submission.reason, now=now
     )
-    # The block below needs the pair lock, which always precedes a row lock.
-    await lock_pair(session, reporter.id, target_id)
     target = await lock_latest_account(session, user_id=target_id)
+    # The block below needs the pair lock, which must precede the suspension's match row locks.
+    await lock_pair(session, reporter.id, target.id)
     match = await find_match(
         session, first_user_id=reporter.id, second_user_id=submission.target_id
     )

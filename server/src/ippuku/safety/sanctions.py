@@ -9,6 +9,7 @@ from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.notifications.notifier import Notifier
 from ippuku.plans.cancellation import cancel_future_plans
 from ippuku.safety.mails import BAN_TEXT, REINSTATEMENT_TEXT, SUSPENSION_TEXT, send_moderation_mail
+from ippuku.users.locks import lock_member
 from ippuku.users.models import User, UserStatus
 
 SANCTIONED_STATUSES = (UserStatus.SUSPENDED, UserStatus.BANNED)
@@ -52,6 +53,7 @@ async def ban_user(
         return
     set_effective_status(user, UserStatus.BANNED)
     end_connections(notifier, user)
+    await lock_member(session, user_id=user.id)
     await close_user_matches(session, notifier=notifier, user_id=user.id, now=now)
     send_moderation_mail(notifier, user=user, text=BAN_TEXT, support_email=support_email)
 
