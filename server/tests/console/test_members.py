@@ -96,6 +96,22 @@ async def test_photo_removal_deletes_file(staff_client, factory, settings, targe
     assert list(settings.photo_directory.rglob("*.webp")) == []
 
 
+async def test_removal_of_last_photo_tells_member_they_are_hidden(
+    staff_client, smtp_sink, target, photo
+):
+    await remove_photo(staff_client, target, photo)
+
+    [mail] = smtp_sink.get_mails(target.email)
+    assert mail.subject == "Add a photo to appear on Ippuku again"
+
+
+@pytest.mark.usefixtures("reported_match")
+async def test_match_still_sees_profile_without_photo(staff_client, client, target, photo):
+    await remove_photo(staff_client, target, photo)
+
+    assert (await client.get(f"/api/profiles/{target.id}")).status_code == 200
+
+
 async def test_photo_removal_needs_note(staff_client, factory, target, photo):
     response = await remove_photo(staff_client, target, photo, note="")
 

@@ -13,6 +13,7 @@ HIDDEN_MEMBER_VALUES = {
     "deleted": {"status": UserStatus.DELETED},
     "incomplete": {"profile_complete": False},
     "paused": {"is_paused": True},
+    "without_photo": {"photos": []},
     "same_gender_only": {"gender": Gender.MAN, "is_visible_to_same_gender_only": True},
 }
 

@@ -17,6 +17,8 @@ from ippuku.locations.models import Station
 from ippuku.safety.models import Block
 from ippuku.users.models import Gender, GenderFilter, StayReason, User, UserStatus
 
+PHOTO = {"id": str(UUID(int=1)), "blurhash": "L6PZfSi_.AyE_3t7t7R**0o#DgR4"}
+
 
 @dataclass
 class Population:
@@ -31,6 +33,7 @@ def generate_user(random, stations, now):
         status=UserStatus.ACTIVE if random.random() < 0.9 else random.choice(list(UserStatus)),
         profile_complete=random.random() < 0.95,
         is_paused=random.random() < 0.1,
+        photos=[PHOTO] if random.random() < 0.95 else [],
         is_visible_to_same_gender_only=random.random() < 0.15,
         gender=random.choice(list(Gender)),
         gender_filter=random.choice(list(GenderFilter)),
@@ -83,6 +86,7 @@ def is_eligible(population, viewer, user, now):
         and user.status == UserStatus.ACTIVE
         and user.profile_complete
         and not user.is_paused
+        and len(user.photos) > 0
         and not is_answered
         and (user.gender == viewer.gender or not needs_same_gender)
         and (viewer.id, user.id) not in population.blocks

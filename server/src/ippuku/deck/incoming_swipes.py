@@ -69,15 +69,14 @@ def build_page_statement(gender_filter: GenderFilter) -> Select[User, SwipeKind,
     )
 
 
-async def summarise_incoming_swipes(
+async def get_incoming_swipe_summary(
     session: AsyncSession, *, viewer: User, now: datetime
 ) -> IncomingSwipeSummary:
     result = await session.scalars(
         build_summary_statement(viewer.gender_filter), build_eligibility_parameters(viewer, now=now)
     )
     first_photo_ids = result.all()
-    # A moderator can remove a member's only photo.
-    preview_ids = [UUID(photo_id) for photo_id in first_photo_ids[:PREVIEW_COUNT] if photo_id]
+    preview_ids = [UUID(photo_id) for photo_id in first_photo_ids[:PREVIEW_COUNT]]
     is_unlocked = await has_active_entitlement(session, user_id=viewer.id, now=now)
     return IncomingSwipeSummary(
         count=min(len(first_photo_ids), MAX_INCOMING_COUNT),

@@ -67,7 +67,7 @@ async def undo_pass(
 async def get_incoming_swipe_summary(
     member: CurrentMember, session: SessionDep, now: NowDep
 ) -> IncomingSwipeSummary:
-    return await incoming_swipes.summarise_incoming_swipes(session, viewer=member, now=now)
+    return await incoming_swipes.get_incoming_swipe_summary(session, viewer=member, now=now)
 
 
 @router.get("/incoming-swipes")

@@ -20,7 +20,7 @@ from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.notifications.notifier import Notifier
 from ippuku.photos.service import purge_removed_photos, remove_photos
 from ippuku.photos.storage import PhotoStorage
-from ippuku.safety.mails import PHOTO_REMOVAL_TEXT, send_moderation_mail
+from ippuku.safety.mails import LAST_PHOTO_REMOVAL_TEXT, PHOTO_REMOVAL_TEXT, send_moderation_mail
 from ippuku.safety.models import Report, ReportAction, ReportReason, ReportState
 from ippuku.safety.sanctions import (
     SANCTIONED_STATUSES,
@@ -183,7 +183,7 @@ async def reinstate_member(
 async def remove_member_photo(
     session: AsyncSession, *, context: ModerationContext, user_id: UUID, photo_id: UUID, note: str
 ) -> None:
-    """The last photo can be removed too, which leaves the profile without one."""
+    """Removing the last photo hides the member from the deck until they add one."""
     user = await lock_latest_account(session, user_id=user_id)
     remaining_photos = [photo for photo in user.photos if photo["id"] != str(photo_id)]
     if remaining_photos == user.photos:
@@ -194,7 +194,10 @@ async def remove_member_photo(
     await remove_photos(session, storage=context.storage, photo_ids=[photo_id], now=context.now)
     context.notifier.emit_to_user(user.id, AccountUpdateEvent())
     send_moderation_mail(
-        context.notifier, user=user, text=PHOTO_REMOVAL_TEXT, support_email=context.support_email
+        context.notifier,
+        user=user,
+        text=PHOTO_REMOVAL_TEXT if remaining_photos else LAST_PHOTO_REMOVAL_TEXT,
+        support_email=context.support_email,
     )
     await record_action(session, context, AuditAction.REMOVE_PHOTO, user, note)
 

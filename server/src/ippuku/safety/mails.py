@@ -33,6 +33,12 @@ PHOTO_REMOVAL_TEXT = MailText(
     "A moderator removed a photo from your profile because it didn't meet our community"
     " standards. You can add another under You > Edit profile.",
 )
+LAST_PHOTO_REMOVAL_TEXT = MailText(
+    "Add a photo to appear on Ippuku again",
+    "A moderator removed your only photo because it didn't meet our community standards. New"
+    " people won't see you until you add another under You > Edit profile. Your chats and plans"
+    " carry on as usual.",
+)
 WARNING_REMINDERS = {
     ReportReason.FAKE: "Your name, photos and profile must really be yours.",
     ReportReason.HARASSMENT: "Be respectful, and take no for an answer.",

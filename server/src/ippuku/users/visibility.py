@@ -25,6 +25,11 @@ def is_active_member() -> ColumnElement[bool]:
     return and_(User.status == literal_column("'active'"), User.profile_complete)
 
 
+def has_photo() -> ColumnElement[bool]:
+    # Only a moderator can remove a member's last photo.
+    return User.photos != literal_column("'[]'")
+
+
 def has_no_block_with(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return User.id.not_in(
         union_all(
@@ -44,5 +49,6 @@ def is_visible_to(viewer: Viewer) -> ColumnElement[bool]:
     return and_(
         is_visible_to_match(viewer),
         ~User.is_paused,
+        has_photo(),
         or_(~User.is_visible_to_same_gender_only, User.gender == viewer.gender),
     )
