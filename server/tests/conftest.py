@@ -1,8 +1,10 @@
 """Each test gets its own app on a migrated database that holds only stations and places."""
 
+import os
 from contextlib import AsyncExitStack, contextmanager
 from datetime import UTC, datetime
 
+import anyio.to_process
 import httpx
 import pytest
 from sqlalchemy import create_engine, event
@@ -23,6 +25,16 @@ from tests.factories import Factory
 
 # Noon on Monday 11 January 2027 in Japan.
 START_TIME = datetime(2027, 1, 11, 3, 0, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session", autouse=True)
+async def empty_process_pool():
+    """Create AnyIO's process pool, which kills its workers when the task that created it ends.
+
+    A test that created it would leave a dying worker to the next test's upload.
+    """
+    with pytest.raises(anyio.BrokenWorkerProcess):
+        await anyio.to_process.run_sync(os._exit, 0)
 
 
 @pytest.fixture(scope="session")

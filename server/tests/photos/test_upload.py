@@ -4,7 +4,8 @@ import pytest
 from PIL import ExifTags, Image
 
 from ippuku.photos import service
-from ippuku.photos.encoding import MAX_PHOTO_BYTES, encode_photo
+from ippuku.photos.encoding import MAX_PHOTO_BYTES
+from ippuku.photos.encoding_process import encode_upload
 from tests.photos.images import (
     build_display_p3_profile,
     build_png_with_declared_size,
@@ -141,11 +142,11 @@ async def test_61st_upload_in_an_hour_is_refused(client):
 async def test_encoding_holds_no_database_connection(app, client, monkeypatch):
     connection_counts = []
 
-    def encode_and_count_connections(content):
+    async def encode_and_count_connections(chunks):
         connection_counts.append(app.state.engine.pool.checkedout())
-        return encode_photo(content)
+        return await encode_upload(chunks)
 
-    monkeypatch.setattr(service, "encode_photo", encode_and_count_connections)
+    monkeypatch.setattr(service, "encode_upload", encode_and_count_connections)
 
     await upload_photo(client)
 

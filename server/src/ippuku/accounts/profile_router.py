@@ -67,10 +67,11 @@ async def upload_photo(
     """Store the image in the body. Others see it once a saved profile lists its id."""
     await rate_limiter.enforce_limit(PHOTO_UPLOAD_LIMIT, key=user_id)
     try:
-        content = await request.body()
+        photo = await store_photo(
+            session, storage=storage, owner_id=user_id, chunks=request.stream(), now=now
+        )
     except ClientDisconnect as error:
         raise BadRequestError("The connection closed before the body ended") from error
-    photo = await store_photo(session, storage=storage, owner_id=user_id, content=content, now=now)
     return build_profile_photo(photo.build_reference())
 
 

@@ -20,7 +20,7 @@ MAX_EDGE_LENGTHS = {PhotoSize.CARD: 1280, PhotoSize.THUMBNAIL: 400}
 TARGET_FILE_BYTES = 150_000
 WEBP_QUALITIES = (80, 65, 50)
 
-# The `blurhash` package is pure Python and holds the GIL, so its input is minimal.
+# The `blurhash` package is pure Python and slow, so its input is minimal.
 BLURHASH_SAMPLE_LENGTH = 12
 PREVIEW_SAMPLE_SIZE = (3, 3)
 PREVIEW_SIZE = (24, 24)
@@ -35,7 +35,7 @@ class EncodedPhoto:
 
 
 def encode_photo(content: bytes) -> EncodedPhoto:
-    """Blocks for up to seconds. Call it in a worker thread."""
+    """Blocks for up to seconds. A request calls it through `encode_upload`."""
     image = decode_image(content)
     return EncodedPhoto(
         files={size: encode_webp(image, size) for size in PhotoSize},

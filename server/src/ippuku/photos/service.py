@@ -1,8 +1,6 @@
 """A photo's life cycle: upload, removal, retention for an open report and deletion."""
 
-import asyncio
-from collections.abc import Collection
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import AsyncIterable, Collection
 from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID, uuid4
@@ -12,7 +10,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.core.database import run_after_commit
-from ippuku.photos.encoding import encode_photo
+from ippuku.photos.encoding_process import encode_upload
 from ippuku.photos.models import Photo
 from ippuku.photos.storage import PhotoStorage
 from ippuku.safety.models import Report, ReportState
@@ -21,16 +19,17 @@ from ippuku.users.models import User
 # A setup draft refers to its uploads before any profile does.
 UNUSED_PHOTO_LIFETIME = timedelta(days=7)
 
-# A single thread bounds the memory of decoded images and leaves the other cores to the event loop.
-encoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoding")
-
 
 async def store_photo(
-    session: AsyncSession, *, storage: PhotoStorage, owner_id: UUID, content: bytes, now: datetime
+    session: AsyncSession,
+    *,
+    storage: PhotoStorage,
+    owner_id: UUID,
+    chunks: AsyncIterable[bytes],
+    now: datetime,
 ) -> Photo:
-    """Encode and store `content`. An unused `session` takes no connection until that is done."""
-    loop = asyncio.get_running_loop()
-    encoded = await loop.run_in_executor(encoding_executor, encode_photo, content)
+    """Encode and store an upload. An unused `session` takes no connection until that is done."""
+    encoded = await encode_upload(chunks)
     photo = Photo(
         id=uuid4(),
         owner_id=owner_id,
