@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, RADIUS, SIZE, SPACING, useColors } from '@/theme';
@@ -6,6 +6,7 @@ import { type ColorName, RADIUS, SIZE, SPACING, useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 export type ButtonVariant = 'primary' | 'matcha' | 'secondary' | 'danger' | 'plain';
 
@@ -77,31 +78,6 @@ export function Button({
       )}
     </Touchable>
   );
-}
-
-function useSinglePress(onPress: () => unknown): {
-  isPending: boolean;
-  handlePress: () => Promise<void>;
-} {
-  const [isPending, setIsPending] = useState(false);
-  // State alone would let a second press through before the next render.
-  const isPendingRef = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isPendingRef.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isPendingRef.current = true;
-    setIsPending(true);
-    try {
-      await result;
-    } finally {
-      isPendingRef.current = false;
-      setIsPending(false);
-    }
-  }
-
-  return { isPending, handlePress };
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, FIXED_COLORS, RADIUS, SPACING, type Tone } from '@/theme';
 
 import { Button, type ButtonVariant } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { type IconName, IconTile } from './Icon';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
+import { useSinglePress } from './useSinglePress';
 
 const CONFIRM_VARIANTS: Record<Tone, ButtonVariant> = {
   neutral: 'primary',
@@ -24,6 +26,7 @@ interface DialogProps {
   message: string;
   error?: string | null;
   confirmLabel: string;
+  /** While a returned promise is pending, the dialog cannot be cancelled. */
   onConfirm: () => unknown;
   cancelLabel?: string;
   /** Without it, the dialog has one button and cannot be dismissed. */
@@ -44,17 +47,14 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { isPending, handlePress: handleConfirm } = useSinglePress(onConfirm);
+
+  function handleCancel(): void {
+    if (!isPending) onCancel?.();
+  }
+
   return (
-    <Modal
-      visible={isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onShow={() => Keyboard.dismiss()}
-      onRequestClose={() => onCancel?.()}
-    >
+    <DialogLayer isOpen={isOpen} label={title} onRequestClose={handleCancel}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
@@ -63,7 +63,7 @@ export function Dialog({
           { paddingTop: top + SPACING.lg, paddingBottom: bottom + SPACING.lg },
         ]}
       >
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View onAccessibilityEscape={handleCancel} style={styles.dialog}>
           <View style={styles.summary}>
             <IconTile name={icon} tone={tone} size={64} isRound />
             <Text role="heading" variant="heading" align="center" style={styles.text}>
@@ -74,11 +74,18 @@ export function Dialog({
             </Text>
           </View>
           <ErrorNotice text={error} />
-          <Button label={confirmLabel} variant={CONFIRM_VARIANTS[tone]} onPress={onConfirm} />
-          {onCancel && <Button label={cancelLabel} variant="plain" onPress={onCancel} />}
+          <Button
+            label={confirmLabel}
+            variant={CONFIRM_VARIANTS[tone]}
+            isLoading={isPending}
+            onPress={() => void handleConfirm()}
+          />
+          {onCancel && (
+            <Button label={cancelLabel} variant="plain" isDisabled={isPending} onPress={onCancel} />
+          )}
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 
