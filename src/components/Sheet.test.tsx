@@ -1,4 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -6,16 +8,30 @@ import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
 import { Text } from './Text';
 
+const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
+
 function TestScreen({ isOpen = true, hasSheet = true, onClose = jest.fn() }) {
   return (
-    <SheetProvider>
-      <Text>Screen</Text>
-      {hasSheet && (
-        <Sheet isOpen={isOpen} title="Filters" onClose={onClose}>
-          <Text>Content</Text>
-        </Sheet>
-      )}
-    </SheetProvider>
+    <NavigationContainer ref={navigationRef}>
+      <SheetProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="First">
+            {() => (
+              <>
+                <Text>Screen</Text>
+                {hasSheet && (
+                  <Sheet isOpen={isOpen} title="Filters" onClose={onClose}>
+                    <Text>Content</Text>
+                  </Sheet>
+                )}
+              </>
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Second">{() => null}</Stack.Screen>
+        </Stack.Navigator>
+      </SheetProvider>
+    </NavigationContainer>
   );
 }
 
@@ -41,6 +57,23 @@ test('closing through isOpen does not call onClose', () => {
   screen.rerender(<TestScreen isOpen={false} onClose={onClose} />);
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a sheet does not cover a screen that opens over its own', () => {
+  render(<TestScreen />);
+
+  act(() => navigationRef.navigate('Second'));
+
+  expect(screen.queryByText('Content')).toBeNull();
+});
+
+test('a sheet returns with its screen', () => {
+  render(<TestScreen />);
+  act(() => navigationRef.navigate('Second'));
+
+  act(() => navigationRef.goBack());
+
+  expect(screen.getByText('Content')).toBeVisible();
 });
 
 test('a field that the keyboard would cover is scrolled into view', () => {

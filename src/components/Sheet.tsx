@@ -6,6 +6,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import { type LayoutChangeEvent, TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -40,13 +41,15 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const presentationProps = useSheetPresentation(isOpen, onClose);
+  // Sheets are above the navigator, so one would also cover a screen that opens over its own.
+  const isVisible = useIsFocused() && isOpen;
+  const presentationProps = useSheetPresentation(isVisible, onClose);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const [actionsHeight, setActionsHeight] = useState(0);
-  useBackHandler(isOpen, onClose);
-  useAnnouncement(isOpen ? title : null);
-  useHiddenScreens(isOpen);
+  useBackHandler(isVisible, onClose);
+  useAnnouncement(isVisible ? title : null);
+  useHiddenScreens(isVisible);
 
   const topInset = use(WindowTopInsetContext) + SPACING.sm;
   const bottomPadding = insets.bottom + SPACING.lg;

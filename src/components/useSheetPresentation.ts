@@ -1,5 +1,5 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 type Phase = 'closed' | 'mounting' | 'open' | 'closing';
@@ -28,6 +28,12 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Pres
     if (phase === 'mounting') modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [phase]);
+
+  // A modal that unmounts before its first animation leaves its content in the portal.
+  const dismissIfMounting = useEffectEvent(() => {
+    if (phase === 'mounting') modalRef.current?.dismiss();
+  });
+  useLayoutEffect(() => () => dismissIfMounting(), []);
 
   // The modal calls the `onDismiss` of an earlier render, also after its owner has unmounted.
   const onGestureCloseRef = useRef<(() => void) | null>(null);
