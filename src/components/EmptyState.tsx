@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
@@ -15,13 +15,27 @@ interface EmptyStateProps {
 }
 
 /** Fills the space of missing content with a picture, one sentence and at most one action. */
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState(props: EmptyStateProps): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.xl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
     >
+      <EmptyStateContent {...props} />
+    </ScrollView>
+  );
+}
+
+/** An `EmptyState` for a parent that already scrolls and has padding. */
+export function EmptyStateContent({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.content}>
       {illustration}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -30,18 +44,13 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
         {message}
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.xl,
-  },
+  scrollContent: { flexGrow: 1, padding: SPACING.xl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   title: { marginTop: SPACING.md },
   action: { minWidth: 180, marginTop: SPACING.lg },
 });

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING, type Tone, TONES, useColors } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+/** At the default text size. `action` wraps below a message that would be narrower. */
+const MIN_MESSAGE_WIDTH = 136;
 
 interface NoticeProps {
   icon: IconName;
@@ -19,12 +22,15 @@ interface NoticeProps {
 export function Notice({ icon, text, tone = 'neutral', action }: NoticeProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} size={20} color={foreground} />
-      <Text variant="small" color={foreground} style={styles.text}>
-        {text}
-      </Text>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon} size={20} color={foreground} />
+        <Text variant="small" color={foreground} style={styles.text}>
+          {text}
+        </Text>
+      </View>
       {action}
     </View>
   );
@@ -39,10 +45,19 @@ export function ErrorNotice({ text }: { text: string | null | undefined }): Reac
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.small,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
   },
   text: { flex: 1, paddingVertical: 10 },
 });

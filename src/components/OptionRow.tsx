@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
 
-import { Icon, type IconName, IconTile } from './Icon';
+import { Icon, type IconName } from './Icon';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,21 +47,13 @@ export function OptionRow({
         onPress={() => onPress()}
         style={styles.option}
       >
-        {icon && <IconTile name={icon} />}
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">
-            {title}
-            {titleNote ? (
-              <Text variant="small" color="textSecondary">{` ${titleNote}`}</Text>
-            ) : null}
-          </Text>
-          {description ? (
-            <Text variant="small" color="textSecondary">
-              {description}
-            </Text>
-          ) : null}
-        </View>
-        {value ? <Text variant="bodyStrong">{value}</Text> : null}
+        <RowContent
+          icon={icon}
+          label={title}
+          labelNote={titleNote}
+          description={description}
+          value={value ? <Text variant="bodyStrong">{value}</Text> : null}
+        />
         <Icon
           name={MARK_ICONS[role][isSelected ? 'selected' : 'unselected']}
           size={24}
@@ -96,5 +89,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
 }));

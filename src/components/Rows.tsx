@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '@/theme';
 
 import { Card } from './Card';
-import { Icon, type IconName, IconTile } from './Icon';
+import { Icon, type IconName } from './Icon';
+import { RowContent } from './RowContent';
 import { Section } from './Section';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
@@ -18,32 +19,14 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
   );
 }
 
-interface RowContentProps {
+interface BaseRowProps {
   icon: IconName;
   label: string;
   description?: string;
   tone?: Tone;
 }
 
-function RowContent({ icon, label, description, tone }: RowContentProps): ReactNode {
-  return (
-    <>
-      <IconTile name={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="small" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
-    </>
-  );
-}
-
-interface RowProps extends RowContentProps {
+interface RowProps extends BaseRowProps {
   value?: string;
   /** Null for an action that opens no screen. */
   trailingIcon?: IconName | null;
@@ -59,22 +42,19 @@ export function Row({
   onPress,
   ...contentProps
 }: RowProps): ReactNode {
-  const content = (
-    <>
-      <RowContent {...contentProps} />
-      {value ? (
-        <Text variant="small" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-    </>
-  );
-  if (!onPress)
+  const valueText = value ? (
+    <Text variant="small" color="textSecondary">
+      {value}
+    </Text>
+  ) : null;
+  const content = <RowContent {...contentProps} value={valueText} />;
+  if (!onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       {content}
@@ -83,7 +63,7 @@ export function Row({
   );
 }
 
-interface SwitchRowProps extends RowContentProps {
+interface SwitchRowProps extends BaseRowProps {
   isOn: boolean;
   isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
@@ -114,6 +94,4 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   group: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  texts: { flex: 1 },
-  value: { maxWidth: '40%' },
 });
