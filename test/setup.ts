@@ -23,9 +23,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React reads this clock and captures a stack for every element that it renders. The preset's
-// clock is a mock that records each call, and Jest's own limit is 100 frames.
-performance.now = Date.now;
+// React captures a stack trace for up to 10,000 elements in each second of this clock, and its
+// scheduler yields by it. A constant value makes rendering faster and independent of CPU load.
+performance.now = () => 0;
+// Jest's own limit is 100 frames.
 Error.stackTraceLimit = 15;
 
 setUpTests();

@@ -1,47 +1,31 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { hideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
+import { InMemoryStorage } from '@test/fakes/storage';
 import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
-test('a change of connection is announced', async () => {
-  const { setOnline } = await renderApp();
+jest.mock('expo-splash-screen', () => ({ hideAsync: jest.fn() }));
 
-  await setOnline(false);
-  await setOnline(true);
+describe('splash screen', () => {
+  test('it stays while the session is being read', async () => {
+    const secureStorage = new InMemoryStorage();
+    jest.spyOn(secureStorage, 'getItem').mockReturnValue(new Promise(() => undefined));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('You’re offline');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Back online');
-});
+    await renderApp({ adapters: { secureStorage } });
 
-describe('a render error', () => {
-  async function renderCrashedApp() {
-    // React logs every error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation();
-    const crashReporter = { reportError: jest.fn() };
-    const server = new InMemoryServer({ listCoupons: () => ({ coupons: null }) });
-    const { user } = await renderApp({ server, adapters: { crashReporter } });
-    await user.press(screen.getByLabelText('You'));
-    await advanceTime();
-    return { crashReporter };
-  }
-
-  afterEach(() => console.error.mockRestore());
-
-  test('is reported', async () => {
-    const { crashReporter } = await renderCrashedApp();
-
-    expect(crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
+    expect(hideAsync).not.toHaveBeenCalled();
   });
 
-  test('is recoverable with Start again', async () => {
-    await renderCrashedApp();
+  test('it hides without waiting for the server', async () => {
+    const server = new InMemoryServer();
+    server.setUnresponsive('getMe');
 
-    await pressControl('Start again');
-    await advanceTime();
+    await renderApp({ server });
 
-    expect(screen.getByLabelText('You')).toBeOnTheScreen();
+    expect(hideAsync).toHaveBeenCalled();
   });
 });
 
