@@ -1,3 +1,5 @@
+"""A value in every column of a released revision survives the upgrade to the last revision."""
+
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
@@ -11,7 +13,8 @@ from dev.databases import create_temporary_database
 from ippuku.core.models import Base
 from ippuku.migrations.runner import create_alembic_config
 
-FIRST_REVISION = "0001"
+# Add the last revision of each release.
+RELEASED_REVISIONS = ["0002"]
 VALUES_BY_TYPE = {
     bool: True,
     int: 1,
@@ -51,28 +54,28 @@ def build_row(table, row_index):
     return row
 
 
-@pytest.fixture
-def engine():
+@pytest.fixture(params=RELEASED_REVISIONS)
+def engine(request):
     with create_temporary_database() as url:
-        command.upgrade(create_alembic_config(url), FIRST_REVISION)
+        command.upgrade(create_alembic_config(url), request.param)
         yield create_engine(url, poolclass=NullPool)
 
 
 @pytest.fixture
 def inserted_rows(engine):
-    """Rows for every table of the first revision, by table name."""
-    first_metadata = MetaData()
-    first_metadata.reflect(engine, only=lambda name, _: name != "alembic_version")
+    """Rows for every table of the released revision, by table name."""
+    released_metadata = MetaData()
+    released_metadata.reflect(engine, only=lambda name, _: name != "alembic_version")
     rows_by_table = {}
     with engine.begin() as connection:
-        for table in first_metadata.sorted_tables:
+        for table in released_metadata.sorted_tables:
             row_count = 2 if table.name == "users" else 1
             rows_by_table[table.name] = [build_row(table, index) for index in range(row_count)]
             connection.execute(table.insert(), rows_by_table[table.name])
     return rows_by_table
 
 
-def test_rows_of_first_revision_are_read_whole_at_last_revision(engine, inserted_rows):
+def test_rows_of_released_revision_are_read_whole_at_last_revision(engine, inserted_rows):
     command.upgrade(create_alembic_config(engine.url), "head")
 
     mappers_by_table = {mapper.local_table.name: mapper for mapper in Base.registry.mappers}
