@@ -1,79 +1,65 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { Avatar, TeaBowl } from '@/components';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
 import { FIXED_COLORS, RADIUS } from '@/theme';
 
-import {
-  createFaceAnimation,
-  createLeafAnimation,
-  createPopAnimation,
-  getLeafTransform,
-  RIPPLE_ANIMATION,
-} from '../matchAnimations';
+import { createFaceAnimation, createPopAnimation, FOAM_ANIMATION } from '../matchAnimations';
+import { MatchConfetti } from './MatchConfetti';
 
-const MAX_FACE_SIZE = 136;
+const MAX_FACE_SIZE = 140;
 
-/** Diameters and distances are in face sizes. */
+/** Diameters are multiples of the face size. */
 const RINGS = [
-  { diameter: 2.55, opacity: 0.14, animation: createPopAnimation(120) },
-  { diameter: 1.9, opacity: 0.24, animation: createPopAnimation(0) },
+  { diameter: 4.6, opacity: 0.08, animation: createPopAnimation(160) },
+  { diameter: 3.3, opacity: 0.12, animation: createPopAnimation(80) },
+  { diameter: 2.3, opacity: 0.42, animation: createPopAnimation(0) },
 ];
-const LEAVES = [
-  { degrees: -122, distance: 1.22, size: 18, color: FIXED_COLORS.gold },
-  { degrees: -64, distance: 1.24, size: 22, color: FIXED_COLORS.tea },
-  { degrees: -40, distance: 1.02, size: 16, color: FIXED_COLORS.paper },
-  { degrees: -24, distance: 1.34, size: 26, color: FIXED_COLORS.gold },
-  { degrees: -4, distance: 0.88, size: 20, color: FIXED_COLORS.paper },
-  { degrees: 16, distance: 1.26, size: 24, color: FIXED_COLORS.tea },
-  { degrees: 36, distance: 0.98, size: 18, color: FIXED_COLORS.gold },
-  { degrees: 58, distance: 1.3, size: 22, color: FIXED_COLORS.paper },
-  { degrees: 126, distance: 1.18, size: 22, color: FIXED_COLORS.tea },
+const FOAM_DIAMETER = 2.3;
+/** Each dash pattern alternates arcs with zero-length dashes, which round caps draw as bubbles. */
+const FOAM_CIRCLES = [
+  { r: 93, strokeWidth: 2.5, strokeDasharray: '86 9 0 8 0 52 34 9 0 97' },
+  { r: 80, strokeWidth: 4, strokeDasharray: '0 11 0 11 58 62 22 11 0 76' },
+  { r: 66, strokeWidth: 2.5, strokeDasharray: '0 40 62 8 0 8 0 89' },
 ];
 const FACE_ANIMATIONS = [createFaceAnimation(-1), createFaceAnimation(1)];
-const BOWL_ANIMATION = createPopAnimation(80);
+const BOWL_ANIMATION = createPopAnimation(200);
 
 interface MatchArtworkProps {
   photos: [ProfilePhoto | undefined, ProfilePhoto | undefined];
 }
 
-/** With reduced motion, it shows the last frame of the animation. */
+/** Two faces over whisked tea. With reduced motion, it shows the last frame of the animation. */
 export function MatchArtwork({ photos }: MatchArtworkProps): ReactNode {
   const isAnimated = !useReducedMotion();
   const { width, height } = useWindowDimensions();
-  const faceSize = Math.min(MAX_FACE_SIZE, width * 0.35, height * 0.18);
-  const getSize = (faceCount: number) => ({
-    width: faceSize * faceCount,
-    height: faceSize * faceCount,
+  const faceSize = Math.min(MAX_FACE_SIZE, width * 0.35, height * 0.17);
+  const getSize = (diameter: number) => ({
+    width: faceSize * diameter,
+    height: faceSize * diameter,
   });
 
   return (
-    <View aria-hidden style={[styles.artwork, { height: faceSize * 2.2 }]}>
+    <View aria-hidden style={[styles.artwork, { height: faceSize * FOAM_DIAMETER }]}>
       {RINGS.map(({ diameter, opacity, animation }) => (
         <Animated.View
           key={diameter}
           style={[styles.ring, getSize(diameter), { opacity }, isAnimated && animation]}
         />
       ))}
-      {isAnimated && <Animated.View style={[styles.ripple, getSize(2), RIPPLE_ANIMATION]} />}
-      {LEAVES.map(({ degrees, distance, size, color }) => (
-        <Animated.View
-          key={degrees}
-          style={[
-            styles.leaf,
-            { transform: getLeafTransform(degrees, distance * faceSize, 1) },
-            isAnimated && createLeafAnimation(degrees, distance * faceSize),
-          ]}
-        >
-          <Svg width={size} height={size} viewBox="0 0 24 24">
-            <Path d="M13 1c7 7 7 15-2 22C3 15 5 7 13 1z" fill={color} />
-            <Path d="M12.5 7c0 5-.5 10-1.5 16" stroke={FIXED_COLORS.forest} fill="none" />
-          </Svg>
-        </Animated.View>
-      ))}
+      <Animated.View style={[styles.foam, isAnimated && FOAM_ANIMATION]}>
+        <Svg {...getSize(FOAM_DIAMETER)} viewBox="-100 -100 200 200">
+          <G fill="none" stroke={FIXED_COLORS.paper} strokeOpacity={0.35} strokeLinecap="round">
+            {FOAM_CIRCLES.map((circle) => (
+              <Circle key={circle.r} {...circle} />
+            ))}
+          </G>
+        </Svg>
+      </Animated.View>
+      <MatchConfetti faceSize={faceSize} />
       <View style={styles.faces}>
         {photos.map((photo, index) => (
           <Animated.View key={index} style={[styles.face, isAnimated && FACE_ANIMATIONS[index]]}>
@@ -82,7 +68,7 @@ export function MatchArtwork({ photos }: MatchArtworkProps): ReactNode {
         ))}
       </View>
       <Animated.View
-        style={[styles.bowl, getSize(0.56), { top: faceSize * 1.36 }, isAnimated && BOWL_ANIMATION]}
+        style={[styles.bowl, getSize(0.56), { top: faceSize * 1.4 }, isAnimated && BOWL_ANIMATION]}
       >
         <TeaBowl size={faceSize * 0.4} bowlColor={FIXED_COLORS.clay} />
       </Animated.View>
@@ -95,8 +81,7 @@ const CIRCLE = { position: 'absolute', borderRadius: RADIUS.full } as const;
 const styles = StyleSheet.create({
   artwork: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   ring: { ...CIRCLE, backgroundColor: FIXED_COLORS.tea },
-  ripple: { ...CIRCLE, borderWidth: 2, borderColor: FIXED_COLORS.paper, opacity: 0 },
-  leaf: { position: 'absolute' },
+  foam: { position: 'absolute' },
   faces: { flexDirection: 'row' },
   face: {
     marginHorizontal: -8,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
@@ -12,29 +13,49 @@ import { FIXED_COLORS, RADIUS, SIZE, SPACING } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
 import { MatchArtwork } from '../components/MatchArtwork';
-import { TITLE_ANIMATION } from '../matchAnimations';
+import { createPopAnimation, createRiseAnimation, IMPACT_TIME_MS } from '../matchAnimations';
 
 const TITLE = 'It’s a matcha!';
+const TITLE_ANIMATION = createPopAnimation(60);
+const MESSAGE_ANIMATION = createRiseAnimation(240, 24);
+// The buttons start off screen, where a late tap on the deck's buttons cannot press them.
+const BUTTONS_ANIMATION = createRiseAnimation(320, 200);
 
 export function MatchScreen({ navigation, route }: ScreenProps<'Match'>): ReactNode {
   const { matchId, profile } = route.params;
   const insets = useSafeAreaInsets();
   const isAnimated = !useReducedMotion();
   const myPhoto = useMe()?.profile?.photos[0];
+  // The connection banner takes over the top inset while it is behind the status bar.
+  const isBehindStatusBar = useIsFocused() && insets.top > 0;
   const message = `You and ${profile.firstName} both want to meet.`;
   useAnnouncement(`${TITLE} ${message}`);
-  useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
+
+  useEffect(() => {
+    const playHaptic = (): void => void notificationAsync(NotificationFeedbackType.Success);
+    const timer = setTimeout(playHaptic, isAnimated ? IMPACT_TIME_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isAnimated]);
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom + SPACING.lg }]}>
-      <StatusBar style="light" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top + SPACING.xl }]}>
-        <MatchArtwork photos={[myPhoto, profile.photos[0]]} />
-        <Animated.View style={[styles.texts, isAnimated && TITLE_ANIMATION]}>
-          <Text role="heading" variant="display" align="center" style={styles.lightText}>
-            {TITLE}
-          </Text>
-          <View>
+    <View style={styles.screen}>
+      {isBehindStatusBar && <StatusBar style="light" />}
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + SPACING.xl, paddingBottom: insets.bottom + SPACING.lg },
+        ]}
+      >
+        <View style={styles.summary}>
+          <MatchArtwork photos={[myPhoto, profile.photos[0]]} />
+          <Animated.View style={[styles.title, isAnimated && TITLE_ANIMATION]}>
+            <Text role="heading" variant="display" align="center" style={styles.lightText}>
+              {TITLE}
+            </Text>
+          </Animated.View>
+          <Animated.View style={isAnimated && MESSAGE_ANIMATION}>
             <Text align="center" style={styles.lightText}>
               {message}
             </Text>
@@ -43,35 +64,36 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>): ReactN
                 {profile.firstName} has {formatDaysLeft(profile.daysLeft)} in Japan.
               </Text>
             )}
-          </View>
+          </Animated.View>
+        </View>
+        <Animated.View style={[styles.buttons, isAnimated && BUTTONS_ANIMATION]}>
+          <Touchable
+            onPress={() => navigation.replace('Chat', { matchId })}
+            style={[styles.button, styles.filledButton]}
+          >
+            <Text variant="bodyStrong" style={styles.darkText}>
+              Chat
+            </Text>
+          </Touchable>
+          <Touchable onPress={navigation.goBack} style={styles.button}>
+            <Text variant="bodyStrong" style={styles.lightText}>
+              Keep swiping
+            </Text>
+          </Touchable>
         </Animated.View>
       </ScrollView>
-      <View style={styles.buttons}>
-        <Touchable
-          onPress={() => navigation.replace('Chat', { matchId })}
-          style={[styles.button, styles.filledButton]}
-        >
-          <Text variant="bodyStrong" style={styles.darkText}>
-            Chat
-          </Text>
-        </Touchable>
-        <Touchable onPress={navigation.goBack} style={styles.button}>
-          <Text variant="bodyStrong" style={styles.lightText}>
-            Keep swiping
-          </Text>
-        </Touchable>
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.forest },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, overflow: 'hidden' },
-  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, overflow: 'hidden' },
+  summary: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  title: { marginTop: SPACING.sm },
   lightText: { color: FIXED_COLORS.paper },
   darkText: { color: FIXED_COLORS.forest },
-  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
+  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   button: {
     minHeight: SIZE.control,
     alignItems: 'center',
