@@ -91,7 +91,7 @@ export const deckSlice = createSlice({
     },
     confirmSwipe(state, { payload: targetId }: PayloadAction<string>) {
       takePendingSwipe(state, targetId);
-      // The server is answering again, so a page that failed is worth another request.
+      // The server is answering again, so a page request that failed can be retried.
       state.pageError = null;
     },
     revertSwipe(state, { payload: targetId }: PayloadAction<string>) {
@@ -113,6 +113,7 @@ export const deckSlice = createSlice({
     },
   },
   selectors: {
+    selectTopCard: (state) => state.stored.cards.at(0),
     /** Null while the pass is in flight, because an undo could overtake it. */
     selectUndoableCard: ({ lastPassedCard, pendingSwipes }) =>
       pendingSwipes.some((swipe) => swipe.targetId === lastPassedCard?.profile.id)
@@ -144,7 +145,7 @@ export const deckSlice = createSlice({
 });
 
 export const deckActions = deckSlice.actions;
-export const { selectUndoableCard } = deckSlice.selectors;
+export const { selectTopCard, selectUndoableCard } = deckSlice.selectors;
 
 export function isExit(motion: CardMotion): boolean {
   return motion.direction === 'out';

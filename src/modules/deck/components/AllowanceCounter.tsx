@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TeaBowl, Text, Touchable } from '@/components';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import { createThemedStyles, RADIUS, SIZE, SPACING, useColors } from '@/theme';
+
+/** Below this window width, in units of the text size, the full text would truncate the title. */
+const MIN_WIDTH_FOR_FULL_TEXT = 360;
 
 function formatAllowance({ access, remainingToday, bonusBalance }: AllowanceStatus): string {
   if (access) return 'Unlimited';
@@ -15,10 +18,15 @@ function formatAllowance({ access, remainingToday, bonusBalance }: AllowanceStat
     : `${remainingToday} left today +${bonusBalance}`;
 }
 
+function formatShortAllowance({ access, remainingToday, bonusBalance }: AllowanceStatus): string {
+  return access ? 'Unlimited' : `${remainingToday + bonusBalance} left`;
+}
+
 export function AllowanceCounter(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { data: allowance } = useGetAllowanceQuery();
   if (!allowance) return null;
 
@@ -36,7 +44,7 @@ export function AllowanceCounter(): ReactNode {
       <View style={styles.pill}>
         <TeaBowl size={20} bowlColor={colors.matcha} />
         <Text variant="smallStrong" color="matcha" maxFontSizeMultiplier={1.2}>
-          {text}
+          {width / fontScale < MIN_WIDTH_FOR_FULL_TEXT ? formatShortAllowance(allowance) : text}
         </Text>
       </View>
     </Touchable>

@@ -6,10 +6,11 @@ import { ProfileChips } from '@/modules/shared/components/ProfileChips';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { formatLocation } from '@/modules/shared/profileText';
 import type { DeckCard, SwipeKind } from '@/store/api/generatedApi';
-import { createThemedStyles, FONT_FAMILY, RADIUS, SIZE, SPACING } from '@/theme';
+import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
 
 import { formatCardLabel } from '../cardText';
 import { SWIPE_KINDS, SWIPE_LABELS } from '../swipeKinds';
+import { NameAndAge } from './NameAndAge';
 import { TapArea } from './TapArea';
 
 /** Below this window height, in units of the text size, the photo gets the space of the bio. */
@@ -25,7 +26,7 @@ interface CardDetailsProps {
   onOpenProfile: () => void;
 }
 
-/** The text panel, which opens the profile and stands for the whole card in a screen reader. */
+/** The text panel, which opens the profile and represents the whole card in a screen reader. */
 export function CardDetails({
   card,
   canSwipe,
@@ -36,7 +37,7 @@ export function CardDetails({
   const { height, fontScale } = useWindowDimensions();
   const viewerCity = useMe()?.profile?.station.city;
   const { profile } = card;
-  const isRoomy = height / fontScale >= MIN_HEIGHT_FOR_BIO;
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_BIO;
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const kind = SWIPE_KINDS.find((name) => name === nativeEvent.actionName);
@@ -52,23 +53,18 @@ export function CardDetails({
       accessibilityHint={profile.bio}
       accessibilityActions={canSwipe ? [OPEN_ACTION, ...SWIPE_ACTIONS] : [OPEN_ACTION]}
       onAccessibilityAction={handleAction}
+      // VoiceOver's double tap does not send the `activate` action.
+      onAccessibilityTap={onOpenProfile}
       gestureTestId={`details-${profile.id}`}
       onTap={onOpenProfile}
-      style={[styles.details, !isRoomy && styles.compactDetails]}
+      style={[styles.details, isCompact && styles.compactDetails]}
     >
       <View style={styles.row}>
         <View style={styles.heading}>
-          <View style={styles.row}>
-            <Text variant={isRoomy ? 'title' : 'heading'} numberOfLines={1} style={styles.text}>
-              {profile.firstName}
-            </Text>
-            <Text variant={isRoomy ? 'title' : 'heading'} style={styles.age}>
-              {profile.age}
-            </Text>
-          </View>
+          <NameAndAge profile={profile} variant={isCompact ? 'heading' : 'title'} />
           <View style={styles.row}>
             <Icon name="train-outline" size={16} color="textSecondary" />
-            <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.text}>
+            <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.location}>
               {formatLocation(profile, viewerCity)}
             </Text>
           </View>
@@ -78,7 +74,7 @@ export function CardDetails({
         </View>
       </View>
       <ProfileChips profile={profile} />
-      {isRoomy && profile.bio !== '' && <Text numberOfLines={2}>{profile.bio}</Text>}
+      {!isCompact && profile.bio !== '' && <Text numberOfLines={2}>{profile.bio}</Text>}
     </TapArea>
   );
 }
@@ -88,8 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
   compactDetails: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   heading: { flex: 1 },
-  text: { flexShrink: 1 },
-  age: { fontFamily: FONT_FAMILY.medium, flexShrink: 0 },
+  location: { flexShrink: 1 },
   chevron: {
     width: SIZE.iconTile,
     height: SIZE.iconTile,

@@ -7,7 +7,7 @@ import { FIXED_COLORS, RADIUS, SPACING } from '@/theme';
 import { CoverPhoto } from './CoverPhoto';
 import { TapArea } from './TapArea';
 
-/** A tap on the left or right half pages through the photos. The profile has them all too. */
+/** A tap on the left or right half pages through the photos. */
 export function CardPhotos({ card: { profile, isTreat } }: { card: DeckCard }): ReactNode {
   const [requestedIndex, setRequestedIndex] = useState(0);
   const lastIndex = Math.max(0, profile.photos.length - 1);
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.paper,
     boxShadow: `0 0 2px ${FIXED_COLORS.backdrop}`,
   },
-  inactiveSegment: { opacity: 0.4 },
+  // A mid tone is visible on both a light and a dark photo.
+  inactiveSegment: { backgroundColor: FIXED_COLORS.clay, opacity: 0.35 },
 });

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { DeckCard } from '@/store/api/generatedApi';
-import { isExit } from '@/store/deck/slice';
+import { isExit, selectTopCard } from '@/store/deck/slice';
 import { useAppSelector } from '@/store/hooks';
 
 import { SwipeCard } from './SwipeCard';
 import type { CardPosition } from '../hooks/useCardDepth';
 
-/** Draws the next card, the top card and the cards that are still flying off, in that order. */
+/** Renders the next card, the top card and the cards in their exit animation, in that order. */
 export function CardStack(): ReactNode {
   const dragProgress = useSharedValue(0);
-  const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
+  const topCard = useAppSelector(selectTopCard);
   const nextCard = useAppSelector((state) => state.deck.stored.cards.at(1));
   const motions = useAppSelector((state) => state.deck.motions);
   const leavingCards = motions.filter(isExit).map(({ card }) => card);

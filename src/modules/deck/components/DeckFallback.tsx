@@ -1,15 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, Skeleton, SkeletonBlock } from '@/components';
+import { EmptyState, Skeleton, SkeletonBlock, useAnnouncement } from '@/components';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { loadDeckPage } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-import { SWIPE_KINDS } from '../swipeKinds';
 import { EmptyBenchIllustration } from './illustrations';
+import { SwipeButtonsSkeleton } from './SwipeButtons';
+
+const EMPTY_TITLE = 'No one new near you — check back later.';
 
 /** What the deck shows without a card: the skeleton, or the empty, offline or error state. */
 export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): ReactNode {
@@ -17,19 +20,19 @@ export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): 
   const isFiltered = useMe()?.genderFilter === 'same';
   const { stored, pageRequest, pageError } = useAppSelector((state) => state.deck);
   const refetch = (): Promise<void> => dispatch(loadDeckPage('refresh'));
+  const isEmpty = !stored.hasMore && !pageError;
+  useAnnouncement(useIsFocused() && isEmpty ? EMPTY_TITLE : null);
 
-  if (stored.hasMore || pageError) {
+  if (!isEmpty) {
     const query = { error: pageError, isFetching: pageRequest !== null, refetch };
     return <QueryFallback query={query} skeleton={<CardSkeleton />} />;
   }
   return (
     <EmptyState
       illustration={<EmptyBenchIllustration />}
-      title="No one new near you — check back later."
+      title={EMPTY_TITLE}
       message={
-        isFiltered
-          ? 'You’re only seeing people of your own gender.'
-          : 'People land in Japan every day.'
+        isFiltered ? 'You’re only seeing your own gender.' : 'People land in Japan every day.'
       }
       action={
         isFiltered
@@ -55,18 +58,14 @@ function CardSkeleton(): ReactNode {
           </View>
         </View>
       </View>
-      <View style={styles.buttons}>
-        {SWIPE_KINDS.map((kind) => (
-          <SkeletonBlock key={kind} width={60} height={60} radius={RADIUS.full} />
-        ))}
-      </View>
+      <SwipeButtonsSkeleton />
     </Skeleton>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skeleton: { flex: 1, gap: SPACING.lg, paddingBottom: SPACING.xl },
-  buttons: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.lg },
+  // The padding is the height below the circles in `DeckControls`.
+  skeleton: { flex: 1, gap: SPACING.lg, paddingBottom: 28 },
   card: {
     flex: 1,
     borderRadius: RADIUS.sheet,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { Button, Notice } from '@/components';
+import { Button, type IconName, Notice } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { useNow } from '@/modules/shared/hooks/useNow';
 import { usePreferences } from '@/modules/shared/hooks/usePreferences';
@@ -9,47 +9,56 @@ import { getJapanDate } from '@/services/japanTime';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
-/** Shows at most one notice: a paused profile, or else a departure date in the past. */
+/** Shows the first of these that applies: no photo, a paused profile, a past departure date. */
 export function DeckNotice(): ReactNode {
   const navigation = useNavigation();
   const me = useMe();
   const today = getJapanDate(useNow(DATE_CHECK_INTERVAL_MS));
   const { savePreferences } = usePreferences();
+  const editProfile = (): void => navigation.navigate('EditProfile');
 
+  if (me?.profile?.photos.length === 0) {
+    return (
+      <ActionNotice
+        icon="image"
+        text="You’re hidden without a photo."
+        action={{ label: 'Add', accessibilityLabel: 'Add a photo', onPress: editProfile }}
+      />
+    );
+  }
   if (me?.isPaused) {
     return (
-      <Notice
+      <ActionNotice
         icon="pause-circle"
-        tone="treat"
-        text="You’re paused. No one new sees you."
-        action={
-          <Button
-            label="Resume"
-            variant="plain"
-            isCompact
-            onPress={() => savePreferences({ isPaused: false })}
-          />
-        }
+        text="Paused. No one new sees you."
+        action={{ label: 'Resume', onPress: () => savePreferences({ isPaused: false }) }}
       />
     );
   }
   if (me?.departureDate && me.departureDate < today) {
     return (
-      <Notice
+      <ActionNotice
         icon="airplane"
-        tone="treat"
         text="Your departure date has passed."
-        action={
-          <Button
-            label="Update"
-            accessibilityLabel="Update departure date"
-            variant="plain"
-            isCompact
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        }
+        action={{
+          label: 'Update',
+          accessibilityLabel: 'Update departure date',
+          onPress: editProfile,
+        }}
       />
     );
   }
   return null;
+}
+
+interface ActionNoticeProps {
+  icon: IconName;
+  text: string;
+  action: ComponentProps<typeof Button>;
+}
+
+function ActionNotice({ action, ...props }: ActionNoticeProps): ReactNode {
+  return (
+    <Notice tone="treat" action={<Button variant="plain" isCompact {...action} />} {...props} />
+  );
 }

@@ -8,11 +8,12 @@ import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { DeckCard, SwipeKind } from '@/store/api/generatedApi';
 import { type CardMotion, deckActions } from '@/store/deck/slice';
 import { useAppDispatch } from '@/store/hooks';
-import { CARD_SHADOW, createThemedStyles, RADIUS } from '@/theme';
+import { CARD_SHADOW, createThemedStyles, FIXED_COLORS, RADIUS } from '@/theme';
 
 import { type CardPosition, useCardDepth } from '../hooks/useCardDepth';
 import { useCardGesture } from '../hooks/useCardGesture';
 import { useSwipe } from '../hooks/useSwipe';
+import { getDragProgress } from '../swipeGeometry';
 import { SWIPE_KINDS } from '../swipeKinds';
 import { CardDetails } from './CardDetails';
 import { CardPhotos } from './CardPhotos';
@@ -56,6 +57,7 @@ export function SwipeCard({ card, position, motion, dragProgress }: SwipeCardPro
       { scale: 1 - depth.get() * (1 - NEXT_CARD_SCALE) },
     ],
   }));
+  const dragShadowStyle = useAnimatedStyle(() => ({ opacity: getDragProgress(offset.get()) }));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -64,6 +66,7 @@ export function SwipeCard({ card, position, motion, dragProgress }: SwipeCardPro
         aria-hidden={!isTop}
         style={[StyleSheet.absoluteFill, styles.card, !isTop && styles.inert, animatedStyle]}
       >
+        <Animated.View style={[StyleSheet.absoluteFill, styles.dragShadow, dragShadowStyle]} />
         <View style={styles.content}>
           <CardPhotos card={card} />
           <CardDetails
@@ -92,6 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
     transformOrigin: 'bottom',
     ...CARD_SHADOW,
   },
+  // Separates a dragged card from the next one, whose panel has the same colour.
+  dragShadow: { borderRadius: RADIUS.sheet, boxShadow: `0 8px 24px ${FIXED_COLORS.backdrop}` },
   inert: { pointerEvents: 'none' },
   content: { flex: 1, borderRadius: RADIUS.sheet, overflow: 'hidden' },
 }));

@@ -40,7 +40,7 @@ interface SwipeStampProps {
   offset: DerivedValue<Vector>;
 }
 
-/** Fades in and presses down as the card nears the threshold of `kind`. */
+/** Fades in and shrinks as the card nears the threshold of `kind`. */
 export function SwipeStamp({ kind, offset }: SwipeStampProps): ReactNode {
   const { color, backgroundColor, rotation, position } = STAMPS[kind];
   const animatedStyle = useAnimatedStyle(() => {

@@ -37,7 +37,7 @@ export function EmptyBenchIllustration(): ReactNode {
   );
 }
 
-/** A bowl that peeks out of an envelope. */
+/** A card with the logo in an open envelope. */
 export function InvitationIllustration(): ReactNode {
   return (
     <Illustration tone="matcha">

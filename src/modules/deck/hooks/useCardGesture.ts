@@ -1,6 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type DerivedValue,
@@ -27,7 +27,7 @@ import {
 
 export const DRAG_START_DISTANCE = 8;
 
-const CENTRE: Vector = { x: 0, y: 0 };
+const ZERO_OFFSET: Vector = { x: 0, y: 0 };
 const RETURN_SPRING = { mass: 1, stiffness: 240, damping: 24 };
 // A released card is already moving. A button starts it slowly, so that the stamp can be read.
 const RELEASE_TIMING = { duration: DURATION_MS.normal, easing: Easing.out(Easing.quad) };
@@ -42,10 +42,12 @@ interface CardGestureOptions {
 }
 
 function playHapticTick(): void {
-  void selectionAsync();
+  // On Android, `selectionAsync` drives the vibrator instead of the system's touch feedback.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
+  else void selectionAsync();
 }
 
-/** Moves a card with the finger, and out of or back into the deck as `motion` says. */
+/** Moves a card with the finger, and out of or back into the deck when `motion` changes. */
 export function useCardGesture({
   userId,
   isEnabled,
@@ -55,7 +57,9 @@ export function useCardGesture({
 }: CardGestureOptions): { gesture: PanGesture; offset: DerivedValue<Vector> } {
   const { width, height } = useWindowDimensions();
   const initialOffset =
-    motion?.direction === 'in' ? getExitOffset(motion.kind, { width, height }, CENTRE) : CENTRE;
+    motion?.direction === 'in'
+      ? getExitOffset(motion.kind, { width, height }, ZERO_OFFSET)
+      : ZERO_OFFSET;
   const x = useSharedValue(initialOffset.x);
   const y = useSharedValue(initialOffset.y);
   const crossedKind = useSharedValue<SwipeKind | null>(null);
@@ -84,7 +88,7 @@ export function useCardGesture({
 
   const playMotion = useEffectEvent(({ direction, kind }: CardMotion) => {
     if (direction === 'in') animateReturn();
-    else if (!isExiting.get()) animateExit(kind, CENTRE, BUTTON_TIMING);
+    else if (!isExiting.get()) animateExit(kind, ZERO_OFFSET, BUTTON_TIMING);
   });
   useEffect(() => {
     if (motion) playMotion(motion);

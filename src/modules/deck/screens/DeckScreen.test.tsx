@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 
 import { dragCard, DRAGS, getTopCard, tapCard } from '@test/deckGestures';
 import { delay } from '@test/delay';
 import { buildMe, buildPhoto } from '@test/factories';
 import { buildAccess, buildAllowance } from '@test/factories/billing';
 import { buildDeckCard, buildDeckPage } from '@test/factories/deck';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 import { type Handlers, ScriptedError } from '@test/server/types';
@@ -61,15 +63,23 @@ describe('a card', () => {
     expect(server.getRequests('getProfile')[0].params).toEqual({ user_id: 'user-amara' });
   });
 
+  test('opens the profile on a VoiceOver double tap', async () => {
+    const { server } = await renderDeck();
+
+    fireEvent(getTopCard().getByRole('button'), 'accessibilityTap');
+    await advanceTime();
+
+    expect(server.getRequests('getProfile')[0].params).toEqual({ user_id: 'user-amara' });
+  });
+
   test('leaves the deck when its profile is no longer available', async () => {
     const names = [...'ABCDEFGHIJKL'];
-    const { server, user } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
+    const { server } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
     server.setHandler('getDeckPage', () => buildDeckPage(names.slice(1), true));
     server.setError('getProfile', 404, 'not_found');
 
     await tapCard('details-user-a');
-    await user.press(screen.getByRole('button', { name: 'Go back' }));
-    await advanceTime();
+    await pressControl('Go back');
 
     expect(getTopCard().getByText('B')).toBeOnTheScreen();
   });
@@ -91,13 +101,12 @@ describe('loading', () => {
   });
 
   test('offers a retry after an error, and does not claim that the deck is empty', async () => {
-    const { server, user } = await renderDeck({
+    const { server } = await renderDeck({
       getDeckPage: () => Promise.reject(new ScriptedError(503, 'service_unavailable')),
     });
     server.setHandler('getDeckPage', () => buildDeckPage(['Amara']));
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await pressControl('Try again');
 
     expect(getTopCard().getByText('Amara')).toBeOnTheScreen();
   });
@@ -112,7 +121,7 @@ describe('loading', () => {
     expect(getTopCard().getByText('my treat')).toBeOnTheScreen();
   });
 
-  test('asks for the next page early, excluding held cards and swipes in flight', async () => {
+  test('requests the next page early, excluding held cards and swipes in flight', async () => {
     const names = [...'ABCDEFGHI'];
     const { server } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
     server.setUnresponsive('createSwipe');
@@ -170,23 +179,28 @@ describe('loading', () => {
 
 describe('the filter sheet', () => {
   test('replaces the whole deck when the filter changes', async () => {
-    const { server, user } = await renderDeck({
+    const { server } = await renderDeck({
       updatePreferences: ({ body }) => buildMe(body),
     });
     server.setHandler('getDeckPage', () => buildDeckPage([...'NOPQRSTUVW'], true));
 
-    await user.press(screen.getByRole('button', { name: 'Filters' }));
-    await user.press(screen.getByRole('radio', { name: /Same gender/ }));
-    await user.press(screen.getByRole('button', { name: 'Done' }));
-    await advanceTime();
+    await pressControl('Filters');
+    await pressControl(/Same gender/, 'radio');
+    await pressControl('Done');
 
     expect(getTopCard().getByText('N')).toBeOnTheScreen();
+  });
+
+  test('has a button that names an active filter', async () => {
+    await renderDeck({ getMe: () => buildMe({ genderFilter: 'same' }) });
+
+    expect(screen.getByRole('button', { name: 'Filters: same gender' })).toBeOnTheScreen();
   });
 
   test('saves “Only show me to my gender”', async () => {
     const { server, user } = await renderDeck();
 
-    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await pressControl('Filters');
     await user.press(screen.getByRole('switch', { name: /Only show me to my gender/ }));
     await advanceTime();
 
@@ -203,21 +217,20 @@ describe('the filter sheet', () => {
       },
     });
 
-    await user.press(screen.getByRole('button', { name: 'Filters' }));
+    await pressControl('Filters');
     await user.press(screen.getByRole('switch', { name: /Only show me to my gender/ }));
-    await user.press(screen.getByRole('button', { name: 'Done' }));
+    await pressControl('Done');
     await advanceTime(2000);
 
     expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
   });
 
   test('shows a failed save and keeps the old choice', async () => {
-    const { server, user } = await renderDeck();
+    const { server } = await renderDeck();
     server.setError('updatePreferences', 503, 'service_unavailable');
 
-    await user.press(screen.getByRole('button', { name: 'Filters' }));
-    await user.press(screen.getByRole('radio', { name: /Same gender/ }));
-    await advanceTime();
+    await pressControl('Filters');
+    await pressControl(/Same gender/, 'radio');
 
     expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /Everyone/ })).toBeChecked();
@@ -234,16 +247,36 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('the counter shows only the total in a narrow window', async () => {
+  const window = { ...Dimensions.get('window'), width: 320, fontScale: 1 };
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+  await renderDeck({ getAllowance: () => buildAllowance({ bonusBalance: 20 }) });
+  getDimensions.mockRestore();
+
+  expect(screen.getByRole('button', { name: 'Matchas: 10 left today +20' })).toHaveTextContent(
+    '30 left',
+  );
+});
+
+test('a member without a photo is told that they are hidden', async () => {
+  const me = buildMe();
+  me.profile.photos = [];
+
+  await renderDeck({ getMe: () => me });
+
+  expect(screen.getByText('You’re hidden without a photo.')).toBeOnTheScreen();
+});
+
 test('a paused member can resume from the deck', async () => {
-  const { user } = await renderDeck({
+  await renderDeck({
     getMe: () => buildMe({ isPaused: true }),
     updatePreferences: ({ body }) => buildMe({ isPaused: true, ...body }),
   });
 
-  await user.press(screen.getByRole('button', { name: 'Resume' }));
-  await advanceTime();
+  await pressControl('Resume');
 
-  expect(screen.queryByText(/You’re paused/)).toBeNull();
+  expect(screen.queryByText(/No one new sees you/)).toBeNull();
 });
 
 test.each([

@@ -2,51 +2,42 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, MaxFontScaleContext, Screen, TabHeader, useAnnouncement } from '@/components';
+import { MaxFontScaleContext, Screen, TabHeader, useAnnouncement } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { CITY_LABELS } from '@/modules/shared/profileText';
+import { selectTopCard } from '@/store/deck/slice';
 import { useAppSelector } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
-import { formatCardLabel } from '../cardText';
+import { formatCardLabel, MAX_CARD_FONT_SCALE } from '../cardText';
 import { AllowanceCounter } from '../components/AllowanceCounter';
 import { CardStack } from '../components/CardStack';
 import { DeckControls } from '../components/DeckControls';
 import { DeckFallback } from '../components/DeckFallback';
 import { DeckNotice } from '../components/DeckNotice';
+import { FilterButton } from '../components/FilterButton';
 import { FilterSheet } from '../components/FilterSheet';
 import { useDeckLoading } from '../hooks/useDeckLoading';
 
-/** The card cannot scroll. The profile that it opens shows the same text at any size. */
-const MAX_FONT_SCALE = 1.3;
-
 export function DeckScreen(): ReactNode {
-  const me = useMe();
   const isFocused = useIsFocused();
-  const topCard = useAppSelector((state) => state.deck.stored.cards.at(0));
+  const topCard = useAppSelector(selectTopCard);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const city = me?.profile?.station.city;
-  const isFiltered = me?.genderFilter === 'same';
+  const city = useMe()?.profile?.station.city;
   useDeckLoading();
   useAnnouncement(isFocused && topCard ? formatCardLabel(topCard, city) : null);
 
   const header = (
     <TabHeader title={city && CITY_LABELS[city]}>
       <AllowanceCounter />
-      <IconButton
-        icon={isFiltered ? 'options' : 'options-outline'}
-        label="Filters"
-        variant="raised"
-        color={isFiltered ? 'matcha' : 'text'}
-        onPress={() => setIsFilterOpen(true)}
-      />
+      <FilterButton onPress={() => setIsFilterOpen(true)} />
     </TabHeader>
   );
 
   return (
     <Screen header={header}>
       <View style={styles.content}>
-        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
           <DeckNotice />
         </MaxFontScaleContext>
         <View style={styles.deck}>
@@ -56,7 +47,7 @@ export function DeckScreen(): ReactNode {
             </View>
           )}
           <View style={styles.stack}>
-            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
               <CardStack />
             </MaxFontScaleContext>
           </View>

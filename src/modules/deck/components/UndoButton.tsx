@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+
+import { IconButton, useShowToast } from '@/components';
+import { getErrorText } from '@/modules/shared/errorText';
+import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import { selectUndoableCard } from '@/store/deck/slice';
+import { undoLastPass } from '@/store/deck/thunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+const ERROR_TEXTS = {
+  not_found: 'That profile is no longer available.',
+  swipe_final: 'You’ve already sent them a matcha.',
+};
+
+/** Returns the last passed card to the deck. It renders nothing until there is one. */
+export function UndoButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const hasPassedCard = useAppSelector((state) => state.deck.lastPassedCard !== null);
+  const isUndoable = useAppSelector((state) => selectUndoableCard(state) !== null);
+  const [isUndoing, setIsUndoing] = useState(false);
+  if (!hasPassedCard) return null;
+
+  function handlePress(): void {
+    setIsUndoing(true);
+    dispatch(undoLastPass())
+      .catch((error) => showToast({ icon: 'alert-circle', text: getErrorText(error, ERROR_TEXTS) }))
+      .finally(() => setIsUndoing(false));
+  }
+
+  return (
+    <IconButton
+      icon="arrow-undo"
+      label="Undo last pass"
+      variant="raised"
+      color="primary"
+      isDisabled={!isUndoable || !isOnline || isUndoing}
+      onPress={handlePress}
+    />
+  );
+}
