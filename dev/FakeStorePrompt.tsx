@@ -26,7 +26,7 @@ export function promptForOutcome(productId: ProductId): Promise<FakeOutcome> {
   return new Promise((resolve) => showRequest?.({ productId, resolve }));
 }
 
-/** Takes the place of the store's payment sheet. */
+/** Replaces the store's payment sheet. */
 export function FakeStorePrompt(): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();

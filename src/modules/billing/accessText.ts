@@ -16,7 +16,7 @@ export function formatAccessEnd(instant: Instant): string {
   return formatJapanTime(instant, "EEE d MMM 'at' HH:mm");
 }
 
-/** One sentence on when `access` renews or ends. */
+/** Returns one sentence on when `access` renews or ends. */
 export function describeAccess({ endsAt, subscription }: UnlimitedAccess): string {
   if (subscription?.willRenew && !subscription.isInGracePeriod) {
     return `Renews on ${formatJapanTime(subscription.periodEndsAt, 'EEE d MMM')}.`;
@@ -24,7 +24,7 @@ export function describeAccess({ endsAt, subscription }: UnlimitedAccess): strin
   return `Unlimited until ${formatAccessEnd(endsAt)}.`;
 }
 
-/** Such as "10 more at midnight, in 6 h 12 min." */
+/** Returns a sentence such as "10 more at midnight, in 6 h 12 min." */
 export function describeReset(allowance: AllowanceStatus, now: number): string {
   const { dailyLimit, remainingToday, resetsAt } = allowance;
   if (remainingToday === dailyLimit) return `You have all ${dailyLimit} of today’s free matchas.`;

@@ -9,7 +9,7 @@ function getOfferedIds({ access = null, trigger = 'upgrade' }) {
   return selectOfferedProducts(PRODUCTS, { access, trigger }).map(({ id }) => id);
 }
 
-test('the pack is hidden from a member who wants to see incoming matchas', () => {
+test('the pack is hidden when the trigger is incoming_swipes', () => {
   expect(getOfferedIds({ trigger: 'incoming_swipes' })).toEqual(UNLIMITED_IDS);
 });
 

@@ -23,12 +23,12 @@ export const PRODUCT_TEXTS: Record<ProductId, ProductText> = {
   },
   monthly_subscription: {
     name: ENTITLEMENT_NAMES.monthly_sub,
-    description: 'Renews monthly until you cancel',
+    description: 'Renews until you cancel',
     formatAction: (price) => `Subscribe for ${price} a month`,
   },
   matcha_pack: {
     name: 'Matcha pack (+20)',
-    description: 'Matchas only. They never expire',
+    description: 'Matchas only, no expiry',
     formatAction: (price) => `Get 20 matchas for ${price}`,
   },
 };

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Receipt } from '@/services/billing';
 
-/** The server's final answer about a receipt. An `inactive` purchase has run out or was refunded. */
+/** The server's final answer about a receipt. An `inactive` purchase has expired or was refunded. */
 export type ReceiptVerdict = 'active' | 'inactive' | 'rejected' | 'other_account';
 
 interface BillingState {

@@ -5,7 +5,7 @@ import type { AppThunk } from '../types';
 import { billingApi } from './api';
 import { addReceipt, type ReceiptVerdict, selectReceipts, settleReceipt } from './slice';
 
-/** Any other failure can pass, so the receipt is kept. */
+/** Any other failure may be transient, so the receipt is kept. */
 const VERDICTS_BY_ERROR_CODE: Partial<Record<string, ReceiptVerdict>> = {
   receipt_rejected: 'rejected',
   invalid_input: 'rejected',
@@ -28,7 +28,7 @@ export function submitReceipt(receipt: Receipt): AppThunk<Promise<ReceiptVerdict
     const verdict = data.isActive ? 'active' : 'inactive';
     dispatch(billingApi.util.updateQueryData('getAllowance', undefined, () => data.allowance));
     dispatch(settleReceipt({ receipt, verdict }));
-    // The store delivers an unfinished receipt again, so a failure here costs the member nothing.
+    // The store delivers an unfinished receipt again, so a failure here needs no retry.
     billing?.finishPurchase(receipt).catch((cause: unknown) => crashReporter?.reportError(cause));
     return verdict;
   };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Chip, Notice, TeaBowl, Text } from '@/components';
+import { Card, Chip, Notice, Section, TeaBowl, Text } from '@/components';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
@@ -12,53 +12,59 @@ export function AccessCard({ allowance }: { allowance: AllowanceStatus }): React
   const styles = useStyles();
   const { access, dailyLimit } = allowance;
   const subscription = access?.subscription;
+  const textColor = access ? 'surface' : 'text';
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        <View style={styles.logo}>
+      <View style={[styles.summary, access && styles.unlimitedSummary]}>
+        <View style={[styles.logo, access && styles.unlimitedLogo]}>
           <TeaBowl size={40} />
         </View>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" color={textColor}>
             {access ? ENTITLEMENT_NAMES[access.kind] : 'Free'}
           </Text>
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color={access ? textColor : 'textSecondary'}>
             {access
               ? describeAccess(access)
               : `${dailyLimit} matchas a day, with unlimited chats and plans.`}
           </Text>
         </View>
       </View>
-      {subscription?.isInGracePeriod && (
-        <Notice
-          icon="card"
-          tone="danger"
-          text="Your last payment didn’t go through. Update it in the store to stay unlimited."
-        />
-      )}
-      {subscription && !subscription.willRenew && <Chip icon="close-circle" label="Won’t renew" />}
-      <View style={styles.benefits}>
-        {!access && (
-          <Text variant="overline" color="textSecondary">
-            With unlimited
-          </Text>
+      <View style={styles.details}>
+        {subscription?.isInGracePeriod && (
+          <Notice
+            icon="card"
+            tone="danger"
+            text="Your last payment didn’t go through. Update it in the store to stay unlimited."
+          />
         )}
-        <BenefitList />
+        {subscription && !subscription.willRenew && (
+          <Chip icon="close-circle" label="Won’t renew" />
+        )}
+        <Section title={access ? undefined : 'With unlimited'}>
+          <BenefitList />
+        </Section>
       </View>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  logo: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.matchaSurface },
-  texts: { flex: 1 },
-  benefits: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+  card: { padding: 0 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
+  unlimitedSummary: { borderBottomWidth: 0, backgroundColor: colors.matcha },
+  logo: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.matchaSurface },
+  unlimitedLogo: { backgroundColor: colors.surface },
+  texts: { flex: 1 },
+  details: { gap: SPACING.lg, padding: SPACING.lg },
 }));

@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TeaBowl, Text } from '@/components';
+import { IncomingSwipePreviews } from '@/modules/deck/components/IncomingSwipePreviews';
+import { formatSenderCount } from '@/modules/deck/incomingSwipeText';
 import { useNow } from '@/modules/shared/hooks/useNow';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
+import { useGetIncomingSwipeSummaryQuery } from '@/store/deck/api';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import type { PaywallTrigger } from '@/types/navigation';
 
@@ -12,6 +15,7 @@ import { BenefitList } from './BenefitList';
 import { useIsTallScreen } from '../hooks/useIsTallScreen';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
+const ARTWORK_SIZE = 96;
 
 interface PaywallIntroProps {
   trigger: PaywallTrigger;
@@ -23,39 +27,55 @@ export function PaywallIntro({ trigger, allowance, isPackSelected }: PaywallIntr
   const styles = useStyles();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
   const isTall = useIsTallScreen();
+  const { currentData: summary } = useGetIncomingSwipeSummaryQuery(undefined, {
+    skip: trigger !== 'incoming_swipes',
+  });
+
+  function getSubtitle(): string {
+    if (allowance.access) return describeAccess(allowance.access);
+    if (summary?.count) return `${formatSenderCount(summary)} sent you a matcha.`;
+    return describeReset(allowance, now);
+  }
+
+  const artwork = summary?.previewUrls.length ? (
+    <IncomingSwipePreviews summary={summary} size={ARTWORK_SIZE} />
+  ) : (
+    <View style={styles.logo}>
+      <TeaBowl size={64} />
+    </View>
+  );
 
   return (
     <View style={styles.intro}>
-      {isTall && (
-        <View style={styles.logo}>
-          <TeaBowl size={64} />
-        </View>
-      )}
+      {isTall && <View style={styles.artwork}>{artwork}</View>}
       <Text role="heading" variant={isTall ? 'title' : 'heading'} align="center">
         {getHeadline(trigger, allowance)}
       </Text>
       <Text color="textSecondary" align="center" style={styles.subtitle}>
-        {allowance.access ? describeAccess(allowance.access) : describeReset(allowance, now)}
+        {getSubtitle()}
       </Text>
       <BenefitList isPack={isPackSelected} />
     </View>
   );
 }
 
-function getHeadline(trigger: PaywallTrigger, { access, dailyLimit }: AllowanceStatus): string {
+function getHeadline(trigger: PaywallTrigger, allowance: AllowanceStatus): string {
+  const { access, dailyLimit, remainingToday } = allowance;
   if (access) return access.subscription?.willRenew ? 'You’re unlimited' : 'Add more days';
-  return {
-    daily_limit: `That’s today’s ${dailyLimit} matchas`,
-    incoming_swipes: 'See who wants to meet',
-    upgrade: 'Go unlimited',
-  }[trigger];
+  if (trigger === 'incoming_swipes') return 'See who wants to meet';
+  // The allowance can reset at midnight while the Paywall is open.
+  const isAtLimit = trigger === 'daily_limit' && remainingToday < dailyLimit;
+  return isAtLimit ? `That’s today’s ${dailyLimit} matchas` : 'Go unlimited';
 }
 
 const useStyles = createThemedStyles((colors) => ({
   intro: { alignItems: 'center', gap: SPACING.xs },
+  artwork: { marginBottom: SPACING.xs },
   logo: {
-    marginBottom: SPACING.xs,
-    padding: SPACING.lg,
+    width: ARTWORK_SIZE,
+    height: ARTWORK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.full,
     backgroundColor: colors.matchaSurface,
   },

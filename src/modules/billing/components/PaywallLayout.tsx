@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, DetailHeader, ScrollScreen, Text, Touchable } from '@/components';
+import { DetailHeader, ScrollScreen, Text, Touchable } from '@/components';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import { SIZE, SPACING } from '@/theme';
 
@@ -13,7 +12,7 @@ const LEGAL_LINKS = [
 
 interface PaywallLayoutProps {
   headerAction?: ReactNode;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,7 +22,7 @@ export function PaywallLayout({ headerAction, footer, children }: PaywallLayoutP
     <ScrollScreen
       header={<PaywallHeader>{headerAction}</PaywallHeader>}
       footer={footer}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
     >
       {children}
       <View style={styles.links}>
@@ -47,23 +46,17 @@ export function PaywallHeader({ children }: { children?: ReactNode }): ReactNode
   );
 }
 
-export function InviteButton({ isMainAction = false }: { isMainAction?: boolean }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <Button
-      label={
-        isMainAction ? 'Invite a friend for 7 days free' : 'Or invite a friend for 7 days free'
-      }
-      variant={isMainAction ? 'matcha' : 'plain'}
-      isCompact={!isMainAction}
-      onPress={() => navigation.navigate('Invite')}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  content: { paddingVertical: 0 },
-  links: { flexDirection: 'row', justifyContent: 'center', marginTop: -SPACING.lg },
+  content: { paddingTop: 0 },
+  aboveFooter: { paddingBottom: 0 },
+  // The links' touch targets supply the gap above them.
+  links: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginTop: -SPACING.lg,
+  },
   link: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.md },
   linkText: { textDecorationLine: 'underline' },
 });

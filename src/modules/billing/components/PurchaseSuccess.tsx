@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
@@ -5,6 +6,7 @@ import { EmptyState, Illustration, Screen, TeaBowlShape, useAnnouncement } from 
 import { formatCount } from '@/services/text';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
 import { FIXED_COLORS } from '@/theme';
+import type { PaywallTrigger } from '@/types/navigation';
 
 import { describeAccess } from '../accessText';
 import { PaywallHeader } from './PaywallLayout';
@@ -16,19 +18,30 @@ const SPARKLE_TRANSFORMS = [
   'translate(132 104) scale(0.7)',
 ];
 
+const TITLES = { purchased: 'You’re all set', restored: 'Purchases restored' };
+
 interface PurchaseSuccessProps {
-  title: string;
+  status: keyof typeof TITLES;
+  trigger: PaywallTrigger;
   allowance: AllowanceStatus;
-  action: { label: string; onPress: () => void };
 }
 
-export function PurchaseSuccess({ title, allowance, action }: PurchaseSuccessProps): ReactNode {
+export function PurchaseSuccess({ status, trigger, allowance }: PurchaseSuccessProps): ReactNode {
+  const navigation = useNavigation();
+  const title = TITLES[status];
   const { access, bonusBalance } = allowance;
   const message = access
     ? describeAccess(access)
     : `You have ${formatCount(bonusBalance, 'bonus matcha')}. They never expire.`;
   useAnnouncement(`${title}. ${message}`);
 
+  const action =
+    trigger === 'incoming_swipes' && access
+      ? {
+          label: 'See who',
+          onPress: () => navigation.dispatch(StackActions.replace('IncomingSwipes')),
+        }
+      : { label: 'Continue', onPress: navigation.goBack };
   const illustration = (
     <Illustration tone="matcha">
       <G transform="translate(32 30) scale(1.5)">

@@ -23,11 +23,11 @@ export type PurchaseStatus =
 export interface PurchaseFlow {
   status: PurchaseStatus;
   isBusy: boolean;
-  purchaseProduct: (billing: Billing, productId: ProductId) => Promise<void>;
-  restorePurchases: (billing: Billing) => Promise<void>;
+  purchaseProduct: (productId: ProductId) => Promise<void>;
+  restorePurchases: () => Promise<void>;
 }
 
-export function usePurchaseFlow(): PurchaseFlow {
+export function usePurchaseFlow(billing: Billing): PurchaseFlow {
   const dispatch = useAppDispatch();
   const me = useMe();
   const [status, setStatus] = useState<PurchaseStatus>('idle');
@@ -45,7 +45,7 @@ export function usePurchaseFlow(): PurchaseFlow {
     return () => void dispatch(removeListener(listener));
   }, [dispatch, isBusy]);
 
-  async function purchaseProduct(billing: Billing, productId: ProductId): Promise<void> {
+  async function purchaseProduct(productId: ProductId): Promise<void> {
     if (!me) return;
     setStatus('purchasing');
     const result = await billing.purchaseProduct(productId, me.id).catch(() => null);
@@ -56,11 +56,11 @@ export function usePurchaseFlow(): PurchaseFlow {
     }
   }
 
-  async function restorePurchases(billing: Billing): Promise<void> {
+  async function restorePurchases(): Promise<void> {
     setStatus('restoring');
     const receipts = await billing.restorePurchases().catch(() => null);
     if (!receipts) return setStatus('restore_failed');
-    const verdicts = await Promise.all(receipts.map((item) => dispatch(submitReceipt(item))));
+    const verdicts = await Promise.all(receipts.map((receipt) => dispatch(submitReceipt(receipt))));
     setStatus(getRestoreStatus(verdicts));
   }
 

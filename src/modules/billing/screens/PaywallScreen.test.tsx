@@ -1,26 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
+import { delay } from '@test/delay';
 import { MY_USER_ID } from '@test/factories';
 import { buildAccess, buildAllowance, buildSubscriptionAccess } from '@test/factories/billing';
+import { buildDeckPage } from '@test/factories/deck';
 import { createFakeBilling } from '@test/fakes/billing';
+import { InMemoryStorage } from '@test/fakes/storage';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
-import { PENDING_DURATION_MS } from '../../../../dev/FakeBilling';
+import { FakeBilling, PENDING_DURATION_MS } from '../../../../dev/FakeBilling';
 
 const BUY_WEEK = 'Get a week for ¥600';
 const UNCONFIRMED_TEXT = /Your purchase is saved/;
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function renderPaywall({ handlers = {}, billing = createFakeBilling() } = {}) {
   const app = await renderApp({ server: new InMemoryServer(handlers), adapters: { billing } });
   await app.user.press(screen.getByLabelText('You'));
-  await pressButton(app.user, /^Subscription/);
-  await pressButton(app.user, /Go unlimited|Add more days/);
+  await pressControl(/^Subscription/);
+  await pressControl(/Go unlimited|Add more days/);
   return app;
 }
 
@@ -48,10 +47,26 @@ describe('offer', () => {
     expect(screen.getByText('10 more at midnight, in 11 h 59 min.')).toBeOnTheScreen();
   });
 
-  test('the subscription states its renewal terms', async () => {
-    const { user } = await renderPaywall();
+  test('the headline of the daily limit ends at midnight', async () => {
+    const server = new InMemoryServer({
+      getDeckPage: () => buildDeckPage(['Amara']),
+      getAllowance: () => buildAllowance({ remainingToday: 0, resetsAt: '2027-01-11T03:01:00Z' }),
+    });
+    server.setError('createSwipe', 402, 'allowance_exhausted');
+    await renderApp({ server });
+    await pressControl('Matcha');
+    expect(screen.getByRole('heading', { name: 'That’s today’s 10 matchas' })).toBeOnTheScreen();
+    server.setHandler('getAllowance', () => buildAllowance());
 
-    await user.press(screen.getByRole('radio', { name: /Monthly subscription/ }));
+    await advanceTime(60_000);
+
+    expect(screen.getByRole('heading', { name: 'Go unlimited' })).toBeOnTheScreen();
+  });
+
+  test('the subscription states its renewal terms', async () => {
+    await renderPaywall();
+
+    await pressControl(/Monthly subscription/, 'radio');
 
     expect(screen.getByText(/Renews at ¥1,500 every month unless you cancel/)).toBeOnTheScreen();
   });
@@ -76,9 +91,9 @@ describe('offer', () => {
   test('prices that failed to load can be retried', async () => {
     const billing = createFakeBilling();
     jest.spyOn(billing, 'getProducts').mockRejectedValueOnce(new Error('Store unavailable'));
-    const { user } = await renderPaywall({ billing });
+    await renderPaywall({ billing });
 
-    await pressButton(user, 'Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: BUY_WEEK })).toBeOnTheScreen();
   });
@@ -102,19 +117,19 @@ describe('offer', () => {
 
 describe('purchase', () => {
   test('a verified purchase shows the new access', async () => {
-    const { user } = await renderPaywall();
+    await renderPaywall();
 
-    await pressButton(user, BUY_WEEK);
+    await pressControl(BUY_WEEK);
 
     expect(screen.getByText('You’re all set')).toBeOnTheScreen();
     expect(screen.getByText('Unlimited until Mon 18 Jan at 12:00.')).toBeOnTheScreen();
   });
 
   test('the selected product is bought for the member’s account', async () => {
-    const { user, server } = await renderPaywall();
-    await user.press(screen.getByRole('radio', { name: /Matcha pack/ }));
+    const { server } = await renderPaywall();
+    await pressControl(/Matcha pack/, 'radio');
 
-    await pressButton(user, 'Get 20 matchas for ¥300');
+    await pressControl('Get 20 matchas for ¥300');
 
     expect(server.getRequests('verifyPurchase').map(({ body }) => body)).toMatchObject([
       { productId: 'matcha_pack', token: expect.stringContaining(MY_USER_ID) },
@@ -122,10 +137,10 @@ describe('purchase', () => {
   });
 
   test('the button is busy until the server answers', async () => {
-    const { user, server } = await renderPaywall();
+    const { server } = await renderPaywall();
     server.setUnresponsive('verifyPurchase');
 
-    await pressButton(user, BUY_WEEK);
+    await pressControl(BUY_WEEK);
 
     expect(screen.getByRole('button', { name: BUY_WEEK })).toBeBusy();
   });
@@ -135,27 +150,38 @@ describe('purchase', () => {
     ['failure', 'The purchase didn’t go through. Nothing has changed.'],
     ['pending', /Your payment is pending/],
   ])('outcome %s shows its message and submits nothing', async (outcome, message) => {
-    const { user, server } = await renderPaywall({ billing: createFakeBilling(outcome) });
+    const { server } = await renderPaywall({ billing: createFakeBilling(outcome) });
 
-    await pressButton(user, BUY_WEEK);
+    await pressControl(BUY_WEEK);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(server.getRequests('verifyPurchase')).toEqual([]);
   });
 
   test('a pending purchase succeeds once the store approves it', async () => {
-    const { user } = await renderPaywall({ billing: createFakeBilling('pending') });
-    await pressButton(user, BUY_WEEK);
+    await renderPaywall({ billing: createFakeBilling('pending') });
+    await pressControl(BUY_WEEK);
 
     await advanceTime(PENDING_DURATION_MS);
 
     expect(screen.getByText('You’re all set')).toBeOnTheScreen();
   });
 
+  test('a purchase that ends after the Paywall has closed is submitted', async () => {
+    const billing = new FakeBilling(new InMemoryStorage(), () => delay(2000).then(() => 'success'));
+    await renderPaywall({ billing });
+    await pressControl(BUY_WEEK);
+    await pressControl('Close');
+
+    await advanceTime(2000);
+
+    expect(screen.getByRole('heading', { name: 'Week unlimited' })).toBeOnTheScreen();
+  });
+
   test('a rejected receipt is explained and not submitted again', async () => {
-    const { user, server, setAppState } = await renderPaywall();
+    const { server, setAppState } = await renderPaywall();
     server.setError('verifyPurchase', 400, 'receipt_rejected');
-    await pressButton(user, BUY_WEEK);
+    await pressControl(BUY_WEEK);
 
     await setAppState('active');
 
@@ -172,7 +198,7 @@ describe('unconfirmed receipt', () => {
     jest.spyOn(billing, 'finishPurchase');
     const app = await renderPaywall({ billing });
     app.server.setError('verifyPurchase', 503, 'store_unavailable');
-    await pressButton(app.user, BUY_WEEK);
+    await pressControl(BUY_WEEK);
     app.server.setHandler('verifyPurchase', () => ({
       isActive: true,
       allowance: buildAllowance({ access: buildAccess() }),
@@ -230,31 +256,31 @@ describe('unconfirmed receipt', () => {
 
 describe('restore', () => {
   test('live access is restored', async () => {
-    const { user } = await renderPaywall({ billing: await createBillingWithFinishedWeek() });
+    await renderPaywall({ billing: await createBillingWithFinishedWeek() });
 
-    await pressButton(user, 'Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText('Purchases restored')).toBeOnTheScreen();
   });
 
-  test('a purchase that has run out leaves nothing to restore', async () => {
-    const { user } = await renderPaywall({
+  test('a purchase that has expired leaves nothing to restore', async () => {
+    await renderPaywall({
       billing: await createBillingWithFinishedWeek(),
       handlers: { verifyPurchase: () => ({ isActive: false, allowance: buildAllowance() }) },
     });
 
-    await pressButton(user, 'Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText('There’s nothing to restore.')).toBeOnTheScreen();
   });
 
   test('another account’s purchase is explained', async () => {
-    const { user, server } = await renderPaywall({
+    const { server } = await renderPaywall({
       billing: await createBillingWithFinishedWeek(),
     });
     server.setError('verifyPurchase', 409, 'purchase_owned_by_other_account');
 
-    await pressButton(user, 'Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText(/belongs to another Ippuku account/)).toBeOnTheScreen();
   });

@@ -6,16 +6,13 @@ import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import type { ScreenProps } from '@/types/navigation';
 
-import { InviteOffer } from '../components/InviteOffer';
+import { InvitePaywall } from '../components/InvitePaywall';
 import { PaywallHeader } from '../components/PaywallLayout';
-import { ProductOffer } from '../components/ProductOffer';
-import { PurchaseSuccess } from '../components/PurchaseSuccess';
-import { usePurchaseFlow } from '../hooks/usePurchaseFlow';
+import { StorePaywall } from '../components/StorePaywall';
 
-export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   const { trigger } = route.params;
   const { billing } = useAdapters();
-  const flow = usePurchaseFlow();
   const query = useGetAllowanceQuery();
   const allowance = query.data;
 
@@ -26,22 +23,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       </Screen>
     );
   }
-
-  if (flow.status === 'purchased' || flow.status === 'restored') {
-    return (
-      <PurchaseSuccess
-        title={flow.status === 'purchased' ? 'You’re all set' : 'Purchases restored'}
-        allowance={allowance}
-        action={
-          trigger === 'incoming_swipes' && allowance.access
-            ? { label: 'See who', onPress: () => navigation.replace('IncomingSwipes') }
-            : { label: 'Continue', onPress: navigation.goBack }
-        }
-      />
-    );
-  }
-
-  if (!billing) return <InviteOffer trigger={trigger} allowance={allowance} />;
-
-  return <ProductOffer billing={billing} flow={flow} trigger={trigger} allowance={allowance} />;
+  return billing ? (
+    <StorePaywall billing={billing} trigger={trigger} allowance={allowance} />
+  ) : (
+    <InvitePaywall trigger={trigger} allowance={allowance} />
+  );
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { buildAccess, buildAllowance, buildSubscriptionAccess } from '@test/factories/billing';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
@@ -16,8 +17,7 @@ async function renderSubscription(allowance = {}) {
   const server = new InMemoryServer({ getAllowance: () => buildAllowance(allowance) });
   const app = await renderApp({ server });
   await app.user.press(screen.getByLabelText('You'));
-  await app.user.press(screen.getByRole('button', { name: /^Subscription/ }));
-  await advanceTime();
+  await pressControl(/^Subscription/);
   return app;
 }
 
@@ -51,9 +51,9 @@ describe('content', () => {
 
   test('Manage opens the store that sold the subscription', async () => {
     const access = buildSubscriptionAccess({ store: 'google_play' });
-    const { user } = await renderSubscription({ access });
+    await renderSubscription({ access });
 
-    await user.press(screen.getByRole('button', { name: /Manage subscription/ }));
+    await pressControl(/Manage subscription/);
 
     expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
   });

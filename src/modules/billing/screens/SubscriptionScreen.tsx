@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Card,
   DetailHeader,
   Row,
   RowGroup,
@@ -15,11 +16,12 @@ import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import type { StoreName } from '@/store/api/generatedApi';
 import { useGetAllowanceQuery } from '@/store/billing/api';
-import { RADIUS, SPACING } from '@/theme';
+import { RADIUS, SIZE, SPACING } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ENTITLEMENT_NAMES, formatAccessDate } from '../accessText';
 import { AccessCard } from '../components/AccessCard';
+import { DailyMatchaMeter } from '../components/DailyMatchaMeter';
 import { UnconfirmedPurchaseNotice } from '../components/PurchaseNotices';
 
 const STORES: Record<StoreName, { name: string; subscriptionsUrl: string }> = {
@@ -79,12 +81,15 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
       )}
       <RowGroup title="Matchas">
         {!access && (
-          <Row
-            icon="sunny"
-            label="Left today"
-            description="Resets at midnight, Japan time"
-            value={`${remainingToday} of ${dailyLimit}`}
-          />
+          <>
+            <Row
+              icon="sunny"
+              label="Left today"
+              description="Resets at midnight, Japan time"
+              value={`${remainingToday} of ${dailyLimit}`}
+            />
+            <DailyMatchaMeter allowance={query.data} />
+          </>
         )}
         <Row
           icon="sparkles"
@@ -111,10 +116,24 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
 function SubscriptionSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={210} radius={RADIUS.card} />
-      <SkeletonBlock height={130} radius={RADIUS.card} />
+      <Card style={styles.lines}>
+        <View style={styles.summary}>
+          <SkeletonBlock width={64} height={64} radius={RADIUS.full} />
+          <SkeletonBlock width="50%" height={24} />
+        </View>
+        <SkeletonBlock width="70%" height={16} />
+        <SkeletonBlock width="85%" height={16} />
+      </Card>
+      <Card style={styles.lines}>
+        <SkeletonBlock height={SIZE.iconTile} />
+        <SkeletonBlock height={SIZE.iconTile} />
+      </Card>
     </Skeleton>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.lg, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.xl, padding: SPACING.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { gap: SPACING.lg },
+});
