@@ -6,6 +6,7 @@ import { registerAccountListeners } from './account/listeners';
 import { baseApi } from './api/baseApi';
 import { registerBillingListeners } from './billing/listeners';
 import { registerChatListeners } from './chat/listeners';
+import { registerCodesListeners } from './codes/listeners';
 import { registerConnectionListeners } from './connection/listeners';
 import { registerDeckListeners } from './deck/listeners';
 import { registerOutboxListeners } from './outbox/listeners';
@@ -26,6 +27,7 @@ const LISTENER_REGISTRATIONS = [
   registerAccountListeners,
   registerBillingListeners,
   registerChatListeners,
+  registerCodesListeners,
   registerDeckListeners,
   registerOutboxListeners,
   registerPlansListeners,

@@ -2,7 +2,6 @@ import { STORAGE_KEYS } from '@/services/storage';
 
 import { profileApi } from './api';
 import { accountApi } from '../account/api';
-import { codesApi } from '../codes/api';
 import { socketEvents } from '../connection/socketEvents';
 import { finishRestore } from '../session/slice';
 import { clearSetupDraft, setInviteCode } from '../setup/slice';
@@ -21,27 +20,10 @@ export function registerProfileListeners(startListening: StartListening): void {
     });
   }
 
-  // The Claim button must not stay until the refetch ends. A member has only this one coupon.
-  startListening({
-    matcher: codesApi.endpoints.claimCoupon.matchFulfilled,
-    effect: ({ payload }, { dispatch }) => {
-      dispatch(
-        codesApi.util.updateQueryData('listCoupons', undefined, () => ({ coupons: [payload] })),
-      );
-    },
-  });
-
   startListening({
     actionCreator: socketEvents['match:closed'],
     effect: (_, { dispatch }) => {
       dispatch(profileApi.util.invalidateTags(['Profile']));
-    },
-  });
-
-  startListening({
-    actionCreator: socketEvents['account:update'],
-    effect: (_, { dispatch }) => {
-      dispatch(codesApi.util.invalidateTags(['Invite']));
     },
   });
 

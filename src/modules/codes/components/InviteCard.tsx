@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text, useShowToast } from '@/components';
+import { Button, SkeletonBlock, Text, useShowToast } from '@/components';
 import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import type { InviteSummary } from '@/store/api/generatedApi';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
@@ -39,6 +39,8 @@ export function InviteCard({ invite }: { invite: InviteSummary }): ReactNode {
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        // At 32 points it is as large as body text at the largest scale.
+        allowFontScaling={false}
         // A screen reader would otherwise try to pronounce the code as a word.
         accessibilityLabel={Array.from(code).join(' ')}
         style={styles.code}
@@ -63,6 +65,10 @@ export function InviteCard({ invite }: { invite: InviteSummary }): ReactNode {
       </View>
     </View>
   );
+}
+
+export function InviteCardSkeleton(): ReactNode {
+  return <SkeletonBlock height={176} radius={RADIUS.sheet} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,6 @@
-import { useLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { type ReactNode, useEffect } from 'react';
+import { Linking } from 'react-native';
 
 import { useShowToast } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
@@ -15,13 +16,22 @@ const INVITE_URL_PATTERN = /\/invite\/([a-z0-9]+)\/?(?:[?#]|$)/i;
 export function InviteLinkListener(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const linkedCode = useLinkingURL()?.match(INVITE_URL_PATTERN)?.[1];
   const hasInviteCode = useAppSelector((state) => state.setup.inviteCode !== null);
   const hasProfile = Boolean(useMe()?.profile);
 
+  // `useLinkingURL` keeps the URL in state, so it would miss the same link opened again.
   useEffect(() => {
-    if (linkedCode) dispatch(setInviteCode(linkedCode.toUpperCase()));
-  }, [dispatch, linkedCode]);
+    function handleUrl(url: string | null): void {
+      const code = url?.match(INVITE_URL_PATTERN)?.[1];
+      if (!code) return;
+      dispatch(setInviteCode(code.toUpperCase()));
+      // Otherwise the next mount, after a crash screen, would handle `url` again.
+      clearInitialURL();
+    }
+    handleUrl(getLinkingURL());
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  }, [dispatch]);
 
   useEffect(() => {
     if (!hasInviteCode || !hasProfile) return;

@@ -1,24 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCoupon } from '@test/factories/profile';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 async function renderCoupons(coupons) {
   const app = await renderApp({ server: new InMemoryServer({ listCoupons: () => ({ coupons }) }) });
   await app.user.press(screen.getByText('You'));
-  await app.user.press(await screen.findByRole('button', { name: /Coupons/ }));
-  await advanceTime();
+  await pressControl(/Coupons/);
   return app;
 }
 
 test('a claimed coupon shows its date instead of the button before the list is refetched', async () => {
-  const { user, server } = await renderCoupons([buildCoupon()]);
+  const { server } = await renderCoupons([buildCoupon()]);
   server.setUnresponsive('listCoupons');
 
-  await user.press(screen.getByRole('button', { name: 'Claim' }));
+  await pressControl('Claim');
 
-  expect(await screen.findByText('Claimed on 11 January')).toBeOnTheScreen();
+  expect(screen.getByText('Claimed on 11 January')).toBeOnTheScreen();
   expect(server.getRequests('claimCoupon')[0].body).toEqual({ code: 'MATCHA5' });
   expect(screen.queryByRole('button', { name: 'Claim' })).toBeNull();
 });
@@ -35,17 +35,37 @@ test('another code is refused beside the field, which keeps it', async () => {
   server.setError('claimCoupon', 422, 'invalid_input', { fields: { code: 'code_setup_only' } });
 
   await user.paste(screen.getByLabelText('Enter a code'), 'OTHER');
-  await user.press(screen.getByRole('button', { name: 'Use code' }));
+  await pressControl('Use code');
 
-  expect(await screen.findByText('Codes can only be added when you join.')).toBeOnTheScreen();
+  expect(screen.getByText('Codes can only be added when you join.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('OTHER')).toBeOnTheScreen();
 });
 
+test('the keyboard’s return key sends nothing for an empty field', async () => {
+  const { server } = await renderCoupons([]);
+
+  fireEvent(screen.getByLabelText('Enter a code'), 'submitEditing');
+  await advanceTime();
+
+  expect(server.getRequests('claimCoupon')).toEqual([]);
+});
+
+test('the keyboard’s return key does not repeat a claim in flight', async () => {
+  const { user, server } = await renderCoupons([buildCoupon()]);
+  server.setUnresponsive('claimCoupon');
+  await user.type(screen.getByLabelText('Enter a code'), 'MATCHA5', { submitEditing: true });
+
+  fireEvent(screen.getByLabelText('Enter a code'), 'submitEditing');
+  await advanceTime();
+
+  expect(server.getRequests('claimCoupon')).toHaveLength(1);
+});
+
 test('claiming offline says that it needs a connection', async () => {
-  const { user, setOnline } = await renderCoupons([buildCoupon()]);
+  const { setOnline } = await renderCoupons([buildCoupon()]);
   await setOnline(false);
 
-  await user.press(screen.getByRole('button', { name: 'Claim' }));
+  await pressControl('Claim');
 
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
 });

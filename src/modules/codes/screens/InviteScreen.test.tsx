@@ -2,30 +2,30 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildInvite } from '@test/factories/profile';
-import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp, runExternalEvent } from '@test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 async function renderInvite() {
   const app = await renderApp();
   await app.user.press(screen.getByText('You'));
-  await app.user.press(await screen.findByRole('button', { name: /Invite/ }));
-  await advanceTime();
+  await pressControl(/Invite/);
   return app;
 }
 
 test('Copy puts the code on the clipboard', async () => {
-  const { user } = await renderInvite();
+  await renderInvite();
 
-  await user.press(screen.getByRole('button', { name: 'Copy' }));
+  await pressControl('Copy');
 
   expect(setStringAsync).toHaveBeenCalledWith('K7MQ2XRD');
 });
 
 test('Share sends the invite link', async () => {
-  const { user, adapters } = await renderInvite();
+  const { adapters } = await renderInvite();
 
-  await user.press(screen.getByRole('button', { name: 'Share' }));
+  await pressControl('Share');
 
   expect(adapters.shareText).toHaveBeenCalledWith(
     expect.stringContaining('https://ippuku.test/invite/K7MQ2XRD'),

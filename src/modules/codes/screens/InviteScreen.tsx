@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
-  Card,
   DetailHeader,
   Row,
   RowGroup,
   Screen,
   ScrollScreen,
-  Section,
   Skeleton,
   SkeletonBlock,
   Text,
@@ -16,44 +14,30 @@ import {
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { formatCount } from '@/services/text';
 import { useGetInviteQuery } from '@/store/codes/api';
-import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
+import { RADIUS, SPACING } from '@/theme';
 
 import { formatTrial } from '../codeText';
-import { InviteCard } from '../components/InviteCard';
+import { InviteCard, InviteCardSkeleton } from '../components/InviteCard';
+import { InviteSteps } from '../components/InviteSteps';
 
 export function InviteScreen(): ReactNode {
-  const styles = useStyles();
   const query = useGetInviteQuery();
   const header = <DetailHeader title="Invite" />;
 
   if (!query.data) {
     return (
       <Screen header={header}>
-        <QueryFallback
-          query={query}
-          skeleton={
-            <Skeleton style={styles.skeleton}>
-              <SkeletonBlock width="70%" height={32} />
-              <SkeletonBlock height={176} radius={RADIUS.sheet} />
-              <SkeletonBlock height={68} radius={RADIUS.card} />
-            </Skeleton>
-          }
-        />
+        <QueryFallback query={query} skeleton={<InviteSkeleton />} />
       </Screen>
     );
   }
 
   const { completedInviteeCount: inviteeCount, trialDays } = query.data;
-  const steps = [
-    'Share your code with a friend in Japan.',
-    'They enter it when they set up their profile.',
-    `You both get ${formatCount(trialDays, 'day')} of unlimited matchas, added to any you have.`,
-  ];
   return (
     <ScrollScreen header={header}>
       <View style={styles.heading}>
         <Text role="heading" variant="title">{`${formatTrial(trialDays)} for two`}</Text>
-        <Text color="textSecondary">Know someone else who’s new here? Bring them along.</Text>
+        <Text color="textSecondary">Bring along someone else who’s new here.</Text>
       </View>
       <InviteCard invite={query.data} />
       <RowGroup>
@@ -72,36 +56,25 @@ export function InviteScreen(): ReactNode {
           }
         />
       </RowGroup>
-      <Section title="How it works">
-        <Card style={styles.steps}>
-          {steps.map((step, index) => (
-            <View key={step} accessible style={styles.step}>
-              <View style={styles.number}>
-                <Text variant="bodyStrong" color="primary">
-                  {index + 1}
-                </Text>
-              </View>
-              <Text style={styles.stepText}>{step}</Text>
-            </View>
-          ))}
-        </Card>
-      </Section>
+      <InviteSteps trialDays={trialDays} />
     </ScrollScreen>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+function InviteSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <View style={styles.heading}>
+        <SkeletonBlock width="70%" height={36} />
+        <SkeletonBlock width="85%" height={22} />
+      </View>
+      <InviteCardSkeleton />
+      <SkeletonBlock height={68} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
   skeleton: { gap: SPACING.lg, padding: SPACING.lg },
   heading: { gap: SPACING.xs },
-  steps: { gap: SPACING.lg },
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  number: {
-    minWidth: SIZE.iconTile,
-    minHeight: SIZE.iconTile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.highlight,
-  },
-  stepText: { flex: 1 },
-}));
+});

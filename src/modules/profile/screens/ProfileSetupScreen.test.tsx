@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { openSettings, useLinkingURL } from 'expo-linking';
+import { openSettings, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { buildMe, buildPhoto } from '@test/factories';
@@ -67,7 +67,7 @@ const getCodeField = () => screen.getByLabelText('Invite or coupon code (optiona
 const getSubmittedProfile = () => app.server.getRequests('completeProfile').at(-1).body;
 
 beforeEach(() => {
-  useLinkingURL.mockReturnValue(null);
+  getLinkingURL.mockReturnValue(null);
 });
 
 describe('steps', () => {
@@ -284,11 +284,11 @@ describe('code', () => {
   });
 
   test('a link that starts the app prefills the code, even after a restart before sign-up', async () => {
-    useLinkingURL.mockReturnValue('ippuku://invite/k7mq2xrd');
+    getLinkingURL.mockReturnValue('ippuku://invite/k7mq2xrd');
     const server = new InMemoryServer({ getMe: () => buildMe({ birthDate: null, profile: null }) });
     app = await renderApp({ server });
 
-    useLinkingURL.mockReturnValue(null);
+    getLinkingURL.mockReturnValue(null);
     server.setHandler('getMe', () => buildMe({ profile: null }));
     await app.restartApp();
     await advanceToStep('code');
@@ -297,7 +297,7 @@ describe('code', () => {
   });
 
   test('a link tells an existing member that it is too late', async () => {
-    useLinkingURL.mockReturnValue('ippuku://invite/K7MQ2XRD');
+    getLinkingURL.mockReturnValue('ippuku://invite/K7MQ2XRD');
 
     await renderApp();
 
