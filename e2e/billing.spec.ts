@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import type { AllowanceStatus, DeckPage } from '@/store/api/generatedApi';
 
 import { buyProduct, finishPurchase, openPaywall, startPurchase } from './pages/billing';
+import { getTopCard, openIncomingSwipes, pressSwipeButton, swipeCard } from './pages/deck';
 import {
   expect,
   makeServerUnreachable,
@@ -16,18 +15,6 @@ function fetchAllowance(server: TestServer, member: Member): Promise<AllowanceSt
   return server.callApi(member, 'GET', '/api/allowance');
 }
 
-function getCard(page: Page, firstName: string) {
-  return page.getByRole('button', { name: new RegExp(`^${firstName}, `) });
-}
-
-async function swipeRight(page: Page, firstName: string): Promise<void> {
-  await getCard(page, firstName).waitFor();
-  await page.mouse.move(100, 300);
-  await page.mouse.down();
-  await page.mouse.move(370, 310, { steps: 8 });
-  await page.mouse.up();
-}
-
 test('acceptance 3: a swipe past the daily limit opens the Paywall and is not saved', async ({
   server,
   openApp,
@@ -37,13 +24,13 @@ test('acceptance 3: a swipe past the daily limit opens the Paywall and is not sa
   await server.setAllowance(tom, { used: 10, bonusBalance: 0 });
   const page = await openApp(tom);
 
-  await swipeRight(page, 'Amara');
+  await swipeCard(page, 'right');
 
   await expect(page.getByRole('heading', { name: 'That’s today’s 10 matchas' })).toBeVisible();
   const deck = await server.callApi<DeckPage>(tom, 'POST', '/api/deck', { excludedIds: [] });
   expect(deck.cards.map((card) => card.profile.id)).toEqual([amara.id]);
   await page.getByRole('button', { name: 'Close' }).click();
-  await expect(getCard(page, 'Amara')).toBeInViewport();
+  await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
 });
 
 test('acceptance 4: a swipe at the daily limit draws on the bonus balance', async ({
@@ -55,7 +42,7 @@ test('acceptance 4: a swipe at the daily limit draws on the bonus balance', asyn
   await server.setAllowance(tom, { used: 10, bonusBalance: 5 });
   const page = await openApp(tom);
 
-  await swipeRight(page, 'Amara');
+  await swipeCard(page, 'right');
 
   await expect(page.getByRole('button', { name: 'Matchas: 4 bonus left' })).toBeVisible();
   await expect.poll(async () => (await fetchAllowance(server, tom)).bonusBalance).toBe(4);
@@ -69,11 +56,11 @@ test('billing: a pack bought at the limit pays for the refused swipe', async ({
   await server.createMember({ firstName: 'Amara' });
   await server.setAllowance(tom, { used: 10 });
   const page = await openApp(tom);
-  await swipeRight(page, 'Amara');
+  await swipeCard(page, 'right');
 
   await buyProduct(page, 'Matcha pack');
   await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Matcha', exact: true }).click();
+  await pressSwipeButton(page, 'Matcha');
 
   await expect.poll(async () => (await fetchAllowance(server, tom)).bonusBalance).toBe(19);
 });
@@ -131,12 +118,11 @@ test('billing: a paid member sees who wants a matcha', async ({ server, openApp 
   const tom = await server.createMember({ firstName: 'Tom' });
   await server.createSwipe(await server.createMember({ firstName: 'Amara' }), tom, 'matcha');
   const page = await openApp(tom);
-  await page.getByRole('tab', { name: /Chats/ }).click();
-  await page.getByRole('button', { name: 'Wants a matcha with you, 1 person' }).click();
+  await openIncomingSwipes(page);
 
   await buyProduct(page, 'Week unlimited');
   await page.getByRole('button', { name: 'See who', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: 'Wants a matcha with you' })).toBeVisible();
-  await expect(getCard(page, 'Amara')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Amara, / })).toBeVisible();
 });

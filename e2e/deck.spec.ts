@@ -1,5 +1,17 @@
-import { EMPTY_DECK_TEXT, getTopCard, swipeCard } from './pages/deck';
-import { expect, failRequests, goOffline, restoreNetwork, test } from './support';
+import type { Page } from '@playwright/test';
+
+import { EMPTY_DECK_TEXT, getTopCard, pressSwipeButton, swipeCard } from './pages/deck';
+import { expect, failRequests, type Fixtures, goOffline, restoreNetwork, test } from './support';
+import type { MemberSpec } from './support/specs';
+
+/** Opens Tom's deck, whose only card is Amara. */
+async function openDeck(
+  { server, openApp }: Pick<Fixtures, 'server' | 'openApp'>,
+  cardSpec: MemberSpec = {},
+): Promise<Page> {
+  await server.createMember({ firstName: 'Amara', ...cardSpec });
+  return openApp(await server.createMember({ firstName: 'Tom' }));
+}
 
 test('acceptance 5: a mutual matcha shows the match to one and the chat to the other', async ({
   server,
@@ -73,8 +85,7 @@ test('meeting: undo returns the last passed card, and the server keeps it in the
   server,
   openApp,
 }) => {
-  await server.createMember({ firstName: 'Amara' });
-  const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+  const page = await openDeck({ server, openApp });
   await swipeCard(page, 'left');
   await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
 
@@ -89,8 +100,7 @@ test('offline: a cold start shows the cached deck with swipes disabled', async (
   server,
   openApp,
 }) => {
-  await server.createMember({ firstName: 'Amara' });
-  const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+  const page = await openDeck({ server, openApp });
   // The deck and the account are saved shortly after they arrive.
   await page.waitForFunction(() =>
     ['Amara', 'getMe'].every((text) => JSON.stringify(sessionStorage).includes(text)),
@@ -109,8 +119,7 @@ test('offline: a failed swipe returns its card, which can be swiped again', asyn
   server,
   openApp,
 }) => {
-  await server.createMember({ firstName: 'Amara' });
-  const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+  const page = await openDeck({ server, openApp });
   await failRequests(page, '**/api/swipes');
 
   await swipeCard(page, 'right');
@@ -122,18 +131,23 @@ test('offline: a failed swipe returns its card, which can be swiped again', asyn
   await expect(page.getByText('9 left today')).toBeVisible();
 });
 
-test('deck: a tap pages through photos, and the text opens a profile that can be answered', async ({
+test('deck: a tap pages through photos', async ({ server, openApp }) => {
+  const page = await openDeck({ server, openApp }, { photoCount: 2 });
+
+  await getTopCard(page).click({ position: { x: 300, y: 150 } });
+
+  await expect(page.getByTestId('photo-2-of-2')).toBeVisible();
+});
+
+test('deck: the text of a card opens a profile that can be answered', async ({
   server,
   openApp,
 }) => {
-  await server.createMember({ firstName: 'Amara', photoCount: 2 });
-  const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+  const page = await openDeck({ server, openApp });
 
-  await getTopCard(page).click({ position: { x: 300, y: 150 } });
-  await expect(page.getByTestId('photo-2-of-2')).toBeVisible();
   await getTopCard(page).getByRole('button').click();
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-  await page.getByRole('button', { name: 'Matcha', exact: true }).click();
+  await pressSwipeButton(page, 'Matcha');
 
   await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
   await expect(page.getByTestId('leaving-card')).toHaveCount(0);

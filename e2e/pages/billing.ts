@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { openFromYou } from './profile';
+
 const STORE_CHOICES = {
   success: 'Pay',
   pending: 'Approve in 10 seconds',
@@ -13,8 +15,7 @@ export async function openPaywall(page: Page): Promise<void> {
 }
 
 export async function openSubscription(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /You/ }).click();
-  await page.getByRole('button', { name: /Subscription/ }).click();
+  await openFromYou(page, /Subscription/);
 }
 
 /** Selects a product on the Paywall and opens the fake store's payment sheet. */

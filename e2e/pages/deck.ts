@@ -28,3 +28,16 @@ export async function swipeCard(page: Page, direction: Direction): Promise<void>
   await holdCard(page, direction);
   await page.mouse.up();
 }
+
+export async function pressSwipeButton(
+  page: Page,
+  name: 'Pass' | 'My treat' | 'Matcha',
+): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses the top row of Chats, which opens the Paywall for a free member. */
+export async function openIncomingSwipes(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: /Chats/ }).click();
+  await page.getByRole('button', { name: /^Wants a matcha with you, (\d|No one)/ }).click();
+}

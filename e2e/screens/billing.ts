@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { buyProduct, openPaywall, openSubscription, startPurchase } from '../pages/billing';
+import { buyProduct, openPaywall, openSubscription } from '../pages/billing';
+import { openIncomingSwipes, pressSwipeButton } from '../pages/deck';
 import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
 
 /** Returns the steps that open a free member's Paywall, run `act`, and wait for `text`. */
@@ -23,8 +24,7 @@ function reachDailyLimit(path: string, text: string) {
     await server.createMember({ firstName: 'Amara' });
     await server.setAllowance(tom, { used: 10 });
     const page = await openApp(tom, { path });
-    await page.getByRole('button', { name: /^Amara, / }).waitFor();
-    await page.getByRole('button', { name: 'Matcha', exact: true }).click();
+    await pressSwipeButton(page, 'Matcha');
     await page.getByText(text).waitFor();
     return page;
   };
@@ -33,6 +33,17 @@ function reachDailyLimit(path: string, text: string) {
 defineScenes('billing', {
   'paywall, daily limit': reachDailyLimit('/', 'Get a week for'),
   'paywall, loading': reachDailyLimit('/?billing=stalled', 'more at midnight'),
+  'paywall, price error': reachDailyLimit('/?billing=failing', 'couldn’t get the prices'),
+  'paywall, incoming swipes': async ({ server, openApp }) => {
+    const tom = await server.createMember({ firstName: 'Tom' });
+    for (const firstName of ['Amara', 'Diego', 'Priya']) {
+      await server.createSwipe(await server.createMember({ firstName }), tom, 'matcha');
+    }
+    const page = await openApp(tom);
+    await openIncomingSwipes(page);
+    await page.getByText('Get a week for').waitFor();
+    return page;
+  },
   'paywall, unavailable': reachDailyLimit('/?billing=unbound', 'Your invite code'),
   'paywall, renewal terms': reachPaywallState(
     (page) => page.getByRole('radio', { name: 'Monthly subscription' }).click(),
@@ -42,10 +53,10 @@ defineScenes('billing', {
     (page) => buyProduct(page, 'Week unlimited', 'failure'),
     'didn’t go through',
   ),
-  'paywall, purchasing': reachPaywallState(
-    (page) => startPurchase(page, 'Week unlimited'),
-    'Decline the card',
-  ),
+  'paywall, purchasing': reachPaywallState(async (page) => {
+    await stallRequests(page, '**/api/purchases');
+    await buyProduct(page, 'Week unlimited');
+  }, 'Get a week for'),
   'paywall, cancelled': reachPaywallState(
     (page) => buyProduct(page, 'Week unlimited', 'cancel'),
     'cancelled',
@@ -86,6 +97,16 @@ defineScenes('billing', {
     });
     await openSubscription(page);
     await page.getByRole('button', { name: 'Try again' }).waitFor();
+    return page;
+  },
+  'subscription, week, offline': async ({ server, openApp }) => {
+    const member = await server.createMember();
+    await server.createEntitlement(member, { kind: 'week' });
+    const page = await openApp(member);
+    await openSubscription(page);
+    await page.getByText('Add more days').waitFor();
+    await goOffline(page);
+    await page.getByText('You’re offline').waitFor();
     return page;
   },
   'subscription, renewing': async ({ server, openApp }) => {

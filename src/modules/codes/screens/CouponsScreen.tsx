@@ -79,6 +79,6 @@ function CouponsSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl },
-  emptyCard: { padding: SPACING.xl },
+  emptyCard: { padding: 0 },
   skeleton: { gap: SPACING.xl, padding: SPACING.lg },
 });

@@ -9,8 +9,8 @@ import { loadDeckPage } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-import { EmptyBenchIllustration } from './illustrations';
 import { SwipeButtonsSkeleton } from './SwipeButtons';
+import { EmptyBenchIllustration } from './illustrations';
 
 const EMPTY_TITLE = 'No one new near you — check back later.';
 
