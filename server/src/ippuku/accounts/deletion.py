@@ -18,6 +18,7 @@ from ippuku.photos.storage import PhotoStorage
 from ippuku.plans.cancellation import cancel_future_plans
 from ippuku.plans.models import PlanNotice
 from ippuku.safety.models import Block
+from ippuku.users.locks import lock_member
 from ippuku.users.models import GenderFilter, User, UserStatus
 
 DELETED_REFERENCES = [Swipe.from_id, Swipe.to_id, Block.blocker_id, PlanNotice.user_id]
@@ -43,6 +44,7 @@ async def delete_user(
     await session.refresh(user, with_for_update={"key_share": True, "of": User})
     if user.status == UserStatus.DELETED:
         return
+    await lock_member(session, user_id=user.id)
     erase_personal_columns(user)
     await session.flush()
 
