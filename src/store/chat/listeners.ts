@@ -6,8 +6,8 @@ import type { MatchJoinRequest } from '../api/generatedSocketTypes';
 import { socketEvents } from '../connection/socketEvents';
 import type { AppThunk, StartListening } from '../types';
 import { chatApi, getMatchTag, MATCH_LISTS_TAG } from './api';
-import { showMessageInList, showReadMarkerInList } from './matchList';
-import { addMessages, removeThread, selectThread } from './slice';
+import { selectListedMatch, showMessageInList, showReadMarkerInList } from './matchList';
+import { addMessages, removeChat, selectStoredMatchIds, selectThread } from './slice';
 import { getLastContiguousSequence } from './threads';
 
 const PREFETCHED_THREAD_COUNT = 10;
@@ -34,6 +34,20 @@ function prefetchThreads(matches: MatchDetails[]): AppThunk {
   };
 }
 
+/** A 404 removes the chat from the phone. A chat that is read-only or on a later page stays. */
+function revalidateMatch(matchId: string): AppThunk {
+  return (dispatch) => dispatch(chatApi.util.prefetch('getMatch', { matchId }, { force: true }));
+}
+
+/** Finds the chats that closed without an event, such as while the phone was offline. */
+function revalidateUnlistedMatches(): AppThunk {
+  return (dispatch, getState) => {
+    for (const matchId of selectStoredMatchIds(getState())) {
+      if (!selectListedMatch(getState(), matchId)) dispatch(revalidateMatch(matchId));
+    }
+  };
+}
+
 export function registerChatListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketEvents['message:new'],
@@ -54,8 +68,7 @@ export function registerChatListeners(startListening: StartListening): void {
     actionCreator: socketEvents['match:closed'],
     effect: ({ payload }, { dispatch }) => {
       dispatch(chatApi.util.invalidateTags(['Matches']));
-      // The response tells a closed chat, whose messages leave the phone, from a read-only one.
-      dispatch(chatApi.util.prefetch('getMatch', { matchId: payload.matchId }, { force: true }));
+      dispatch(revalidateMatch(payload.matchId));
     },
   });
 
@@ -68,14 +81,16 @@ export function registerChatListeners(startListening: StartListening): void {
 
   startListening({
     matcher: chatApi.endpoints.listMatchPages.matchFulfilled,
-    effect: ({ payload }, { dispatch }) =>
-      dispatch(prefetchThreads(payload.pages[0]?.matches ?? [])),
+    effect: ({ payload }, { dispatch }) => {
+      dispatch(prefetchThreads(payload.pages[0]?.matches ?? []));
+      dispatch(revalidateUnlistedMatches());
+    },
   });
 
   startListening({
     matcher: chatApi.endpoints.getMatch.matchRejected,
     effect: ({ payload, meta }, { dispatch }) => {
-      if (hasErrorCode(payload, 'not_found')) dispatch(removeThread(meta.arg.originalArgs.matchId));
+      if (hasErrorCode(payload, 'not_found')) dispatch(removeChat(meta.arg.originalArgs.matchId));
     },
   });
 

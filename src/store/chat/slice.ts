@@ -57,9 +57,10 @@ export const chatSlice = createSlice({
         thread.filter(({ sequence }) => sequence >= firstSequence),
       );
     },
-    removeThread(state, { payload: matchId }: PayloadAction<string>) {
+    removeChat(state, { payload: matchId }: PayloadAction<string>) {
       delete state.threads[matchId];
       delete state.stored.threads[matchId];
+      delete state.stored.drafts[matchId];
     },
     setDraft(state, { payload }: PayloadAction<{ matchId: string; text: string }>) {
       if (payload.text) state.stored.drafts[payload.matchId] = payload.text;
@@ -70,8 +71,9 @@ export const chatSlice = createSlice({
     /** Undefined until the phone has loaded or received a message of the match. */
     selectThread: getThread,
     selectDraft: (state, matchId: string) => state.stored.drafts[matchId] ?? '',
+    selectStoredMatchIds: ({ stored }) => Object.keys({ ...stored.threads, ...stored.drafts }),
   },
 });
 
-export const { addMessages, removeThread, restartThread, setDraft } = chatSlice.actions;
-export const { selectDraft, selectThread } = chatSlice.selectors;
+export const { addMessages, removeChat, restartThread, setDraft } = chatSlice.actions;
+export const { selectDraft, selectStoredMatchIds, selectThread } = chatSlice.selectors;

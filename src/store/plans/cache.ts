@@ -1,5 +1,7 @@
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+
 import { plansApi } from './api';
-import type { PlanDetails, PlanState } from '../api/generatedApi';
+import type { PlanDetails, PlanPage, PlanState } from '../api/generatedApi';
 import type { AppThunk } from '../types';
 
 /** A plan only moves to a higher stage, so a copy at a lower stage has arrived late. */
@@ -11,13 +13,17 @@ const STAGES: Record<PlanState, number> = {
   expired: 2,
 };
 
+function buildSinglePage(plans: PlanDetails[]): InfiniteData<PlanPage, null> {
+  return { pages: [{ plans, hasMore: false }], pageParams: [null] };
+}
+
 /** Adds `plan` to the cached plans of its match, or updates it there. */
 export function storePlan(plan: PlanDetails): AppThunk {
   return (dispatch, getState) => {
     const { data, isLoading } = plansApi.endpoints.listPlanPages.select(plan.matchId)(getState());
     // An upsert would discard the response of the first request while that is in flight.
     if (!data && !isLoading) {
-      const value = { pages: [{ plans: [plan], hasMore: false }], pageParams: [null] };
+      const value = buildSinglePage([plan]);
       dispatch(
         plansApi.util.upsertQueryEntries([
           { endpointName: 'listPlanPages', arg: plan.matchId, value },
@@ -32,6 +38,12 @@ export function storePlan(plan: PlanDetails): AppThunk {
         else if (STAGES[plan.state] > STAGES[cachedPlan.state]) cachedPlan.state = plan.state;
       }),
     );
+  };
+}
+
+export function removeMatchPlans(matchId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(plansApi.util.updateQueryData('listPlanPages', matchId, () => buildSinglePage([])));
   };
 }
 

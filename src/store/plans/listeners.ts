@@ -1,6 +1,7 @@
 import { AGENDA_TAG, plansApi } from './api';
-import { removeUpcomingPlans, storePlan } from './cache';
+import { removeMatchPlans, removeUpcomingPlans, storePlan } from './cache';
 import type { PlanDetails } from '../api/generatedApi';
+import { removeChat } from '../chat/slice';
 import { socketEvents } from '../connection/socketEvents';
 import { clearCredentials } from '../session/slice';
 import type { AppThunk, StartListening } from '../types';
@@ -56,6 +57,11 @@ export function registerPlansListeners(startListening: StartListening): void {
       dispatch(removeUpcomingPlans(({ matchId }) => matchId === payload.matchId));
       dispatch(plansApi.util.invalidateTags([AGENDA_TAG]));
     },
+  });
+
+  startListening({
+    actionCreator: removeChat,
+    effect: ({ payload: matchId }, { dispatch }) => dispatch(removeMatchPlans(matchId)),
   });
 
   // The blocker receives `block` instead of `match:closed`.
