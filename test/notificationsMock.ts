@@ -2,8 +2,9 @@ export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
-export const cancelAllScheduledNotificationsAsync = jest.fn();
+export const cancelScheduledNotificationAsync = jest.fn();
 export const clearLastNotificationResponse = jest.fn();
+export const getAllScheduledNotificationsAsync = jest.fn(async () => []);
 export const getLastNotificationResponse = jest.fn(() => null);
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const scheduleNotificationAsync = jest.fn();

@@ -3,26 +3,52 @@ import * as Notifications from 'expo-notifications';
 import { nativeReminders } from './reminders';
 
 const REMINDER = {
+  id: 'plan-1',
   matchId: 'match-amara',
-  title: 'Matcha with Amara in an hour',
-  body: '15:00 at Hoshino Coffee',
+  title: 'Matcha with Amara at 15:00',
+  body: 'Hoshino Coffee',
   date: new Date('2027-01-16T05:00:00Z'),
 };
+const PAST_REMINDER = { ...REMINDER, date: new Date('2027-01-11T02:50:00Z') };
 const RESPONSE = { notification: { request: { content: { data: { matchId: 'match-amara' } } } } };
 
 test('a reminder is scheduled for its date', async () => {
   await nativeReminders.replaceReminders([REMINDER]);
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'plan-1',
     content: expect.objectContaining({ title: REMINDER.title, data: { matchId: 'match-amara' } }),
     trigger: { type: 'date', date: REMINDER.date, channelId: 'plan-reminders' },
   });
 });
 
-test('withdrawing every reminder does not ask for permission', async () => {
-  await nativeReminders.replaceReminders([]);
+test('a reminder that is no longer listed is withdrawn', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: 'plan-2' }]);
 
-  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  await nativeReminders.replaceReminders([REMINDER]);
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('plan-2');
+});
+
+test('a listed reminder that the system has not delivered yet stays pending', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: 'plan-1' }]);
+
+  await nativeReminders.replaceReminders([PAST_REMINDER]);
+
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('a reminder whose date has passed is not scheduled', async () => {
+  await nativeReminders.replaceReminders([PAST_REMINDER, { ...REMINDER, id: 'plan-2' }]);
+
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual([
+    [expect.objectContaining({ identifier: 'plan-2' })],
+  ]);
+});
+
+test('permission is not requested with nothing to schedule', async () => {
+  await nativeReminders.replaceReminders([PAST_REMINDER]);
+
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
@@ -41,13 +67,13 @@ test('a withdrawal during the permission prompt takes effect last', async () => 
   ]);
 
   const [scheduleOrder] = Notifications.scheduleNotificationAsync.mock.invocationCallOrder;
-  const cancelOrder =
-    Notifications.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder.at(-1);
-  expect(cancelOrder).toBeGreaterThan(scheduleOrder);
+  const withdrawalOrder =
+    Notifications.getAllScheduledNotificationsAsync.mock.invocationCallOrder.at(-1);
+  expect(withdrawalOrder).toBeGreaterThan(scheduleOrder);
 });
 
 test('a failed replacement does not block the next', async () => {
-  Notifications.cancelAllScheduledNotificationsAsync.mockRejectedValueOnce(new Error('Failed'));
+  Notifications.getAllScheduledNotificationsAsync.mockRejectedValueOnce(new Error('Failed'));
   await nativeReminders.replaceReminders([]).catch(() => undefined);
 
   await nativeReminders.replaceReminders([REMINDER]);

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 export interface Reminder {
+  id: string;
   matchId: string;
   title: string;
   body: string;
@@ -8,13 +10,22 @@ export interface Reminder {
 }
 
 export interface Reminders {
-  /** Withdraws every earlier reminder. Asks for permission only if `reminders` is not empty. */
+  /**
+   * Withdraws the reminders that are not listed, and schedules the listed ones that lie ahead.
+   * Asks for permission only if there is one to schedule.
+   */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Also reports the press that launched the app. Returns the function that unsubscribes. */
   subscribeToPresses(onPress: (matchId: string) => void): () => void;
 }
 
 const ANDROID_CHANNEL_ID = 'plan-reminders';
+const ANDROID_12_API_LEVEL = 31;
+
+/** Without the exact-alarm permission, Android 12 and later deliver up to an hour after `date`. */
+export function hasInexactAlarms(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+}
 
 let lastReplacement = Promise.resolve();
 
@@ -50,8 +61,13 @@ export const nativeReminders: Reminders = {
 };
 
 async function replaceNotifications(reminders: Reminder[]): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  if (reminders.length === 0) return;
+  // An inexact alarm can still be pending after its `date`, and could not be scheduled again.
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!reminders.some(({ id }) => id === identifier)) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+  }
+  if (!reminders.some(isInFuture)) return;
 
   // Android 13 shows its permission prompt only once a channel exists. iOS ignores this call.
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
@@ -61,8 +77,9 @@ async function replaceNotifications(reminders: Reminder[]): Promise<void> {
   const { granted } = await Notifications.requestPermissionsAsync();
   if (!granted) return;
 
-  for (const { matchId, title, body, date } of reminders) {
+  for (const { id, matchId, title, body, date } of reminders.filter(isInFuture)) {
     await Notifications.scheduleNotificationAsync({
+      identifier: id,
       content: { title, body, sound: true, data: { matchId } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -71,4 +88,8 @@ async function replaceNotifications(reminders: Reminder[]): Promise<void> {
       },
     });
   }
+}
+
+function isInFuture({ date }: Reminder): boolean {
+  return date.getTime() > Date.now();
 }

@@ -1,7 +1,7 @@
 /** What the calendar, the share sheet and the notification centre receive about a plan. */
 import type { CalendarEvent } from '@/services/calendar';
 import { formatJapanTime } from '@/services/japanTime';
-import type { Reminder } from '@/services/reminders';
+import { hasInexactAlarms, type Reminder } from '@/services/reminders';
 import type { PlanDetails, UpcomingPlan } from '@/store/api/generatedApi';
 
 import { buildWebMapUrl, formatCoordinates } from './mapUrls';
@@ -9,6 +9,8 @@ import { MINUTE_MS, PLAN_DURATION_MS } from './planStatus';
 import { describeLocation, describeMeeting } from './planText';
 
 const REMINDER_LEAD_TIME_MS = 60 * MINUTE_MS;
+/** Centres the alarm's one-hour delivery window on `REMINDER_LEAD_TIME_MS`. */
+const INEXACT_REMINDER_LEAD_TIME_MS = 90 * MINUTE_MS;
 
 export function buildCalendarEvent(plan: PlanDetails, firstName: string): CalendarEvent {
   const startTime = Date.parse(plan.startsAt);
@@ -33,14 +35,14 @@ export function buildFriendMessage(plan: PlanDetails, firstName: string): string
   return lines.join('\n');
 }
 
-/** Omits a plan that starts within the hour, whose reminder is already past. */
-export function buildReminders(upcomingPlans: UpcomingPlan[], now: number): Reminder[] {
-  return upcomingPlans
-    .map(({ plan, otherFirstName }) => ({
-      matchId: plan.matchId,
-      title: `${describeMeeting(plan, otherFirstName)} in an hour`,
-      body: `${formatJapanTime(plan.startsAt, 'HH:mm')} at ${describeLocation(plan)}`,
-      date: new Date(Date.parse(plan.startsAt) - REMINDER_LEAD_TIME_MS),
-    }))
-    .filter(({ date }) => date.getTime() > now);
+/** The text gives the start time, not the time left, so that it is true whenever it arrives. */
+export function buildReminder({ plan, otherFirstName }: UpcomingPlan): Reminder {
+  const leadTimeMs = hasInexactAlarms() ? INEXACT_REMINDER_LEAD_TIME_MS : REMINDER_LEAD_TIME_MS;
+  return {
+    id: plan.id,
+    matchId: plan.matchId,
+    title: `${describeMeeting(plan, otherFirstName)} at ${formatJapanTime(plan.startsAt, 'HH:mm')}`,
+    body: describeLocation(plan),
+    date: new Date(Date.parse(plan.startsAt) - leadTimeMs),
+  };
 }

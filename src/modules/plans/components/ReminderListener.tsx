@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import { useGetPlanAgendaQuery } from '@/store/plans/api';
 
-import { buildReminders } from '../planExports';
+import { buildReminder } from '../planExports';
 
 /** Keeps one local reminder for each accepted plan, and opens the chat of a pressed one. */
 export function ReminderListener(): ReactNode {
@@ -15,7 +15,7 @@ export function ReminderListener(): ReactNode {
   useEffect(() => {
     if (!upcomingPlans) return;
     reminders
-      .replaceReminders(buildReminders(upcomingPlans, Date.now()))
+      .replaceReminders(upcomingPlans.map(buildReminder))
       .catch((error: unknown) => crashReporter?.reportError(error));
   }, [upcomingPlans, reminders, crashReporter]);
 
