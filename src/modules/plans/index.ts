@@ -3,3 +3,4 @@ export { PlanSheet } from './components/PlanSheet';
 export { PlanStatusChip } from './components/PlanStatusChip';
 export { UpcomingPlans } from './components/UpcomingPlans';
 export { usePlans } from './hooks/usePlans';
+export { describePlanState } from './planText';

@@ -51,3 +51,8 @@ export function describeLocation({ placeName, place }: PlanDetails): string {
 export function describeMeeting({ drink }: PlanDetails, firstName: string): string {
   return drink === 'anything' ? `Meeting ${firstName}` : `${DRINK_LABELS[drink]} with ${firstName}`;
 }
+
+/** Returns "Plan at Hoshino Coffee accepted", for screen readers. */
+export function describePlanState({ placeName, state }: PlanDetails): string {
+  return `Plan at ${placeName} ${state}`;
+}

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { type NativeEvent, useKeyboardHandler } from 'react-native-keyboard-controller';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { useBottomInset } from '@/components';
 import { createThemedStyles, SPACING } from '@/theme';
@@ -10,17 +14,28 @@ import { createThemedStyles, SPACING } from '@/theme';
 export function ChatFooter({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const keyboardHeight = useKeyboardHeight();
   const spacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(bottomInset, -keyboardOffset.get()),
+    height: Math.max(bottomInset, keyboardHeight.get()),
   }));
 
   return (
     <View style={styles.footer}>
       {children}
-      <Animated.View style={spacerStyle} />
+      <Animated.View testID="keyboard-spacer" style={spacerStyle} />
     </View>
   );
+}
+
+/** Follows each frame. On iOS, `useReanimatedKeyboardAnimation` jumps to the final height. */
+function useKeyboardHeight(): SharedValue<number> {
+  const height = useSharedValue(0);
+  function updateHeight(event: NativeEvent): void {
+    'worklet';
+    height.set(event.height);
+  }
+  useKeyboardHandler({ onMove: updateHeight, onEnd: updateHeight }, []);
+  return height;
 }
 
 const useStyles = createThemedStyles((colors) => ({

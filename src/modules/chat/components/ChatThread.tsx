@@ -12,6 +12,7 @@ import { ThreadList } from './ThreadList';
 import { CLOCK_INTERVAL_MS } from '../chatText';
 import { useOlderHistory } from '../hooks/useOlderHistory';
 import { useReadMarker } from '../hooks/useReadMarker';
+import { useThreadAnnouncements } from '../hooks/useThreadAnnouncements';
 import { useUnsentMessages } from '../hooks/useUnsentMessages';
 import { buildThreadItems, isPlanInThread } from '../threadItems';
 
@@ -36,6 +37,7 @@ export function ChatThread({
   const olderHistory = useOlderHistory(match.id, messages);
   const { plans, hasOlderPlans, loadOlderPlans } = usePlans(match.id);
   useReadMarker(match, messages);
+  useThreadAnnouncements(match, messages, plans[0]);
 
   const oldestPlan = plans.at(-1);
   const needsOlderPlans = hasOlderPlans && !!oldestPlan && isPlanInThread(oldestPlan, messages);

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Notice, useAnnouncement } from '@/components';
+import { Notice } from '@/components';
 import { PlanSheet } from '@/modules/plans';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
@@ -15,7 +15,6 @@ import { ChatThread } from './ChatThread';
 import { Composer } from './Composer';
 import { PageStatus } from './PageStatus';
 import { ThreadSkeleton } from './ThreadSkeleton';
-import { getOtherName } from '../chatText';
 
 /** The thread, and below it the composer or the reason that the chat is read-only. */
 export function Conversation({ match }: { match: MatchDetails }): ReactNode {
@@ -27,10 +26,6 @@ export function Conversation({ match }: { match: MatchDetails }): ReactNode {
   const messages = useAppSelector((state) => selectThread(state, matchId)) ?? [];
   const [isPlanSheetOpen, setIsPlanSheetOpen] = useState(false);
   const [previousPlan, setPreviousPlan] = useState<PlanDetails | null>(null);
-
-  const lastMessage = messages.at(-1);
-  const isLastIncoming = lastMessage?.senderId === match.otherUserId;
-  useAnnouncement(isLastIncoming ? `${getOtherName(match)}: ${lastMessage.body}` : null);
 
   const openPlanSheet = useCallback((plan: PlanDetails | null) => {
     setPreviousPlan(plan);

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { useKeyboardHandler } from 'react-native-keyboard-controller';
 
 import * as textModule from '@/components/Text';
 import { renderChat } from '@test/chatScenario';
 import { buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
+import { buildPlan } from '@test/factories/plans';
 import { runExternalEvent } from '@test/renderApp';
 
 const textSpy = jest.spyOn(textModule, 'Text');
@@ -114,7 +117,55 @@ describe('thread', () => {
   });
 });
 
+describe('screen reader', () => {
+  function getAnnouncements() {
+    return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
+  }
+
+  test('opening a chat announces none of its history', async () => {
+    const plan = buildPlan();
+    await renderChat({
+      messages: buildMessages(2),
+      match: { latestPlan: plan },
+      handlers: { listPlans: () => ({ plans: [plan], hasMore: false }) },
+    });
+
+    expect(getAnnouncements()).toEqual([]);
+  });
+
+  test('an incoming message is announced', async () => {
+    const { server } = await renderChat({ messages: buildMessages(1) });
+
+    await emitMessage(server, 2);
+
+    expect(getAnnouncements()).toEqual(['Amara: Message 2']);
+  });
+
+  test.each([
+    ['plan:new', 'proposed'],
+    ['plan:update', 'accepted'],
+  ])('%s is announced', async (eventName, state) => {
+    const { server } = await renderChat();
+    server.setUnresponsive('listPlans');
+
+    await runExternalEvent(() =>
+      server.socket.emitEvent(eventName, { plan: buildPlan({ state }) }),
+    );
+
+    expect(getAnnouncements()).toEqual([`Plan at Hoshino Coffee ${state}`]);
+  });
+});
+
 describe('composer', () => {
+  test('rises with each frame of the keyboard', async () => {
+    await renderChat();
+    const [keyboardHandler] = useKeyboardHandler.mock.lastCall;
+
+    await runExternalEvent(() => keyboardHandler.onMove({ height: 120 }));
+
+    expect(screen.getByTestId('keyboard-spacer')).toHaveAnimatedStyle({ height: 120 });
+  });
+
   test('an opener fills the composer without sending', async () => {
     const { pressButton, getSentBodies } = await renderChat();
 
@@ -160,6 +211,17 @@ describe('composer', () => {
     expect(screen.getByText('Message 1')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
+});
+
+test('a reminder for another chat discards the report that was begun in this one', async () => {
+  const { adapters, pressButton } = await renderChat();
+  await pressButton('Chat menu');
+  await pressButton('Report');
+  const [onReminderPress] = adapters.reminders.subscribeToPresses.mock.lastCall;
+
+  await runExternalEvent(() => onReminderPress('match-noah'));
+
+  expect(screen.queryByRole('button', { name: /Spam/ })).toBeNull();
 });
 
 describe('closing', () => {

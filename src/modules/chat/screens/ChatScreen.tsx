@@ -14,15 +14,19 @@ import { Conversation } from '../components/Conversation';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
-  const { matchId } = route.params;
+  // A pressed reminder changes the parameters of an open screen, whose state must not carry over.
+  return <Chat key={route.params.matchId} matchId={route.params.matchId} />;
+}
+
+function Chat({ matchId }: { matchId: string }): ReactNode {
   const query = useGetMatchQuery({ matchId });
   // The chat list's copy opens the chat at once, and offline.
-  const match = useAppSelector((state) => query.currentData ?? selectListedMatch(state, matchId));
+  const match = useAppSelector((state) => query.data ?? selectListedMatch(state, matchId));
   const isClosed = useIsClosed(query.error);
 
   function renderContent(): ReactNode {
     if (isClosed) return <ClosedChat matchId={matchId} />;
-    if (match) return <Conversation key={matchId} match={match} />;
+    if (match) return <Conversation match={match} />;
     return <QueryFallback query={query} skeleton={<ThreadSkeleton />} />;
   }
 

@@ -57,9 +57,7 @@ export const PlanCard = memo(function PlanCard({
         <Text variant="overline" color="textSecondary" style={styles.owner}>
           {isOwnPlan ? 'Your plan' : otherTitle}
         </Text>
-        <View aria-live="polite">
-          <Chip {...STATUS_CHIPS[status]} />
-        </View>
+        <Chip {...STATUS_CHIPS[status]} />
       </View>
       <PlanSummary plan={plan} status={status} />
       {(isAgreed(status) || (isAwaitingAnswer(status) && !plan.place)) && (
