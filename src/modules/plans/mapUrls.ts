@@ -9,6 +9,13 @@ export function buildMapUrl(place: MeetingPlace): string {
     : buildWebMapUrl(place);
 }
 
+export function buildMapSearchUrl(placeText: string): string {
+  const query = encodeURIComponent(placeText);
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?q=${query}`
+    : `https://www.google.com/maps/search/?api=1&query=${query}`;
+}
+
 /** Opens in any browser, for a friend whose phone is unknown. */
 export function buildWebMapUrl(place: MeetingPlace): string {
   return `https://www.google.com/maps/search/?api=1&query=${formatCoordinates(place)}`;

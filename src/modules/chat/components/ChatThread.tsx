@@ -4,11 +4,11 @@ import { EmptyState } from '@/components';
 import { usePlans } from '@/modules/plans';
 import { useNow } from '@/modules/shared/hooks/useNow';
 import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
-import type { Thread } from '@/store/chat/threads';
+import { hasOlderMessages, type Thread } from '@/store/chat/threads';
 
-import { ChatIllustration } from './ChatIllustration';
 import { EmptyThread } from './EmptyThread';
 import { ThreadList } from './ThreadList';
+import { EmptyBowlIllustration } from './illustrations';
 import { CLOCK_INTERVAL_MS } from '../chatText';
 import { useOlderHistory } from '../hooks/useOlderHistory';
 import { useReadMarker } from '../hooks/useReadMarker';
@@ -52,17 +52,19 @@ export function ChatThread({
       <ThreadList
         match={match}
         items={items}
+        isStartLoaded={messages.length > 0 ? !hasOlderMessages(messages) : !match.lastMessage}
         olderHistory={olderHistory}
         onSuggestAnother={onSuggestAnother}
       />
     );
   }
   if (match.lastMessage || match.latestPlan) return fallback;
-  if (otherProfile)
+  if (otherProfile) {
     return <EmptyThread otherProfile={otherProfile} onSelectOpener={onSelectOpener} />;
+  }
   return (
     <EmptyState
-      illustration={<ChatIllustration tone="neutral" />}
+      illustration={<EmptyBowlIllustration />}
       title="No messages"
       message="You can remove this chat from its menu."
     />

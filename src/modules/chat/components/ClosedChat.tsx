@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, useAnnouncement, useBottomInset } from '@/components';
 import { SPACING } from '@/theme';
 
-import { ChatIllustration } from './ChatIllustration';
 import { FailedMessage } from './FailedMessage';
+import { EmptyBowlIllustration } from './illustrations';
 import { useReturnToChats } from '../hooks/useReturnToChats';
 import { useUnsentMessages } from '../hooks/useUnsentMessages';
 
@@ -23,7 +23,7 @@ export function ClosedChat({ matchId }: { matchId: string }): ReactNode {
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
     >
       <EmptyState
-        illustration={<ChatIllustration tone="neutral" />}
+        illustration={<EmptyBowlIllustration />}
         title={TITLE}
         message="You can’t send messages here any more."
         action={{ label: 'Back to Chats', onPress: returnToChats }}

@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { Notice } from '@/components';
 import { PlanSheet } from '@/modules/plans';
+import { PageStatus } from '@/modules/shared/components/PageStatus';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
@@ -13,7 +14,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ChatFooter } from './ChatFooter';
 import { ChatThread } from './ChatThread';
 import { Composer } from './Composer';
-import { PageStatus } from './PageStatus';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
 /** The thread, and below it the composer or the reason that the chat is read-only. */

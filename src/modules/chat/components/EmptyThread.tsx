@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Avatar, Icon, Section, Text, Touchable } from '@/components';
+import { Icon, Section, Text, Touchable } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import type { Profile } from '@/store/api/generatedApi';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
 
+import { MatchAvatars } from './MatchAvatars';
 import { buildOpeners } from '../openers';
 
 interface EmptyThreadProps {
@@ -21,13 +22,7 @@ export function EmptyThread({ otherProfile, onSelectOpener }: EmptyThreadProps):
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
-        <View style={styles.faces}>
-          {[myProfile, otherProfile].map(({ id, photos }) => (
-            <View key={id} style={styles.face}>
-              <Avatar photo={photos[0]} size={80} />
-            </View>
-          ))}
-        </View>
+        <MatchAvatars otherProfile={otherProfile} size={80} />
         <Text role="heading" variant="heading" align="center">
           {`Say hello to ${otherProfile.firstName}`}
         </Text>
@@ -55,13 +50,6 @@ export function EmptyThread({ otherProfile, onSelectOpener }: EmptyThreadProps):
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
   greeting: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
-  faces: { flexDirection: 'row', justifyContent: 'center', marginBottom: SPACING.xs },
-  face: {
-    marginHorizontal: -SPACING.sm,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.background,
-  },
   opener: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,21 +2,23 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components';
+import { PageStatus } from '@/modules/shared/components/PageStatus';
 import type { MatchDetails, PlanDetails } from '@/store/api/generatedApi';
 import { SPACING } from '@/theme';
 
-import { PageStatus } from './PageStatus';
 import { ThreadRow } from './ThreadRow';
+import { ThreadStart } from './ThreadStart';
 import type { OlderHistory } from '../hooks/useOlderHistory';
 import type { ThreadItem } from '../threadItems';
 
-// Within this distance of the latest message, the list follows new ones. Beyond it, it stays put.
-const FOLLOW_DISTANCE = 120;
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+// The list scrolls to a new message only within this distance of the latest one.
+const AUTOSCROLL_THRESHOLD = 120;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD };
 
 interface ThreadListProps {
   match: MatchDetails;
   items: ThreadItem[];
+  isStartLoaded: boolean;
   olderHistory: OlderHistory;
   onSuggestAnother: (plan: PlanDetails) => void;
 }
@@ -24,6 +26,7 @@ interface ThreadListProps {
 export function ThreadList({
   match,
   items,
+  isStartLoaded,
   olderHistory,
   onSuggestAnother,
 }: ThreadListProps): ReactNode {
@@ -54,17 +57,22 @@ export function ThreadList({
         removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+          setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)
         }
         onEndReached={olderHistory.status === 'failed' ? undefined : olderHistory.loadPage}
         ListFooterComponent={
-          <PageStatus
-            isLoading={olderHistory.status === 'loading'}
-            hasFailed={olderHistory.status === 'failed'}
-            retryLabel="Load earlier messages"
-            onRetry={olderHistory.loadPage}
-          />
+          isStartLoaded ? (
+            <ThreadStart otherProfile={match.otherProfile} createdAt={match.createdAt} />
+          ) : (
+            <PageStatus
+              isLoading={olderHistory.status === 'loading'}
+              hasFailed={olderHistory.status === 'failed'}
+              retryLabel="Load earlier messages"
+              onRetry={olderHistory.loadPage}
+            />
+          )
         }
+        ListFooterComponentStyle={styles.footer}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -84,7 +92,8 @@ export function ThreadList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  footer: { flexGrow: 1, justifyContent: 'center' },
   row: { paddingVertical: 3 },
   latestButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

@@ -105,6 +105,18 @@ describe('thread', () => {
     expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
   });
 
+  test('the first message follows the date of the match', async () => {
+    await renderChat({ messages: buildMessages(1) });
+
+    expect(screen.getByText('Monday 11 January')).toBeOnTheScreen();
+  });
+
+  test('the date of the match is not shown while earlier messages exist', async () => {
+    await renderChat({ messages: [buildMessage(51)] });
+
+    expect(screen.queryByText('Monday 11 January')).toBeNull();
+  });
+
   test('a message that arrives in the background stays unread', async () => {
     const { server, setAppState } = await renderChat({ messages: buildMessages(1) });
     await setAppState('background');

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState, Screen, Section, TabHeader } from '@/components';
 import { IncomingSwipesRow } from '@/modules/deck/components/IncomingSwipesRow';
 import { UpcomingPlans } from '@/modules/plans';
+import { PageStatus } from '@/modules/shared/components/PageStatus';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useNow } from '@/modules/shared/hooks/useNow';
 import { useAppSelector } from '@/store/hooks';
@@ -12,11 +13,10 @@ import { selectOutboxMessages } from '@/store/outbox/slice';
 import { SPACING } from '@/theme';
 
 import { CLOCK_INTERVAL_MS } from '../chatText';
-import { ChatIllustration } from '../components/ChatIllustration';
 import { ConversationRow } from '../components/ConversationRow';
 import { FailedMessage } from '../components/FailedMessage';
 import { NewMatchFaces } from '../components/NewMatchFaces';
-import { PageStatus } from '../components/PageStatus';
+import { ChatIllustration } from '../components/illustrations';
 import { type MatchList, useMatchList } from '../hooks/useMatchList';
 
 export function ChatsScreen(): ReactNode {
@@ -95,7 +95,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
   if (newMatchList.matches?.length) {
     return (
       <EmptyState
-        illustration={<ChatIllustration tone="matcha" />}
+        illustration={<ChatIllustration />}
         title="Say hello"
         message="Tap a new match to start chatting."
       />
@@ -103,7 +103,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
   }
   return (
     <EmptyState
-      illustration={<ChatIllustration tone="matcha" />}
+      illustration={<ChatIllustration />}
       title="No chats yet"
       message="Match with someone to start one."
       action={{

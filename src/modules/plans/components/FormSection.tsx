@@ -8,10 +8,12 @@ interface FormSectionProps {
   title: string;
   /** Switches the section to its other mode. */
   action?: { label: string; icon: IconName; onPress: () => void };
+  /** For a section without a text field, which would show its own. */
+  error?: string | null;
   children: ReactNode;
 }
 
-export function FormSection({ title, action, children }: FormSectionProps): ReactNode {
+export function FormSection({ title, action, error, children }: FormSectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -20,6 +22,11 @@ export function FormSection({ title, action, children }: FormSectionProps): Reac
         </Text>
         {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
       </View>
+      {error ? (
+        <Text variant="small" color="danger">
+          {error}
+        </Text>
+      ) : null}
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import { type IconName, OptionRow } from '@/components';
 import type { MeetingPlace, PlaceKind } from '@/store/api/generatedApi';
 
 import { MapButton } from './MapButton';
+import { buildMapUrl } from '../mapUrls';
 import { describePlaceOption } from '../planText';
 
 const KIND_ICONS: Record<PlaceKind, IconName> = {
@@ -26,7 +27,7 @@ export function PlaceOptions({ places, selectedPlace, onSelect }: PlaceOptionsPr
       title={place.name}
       titleNote={place.nameJa}
       description={describePlaceOption(place)}
-      accessory={<MapButton place={place} />}
+      accessory={<MapButton name={place.name} url={buildMapUrl(place)} />}
       isSelected={place.id === selectedPlace?.id}
       onPress={() => onSelect(place)}
     />

@@ -5,8 +5,10 @@ import { normalizeText } from '@/services/text';
 import type { MeetingPlace } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 
+import { MapButton } from './MapButton';
 import { PlaceOptions } from './PlaceOptions';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { buildMapSearchUrl } from '../mapUrls';
 
 interface PlaceSearchProps {
   text: string;
@@ -40,6 +42,7 @@ export function PlaceSearch({ text, error, onChangeText, onSelect }: PlaceSearch
           icon="create"
           title={typedPlace}
           description="Use what I typed"
+          accessory={<MapButton name={typedPlace} url={buildMapSearchUrl(typedPlace)} />}
           isSelected={false}
           onPress={() => onSelect(null)}
         />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ErrorNotice, OptionRow } from '@/components';
+import { IconButton, OptionRow } from '@/components';
 import { normalizeText } from '@/services/text';
 
 import { FormSection } from './FormSection';
@@ -49,7 +49,7 @@ export function PlaceSection({
   }
 
   return (
-    <FormSection title="Where">
+    <FormSection title="Where" error={error}>
       <SuggestedPlaces
         query={suggestionsQuery}
         otherFirstName={otherFirstName}
@@ -60,10 +60,17 @@ export function PlaceSection({
         icon="search"
         title={typedPlace || 'Somewhere else'}
         description={typedPlace ? 'Somewhere else' : undefined}
+        accessory={
+          <IconButton
+            icon="chevron-forward"
+            color="primary"
+            label="Search for a place"
+            onPress={() => setIsSearching(true)}
+          />
+        }
         isSelected={typedPlace !== '' && values.place === null}
         onPress={() => setIsSearching(true)}
       />
-      <ErrorNotice text={error} />
     </FormSection>
   );
 }

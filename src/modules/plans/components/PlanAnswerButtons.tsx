@@ -32,7 +32,7 @@ export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
       {isOnline ? (
         <ErrorNotice text={error && getErrorText(error, PLAN_ERROR_TEXTS)} />
       ) : (
-        <Notice icon="cloud-offline" text="Answering needs a connection." />
+        <Notice icon="cloud-offline" tone="treat" text="Answering needs a connection." />
       )}
       <View style={styles.buttons}>
         <Button

@@ -12,6 +12,7 @@ import { MapButton } from './MapButton';
 import { PlanAnswerButtons } from './PlanAnswerButtons';
 import { PlanShortcuts } from './PlanShortcuts';
 import { usePlanContext } from '../hooks/usePlanContext';
+import { buildMapUrl } from '../mapUrls';
 import {
   getPlanStatus,
   isAgreed,
@@ -107,7 +108,7 @@ function PlanSummary({ plan, status }: { plan: PlanDetails; status: PlanStatus }
           </View>
           {place && isAwaitingAnswer(status) && (
             <View style={styles.mapButton}>
-              <MapButton place={place} />
+              <MapButton name={place.name} url={buildMapUrl(place)} />
             </View>
           )}
         </View>

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { buildProfile } from '@test/factories';
 import { buildMatch } from '@test/factories/chat';
 import { buildPlace, buildPlan } from '@test/factories/plans';
 import { advanceTime } from '@test/renderApp';
 import { renderPlanChat } from '@test/renderPlanApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
 
 async function renderSheet(...options: Parameters<typeof renderPlanChat>) {
   const app = await renderPlanChat(...options);
@@ -92,6 +98,15 @@ describe('sending', () => {
   });
 });
 
+test('Android back closes the sheet and stays in the chat', async () => {
+  const { pressAndroidBack } = await renderSheet();
+
+  await pressAndroidBack();
+
+  expect(screen.queryByText('Make a plan with Amara')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Make plan' })).toBeVisible();
+});
+
 describe('the place', () => {
   test('another area needs no request', async () => {
     const { user, server } = await renderSheet();
@@ -139,6 +154,15 @@ describe('the place', () => {
     await typePlace(' Yoyogi Park ');
 
     expect(await sendPlan()).toMatchObject({ placeText: 'Yoyogi Park' });
+  });
+
+  test('typed text can be looked up on the map', async () => {
+    const { user, typePlace } = await renderSheet();
+    await typePlace('Yoyogi Park');
+
+    await user.press(screen.getByRole('button', { name: 'Show Yoyogi Park on the map' }));
+
+    expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/(q|query)=Yoyogi%20Park$/));
   });
 
   test('typed text survives closing the sheet', async () => {

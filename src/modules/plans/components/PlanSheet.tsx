@@ -42,6 +42,19 @@ export function PlanSheet({
   const hasOpenProposal = plans.some((plan) => isAwaitingAnswer(getPlanStatus(plan, context)));
   const isOnline = useIsOnline();
 
+  /** The footer does not scroll, so it holds only the most pressing notice. */
+  function renderNotice(): ReactNode {
+    if (!isOnline) {
+      return <Notice icon="cloud-offline" tone="treat" text="Sending a plan needs a connection." />;
+    }
+    if (hasOpenProposal && isOpen && !form.isSubmitting) {
+      return <Notice icon="time" tone="treat" text={PLAN_ERROR_TEXTS.plan_already_open} />;
+    }
+    const errorText = form.status ?? describeInvalidField(form);
+    if (errorText) return <ErrorNotice text={errorText} />;
+    return <LastDayWarning date={form.values.date} otherProfile={otherProfile} now={context.now} />;
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -49,8 +62,7 @@ export function PlanSheet({
       onClose={onClose}
       footer={
         <>
-          <LastDayWarning date={form.values.date} otherProfile={otherProfile} now={context.now} />
-          <ErrorNotice text={form.status ?? describeInvalidField(form)} />
+          {renderNotice()}
           <Button
             label="Send plan"
             variant="matcha"
@@ -60,10 +72,6 @@ export function PlanSheet({
         </>
       }
     >
-      {!isOnline && <Notice icon="cloud-offline" text="Sending a plan needs a connection." />}
-      {hasOpenProposal && isOpen && !form.isSubmitting && (
-        <Notice icon="time" tone="treat" text={PLAN_ERROR_TEXTS.plan_already_open} />
-      )}
       <PlaceSection
         form={form}
         suggestionsQuery={suggestionsQuery}

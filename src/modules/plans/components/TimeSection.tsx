@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ErrorNotice, TextField } from '@/components';
+import { TextField } from '@/components';
 import { DatePicker } from '@/components/DatePicker';
 
 import { ChipScroller } from './ChipScroller';
@@ -24,6 +24,7 @@ export function TimeSection({ form, now }: TimeSectionProps): ReactNode {
   return (
     <FormSection
       title="When · Japan time"
+      error={hasCalendar ? null : error}
       action={{
         label: hasCalendar ? 'Quick picks' : 'More times',
         icon: hasCalendar ? 'flash-outline' : 'calendar-outline',
@@ -59,7 +60,6 @@ export function TimeSection({ form, now }: TimeSectionProps): ReactNode {
             value={time}
             onChange={setTimeText}
           />
-          <ErrorNotice text={error} />
         </>
       )}
     </FormSection>

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Avatar, Button, Card, Text, useBottomInset } from '@/components';
+import { Avatar, Card, Text, useBottomInset } from '@/components';
+import { PageStatus } from '@/modules/shared/components/PageStatus';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
-import { SPACING, useColors } from '@/theme';
+import { SPACING } from '@/theme';
 
 /** With no-break spaces, so that a narrow row keeps the date on one line. */
 export const DATE_PATTERN = 'd\u00A0MMM\u00A0yyyy';
+
+/** In a narrower window, the icon would push the actions onto a second line. */
+const MIN_WIDTH_FOR_ICON = 375;
 
 interface Person {
   userId: string;
@@ -18,6 +22,8 @@ interface PersonListProps<Item> {
     data?: { pages: { items: Item[] }[] };
     error?: unknown;
     isFetching: boolean;
+    isFetchingNextPage: boolean;
+    isFetchNextPageError: boolean;
     hasNextPage: boolean;
     refetch: () => unknown;
     fetchNextPage: () => unknown;
@@ -40,17 +46,14 @@ export function PersonList<Item extends Person>({
   getDescription,
   renderActions,
 }: PersonListProps<Item>): ReactNode {
-  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const bottomInset = useBottomInset();
   if (!query.data) return <QueryFallback query={query} />;
   const people = query.data.pages.flatMap((page) => page.items);
   if (people.length === 0) return emptyState;
 
-  const footer = query.error ? (
-    <Button variant="plain" label="Load more" onPress={async () => query.fetchNextPage()} />
-  ) : (
-    <ActivityIndicator aria-label="Loading more" color={colors.primary} />
-  );
+  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
   return (
     <FlatList
       data={people}
@@ -61,11 +64,18 @@ export function PersonList<Item extends Person>({
           {introduction}
         </Text>
       }
-      ListFooterComponent={query.hasNextPage ? footer : null}
-      onEndReached={() => query.hasNextPage && !query.error && query.fetchNextPage()}
+      ListFooterComponent={
+        <PageStatus
+          isLoading={query.isFetchingNextPage}
+          hasFailed={query.isFetchNextPageError}
+          retryLabel="Load more"
+          onRetry={query.fetchNextPage}
+        />
+      }
+      onEndReached={() => canLoadNextPage && query.fetchNextPage()}
       renderItem={({ item }) => (
         <Card style={styles.row}>
-          <Avatar photo={null} size={44} />
+          {hasIcon && <Avatar photo={null} size={44} />}
           <View style={styles.texts}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {getPersonName(item)}
@@ -84,7 +94,7 @@ export function PersonList<Item extends Person>({
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm, padding: SPACING.lg },
   introduction: { marginBottom: SPACING.sm },
-  // The actions wrap below the name on a narrow phone, or with large text.
+  // The actions wrap below the name with large text.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import { SPACING } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
-import { ParasolIllustration } from '../components/illustrations';
+import { AmuletIllustration } from '../components/illustrations';
 
 const HELPLINES = [
   { number: '110', icon: 'shield', tone: 'danger', label: 'Police', description: 'Call 110' },
@@ -32,7 +32,7 @@ const ADVICE: { icon: IconName; label: string; description: string }[] = [
     description: 'Choose a busy café near a station, and make your own way there and back.',
   },
   {
-    icon: 'share-outline',
+    icon: 'share-social',
     label: 'Tell a friend',
     description: 'Share who you’re meeting, where and when. Every accepted plan has a button.',
   },
@@ -81,7 +81,7 @@ export function SafetyCentreScreen({ navigation }: ScreenProps<'SafetyCentre'>):
       </RowGroup>
 
       <View style={styles.adviceHeader}>
-        <ParasolIllustration />
+        <AmuletIllustration />
         <Text role="heading" variant="heading" align="center">
           Meeting someone new
         </Text>
