@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, type userEvent } from '@testing-library/react-native';
 
 import type { ChatMessage, MatchDetails, MessageSendRequest } from '@/store/api/generatedApi';
 
 import { MY_USER_ID } from './factories';
 import { buildMatch, buildMessage } from './factories/chat';
+import { pressControl } from './pressControl';
 import { advanceTime, renderApp } from './renderApp';
 import { InMemoryServer } from './server/InMemoryServer';
 import type { Handlers } from './server/types';
@@ -13,6 +14,11 @@ interface ChatScenario {
   messages?: ChatMessage[];
   match?: Partial<MatchDetails>;
   handlers?: Handlers;
+}
+
+export async function openChatsTab(user: ReturnType<typeof userEvent.setup>) {
+  await user.press(screen.getByLabelText(/^Chats/));
+  await advanceTime();
 }
 
 /** Starts the app on the Chats tab, with one conversation whose history is `messages`. */
@@ -41,25 +47,14 @@ export async function renderChats({ messages = [], match, handlers }: ChatScenar
   server.socket.setHandler('message:send', storeMessage);
 
   const app = await renderApp({ server });
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
-  async function openChatsTab() {
-    await app.user.press(screen.getByLabelText(/^Chats/));
-    await advanceTime();
-  }
-
-  await openChatsTab();
+  await openChatsTab(app.user);
   return {
     ...app,
     storeMessage,
-    pressButton,
-    openChatsTab,
-    openChat: () => pressButton(/Amara|Deleted member/),
+    openChat: () => pressControl(/Amara|Deleted member/),
     async sendMessage(text: string) {
       await app.user.paste(screen.getByLabelText('Message'), text);
-      await pressButton('Send');
+      await pressControl('Send');
     },
     getSentBodies: () => server.socket.getSentPayloads('message:send').map(({ body }) => body),
   };

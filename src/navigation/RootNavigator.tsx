@@ -19,7 +19,7 @@ import { ReminderListener } from '@/modules/plans/components/ReminderListener';
 import { EditProfileScreen } from '@/modules/profile/screens/EditProfileScreen';
 import { ProfileScreen } from '@/modules/profile/screens/ProfileScreen';
 import { ProfileSetupScreen } from '@/modules/profile/screens/ProfileSetupScreen';
-import { WarningNotice } from '@/modules/safety/components/WarningNotice';
+import { WarningDialog } from '@/modules/safety/components/WarningDialog';
 import { BlockedUsersScreen } from '@/modules/safety/screens/BlockedUsersScreen';
 import { PastChatsScreen } from '@/modules/safety/screens/PastChatsScreen';
 import { SafetyCentreScreen } from '@/modules/safety/screens/SafetyCentreScreen';
@@ -80,7 +80,7 @@ export function RootNavigator(): ReactNode {
       {stage === 'member' && (
         <>
           <ReminderListener />
-          <WarningNotice />
+          <WarningDialog />
         </>
       )}
     </>

@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { renderChat } from '@test/chatScenario';
+import { pressControl } from '@test/pressControl';
 import { advanceTime } from '@test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
-function buildRefusal(code, retryAfterSeconds?) {
+function buildErrorAck(code, retryAfterSeconds?) {
   return { error: { code, message: code }, retryAfterSeconds };
 }
 
 async function renderFailedMessage() {
   const app = await renderChat();
-  app.server.socket.setHandler('message:send', () => buildRefusal('not_found'));
+  app.server.socket.setHandler('message:send', () => buildErrorAck('not_found'));
   await app.sendMessage('Still on?');
   return app;
 }
@@ -71,7 +72,7 @@ test('a lost acknowledgement resends the same clientId', async () => {
 
 test('a rate limit pauses the outbox for the stated time', async () => {
   const { server, sendMessage, storeMessage, getSentBodies } = await renderChat();
-  const handleSend = jest.fn(storeMessage).mockReturnValueOnce(buildRefusal('rate_limited', 20));
+  const handleSend = jest.fn(storeMessage).mockReturnValueOnce(buildErrorAck('rate_limited', 20));
   server.socket.setHandler('message:send', handleSend);
   await sendMessage('Hello');
 
@@ -83,7 +84,7 @@ test('a rate limit pauses the outbox for the stated time', async () => {
   expect(getSentBodies()).toEqual(['Hello', 'Hello']);
 });
 
-test('a failed message does not hold up the next', async () => {
+test('a failed message does not block the next', async () => {
   const { server, sendMessage, storeMessage, getSentBodies } = await renderFailedMessage();
   server.socket.setHandler('message:send', storeMessage);
 
@@ -93,25 +94,25 @@ test('a failed message does not hold up the next', async () => {
 });
 
 test('a failed message can be copied', async () => {
-  const { pressButton } = await renderFailedMessage();
+  await renderFailedMessage();
 
-  await pressButton('Copy');
+  await pressControl('Copy');
 
   expect(setStringAsync).toHaveBeenCalledWith('Still on?');
 });
 
 test('a failed message can be removed', async () => {
-  const { pressButton } = await renderFailedMessage();
+  await renderFailedMessage();
 
-  await pressButton('Remove');
+  await pressControl('Remove');
 
   expect(screen.queryByText('Still on?')).toBeNull();
 });
 
 test('Chats shows a failed message, whose own chat may be gone', async () => {
-  const { pressButton } = await renderFailedMessage();
+  await renderFailedMessage();
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Not sent to Amara. This chat has ended.')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getMemberStorageKey } from '@/store/persistence/memberStorage';
-import { renderChat, renderChats } from '@test/chatScenario';
+import { openChatsTab, renderChat, renderChats } from '@test/chatScenario';
 import { MY_USER_ID } from '@test/factories';
 import { buildMessages, MATCH_ID } from '@test/factories/chat';
 import { buildPlan } from '@test/factories/plans';
@@ -31,7 +31,7 @@ test('a chat that was never opened is readable after an offline restart', async 
   await app.setOnline(false);
 
   await app.restartApp();
-  await app.openChatsTab();
+  await openChatsTab(app.user);
   await app.openChat();
 
   expect(screen.getByText('Message 1')).toBeOnTheScreen();

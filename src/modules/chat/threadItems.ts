@@ -1,4 +1,6 @@
 /** Lays out a chat's messages, plans and unsent messages as the rows of one list. */
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { countJapanDays } from '@/services/japanTime';
 import type { ChatMessage, PlanDetails } from '@/store/api/generatedApi';
 import { getFirstSequence, type Thread } from '@/store/chat/threads';
@@ -6,7 +8,7 @@ import type { OutboxMessage } from '@/store/outbox/slice';
 
 import { formatClockTime, formatDay } from './chatText';
 
-const SEPARATOR_GAP_MS = 60 * 60_000;
+const SEPARATOR_GAP_MS = millisecondsInHour;
 
 type TimedItem = { key: string; time: string } & (
   | { kind: 'message'; message: ChatMessage; isOwn: boolean }

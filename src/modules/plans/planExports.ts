@@ -1,16 +1,18 @@
 /** What the calendar, the share sheet and the notification centre receive about a plan. */
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { CalendarEvent } from '@/services/calendar';
 import { formatJapanTime } from '@/services/japanTime';
 import { hasInexactAlarms, type Reminder } from '@/services/reminders';
 import type { PlanDetails, UpcomingPlan } from '@/store/api/generatedApi';
 
 import { buildWebMapUrl, formatCoordinates } from './mapUrls';
-import { MINUTE_MS, PLAN_DURATION_MS } from './planStatus';
+import { PLAN_DURATION_MS } from './planStatus';
 import { describeLocation, describeMeeting } from './planText';
 
-const REMINDER_LEAD_TIME_MS = 60 * MINUTE_MS;
+const REMINDER_LEAD_TIME_MS = 60 * millisecondsInMinute;
 /** Centres the alarm's one-hour delivery window on `REMINDER_LEAD_TIME_MS`. */
-const INEXACT_REMINDER_LEAD_TIME_MS = 90 * MINUTE_MS;
+const INEXACT_REMINDER_LEAD_TIME_MS = 90 * millisecondsInMinute;
 
 export function buildCalendarEvent(plan: PlanDetails, firstName: string): CalendarEvent {
   const startTime = Date.parse(plan.startsAt);

@@ -1,4 +1,6 @@
 /** The days and times that a plan can have. Dates are "yyyy-MM-dd" and times "HH:mm", in Japan. */
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import type { Choice } from '@/components';
 import {
   countJapanDays,
@@ -8,11 +10,9 @@ import {
 } from '@/services/japanTime';
 import type { Profile } from '@/store/api/generatedApi';
 
-import { MINUTE_MS } from './planStatus';
 import { formatPlanDay, PLAN_ERROR_TEXTS } from './planText';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const MIN_LEAD_TIME_MS = 30 * MINUTE_MS;
+const MIN_LEAD_TIME_MS = 30 * millisecondsInMinute;
 const MAX_LEAD_DAYS = 60;
 const DAY_CHOICE_COUNT = 7;
 /** Every half hour from 08:00 to 21:30. */
@@ -22,7 +22,7 @@ const COMMON_TIMES = Array.from({ length: 28 }, (_, index) =>
 const TIME_PATTERN = /^(\d{1,2})[:.,h]?(\d{2})?(am|pm)?$/;
 
 export function getDateAhead(now: number, dayCount: number): string {
-  return getJapanDate(now + dayCount * DAY_MS);
+  return getJapanDate(now + dayCount * millisecondsInDay);
 }
 
 export function getDateRange(now: number): { minDate: string; maxDate: string } {
@@ -46,7 +46,7 @@ export function parseTimeText(text: string): string | null {
 export function findStartError(startsAt: Date, now: number): string | undefined {
   const leadTimeMs = startsAt.getTime() - now;
   if (leadTimeMs < MIN_LEAD_TIME_MS) return PLAN_ERROR_TEXTS.too_soon;
-  if (leadTimeMs > MAX_LEAD_DAYS * DAY_MS) return PLAN_ERROR_TEXTS.too_far;
+  if (leadTimeMs > MAX_LEAD_DAYS * millisecondsInDay) return PLAN_ERROR_TEXTS.too_far;
   return undefined;
 }
 
@@ -79,7 +79,7 @@ export function findLastDayWarning(
   { daysLeft, owner, now }: Pick<Profile, 'daysLeft'> & { owner: string; now: number },
 ): string | null {
   if (daysLeft === null || countJapanDays(now, parseJapanTime(date)) <= daysLeft) return null;
-  const lastDay = formatJapanTime(now + daysLeft * DAY_MS, 'EEE d MMM');
+  const lastDay = formatJapanTime(now + daysLeft * millisecondsInDay, 'EEE d MMM');
   return `That’s after ${owner} last day, ${lastDay}.`;
 }
 

@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { PlanDetails } from '@/store/api/generatedApi';
 
-export const MINUTE_MS = 60_000;
-export const PLAN_DURATION_MS = 60 * MINUTE_MS;
+export const PLAN_DURATION_MS = millisecondsInHour;
 
-/** A plan's state, refined by the clock and by who is looking. */
+/** A plan's state, refined by the clock and by the viewer. */
 export type PlanStatus =
   | 'awaiting_me'
   | 'awaiting_other'
@@ -35,10 +36,10 @@ export function isAwaitingAnswer(status: PlanStatus): boolean {
   return status === 'awaiting_me' || status === 'awaiting_other';
 }
 
-export function isAgreed(status: PlanStatus): boolean {
+export function isConfirmed(status: PlanStatus): boolean {
   return status === 'accepted' || status === 'in_progress';
 }
 
-export function isCalledOff(status: PlanStatus): boolean {
+export function isAborted(status: PlanStatus): boolean {
   return status === 'declined' || status === 'cancelled' || status === 'expired';
 }

@@ -3,9 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
 
 import * as textModule from '@/components/Text';
-import { renderChat } from '@test/chatScenario';
+import { openChatsTab, renderChat } from '@test/chatScenario';
 import { buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
 import { buildPlan } from '@test/factories/plans';
+import { pressControl } from '@test/pressControl';
 import { runExternalEvent } from '@test/renderApp';
 
 const textSpy = jest.spyOn(textModule, 'Text');
@@ -83,12 +84,12 @@ describe('thread', () => {
   });
 
   test('a failed catch-up offers a retry', async () => {
-    const { server, pressButton, setAppState } = await renderChat({ messages: buildMessages(1) });
+    const { server, setAppState } = await renderChat({ messages: buildMessages(1) });
     server.setError('listMessages', 503, 'service_unavailable');
     await setAppState('active');
     server.setHandler('listMessages', () => ({ messages: [buildMessage(2)], hasMore: false }));
 
-    await pressButton('Load new messages');
+    await pressControl('Load new messages');
 
     expect(getVisibleBodies()).toEqual(['Message 1', 'Message 2']);
   });
@@ -179,9 +180,9 @@ describe('composer', () => {
   });
 
   test('an opener fills the composer without sending', async () => {
-    const { pressButton, getSentBodies } = await renderChat();
+    const { getSentBodies } = await renderChat();
 
-    await pressButton('Free for a matcha or a coffee this week?');
+    await pressControl('Free for a matcha or a coffee this week?');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(
       'Free for a matcha or a coffee this week?',
@@ -194,7 +195,7 @@ describe('composer', () => {
     await app.user.paste(screen.getByLabelText('Message'), 'Half a thought');
 
     await app.restartApp();
-    await app.openChatsTab();
+    await openChatsTab(app.user);
     await app.openChat();
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
@@ -226,9 +227,9 @@ describe('composer', () => {
 });
 
 test('a reminder for another chat discards the report that was begun in this one', async () => {
-  const { adapters, pressButton } = await renderChat();
-  await pressButton('Chat menu');
-  await pressButton('Report');
+  const { adapters } = await renderChat();
+  await pressControl('Chat menu');
+  await pressControl('Report');
   const [onReminderPress] = adapters.reminders.subscribeToPresses.mock.lastCall;
 
   await runExternalEvent(() => onReminderPress('match-noah'));
@@ -264,33 +265,33 @@ describe('closing', () => {
   });
 
   test('a closed chat can still be reported', async () => {
-    const { server, pressButton } = await renderChat({ messages: buildMessages(1) });
+    const { server } = await renderChat({ messages: buildMessages(1) });
     await closeMatch(server);
 
-    await pressButton('Chat menu');
-    await pressButton('Report');
+    await pressControl('Chat menu');
+    await pressControl('Report');
 
     expect(screen.getByRole('button', { name: /Spam/ })).toBeOnTheScreen();
   });
 
   test('a confirmed unmatch closes the match and returns to Chats', async () => {
-    const { server, pressButton } = await renderChat();
-    await pressButton('Chat menu');
-    await pressButton('Unmatch');
+    const { server } = await renderChat();
+    await pressControl('Chat menu');
+    await pressControl('Unmatch');
 
-    await pressButton('Unmatch');
+    await pressControl('Unmatch');
 
     expect(server.getRequests('closeMatch')).toHaveLength(1);
     expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
   });
 
   test('an unmatch without a connection says so', async () => {
-    const { pressButton, setOnline } = await renderChat();
+    const { setOnline } = await renderChat();
     await setOnline(false);
-    await pressButton('Chat menu');
-    await pressButton('Unmatch');
+    await pressControl('Chat menu');
+    await pressControl('Unmatch');
 
-    await pressButton('Unmatch');
+    await pressControl('Unmatch');
 
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { renderChats } from '@test/chatScenario';
 import { buildProfile, MY_USER_ID } from '@test/factories';
 import { buildMatch, buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
+import { pressControl } from '@test/pressControl';
 import { runExternalEvent } from '@test/renderApp';
 import { ScriptedError } from '@test/server/types';
 
@@ -50,18 +51,18 @@ test('a repeated event counts as one unread message', async () => {
 });
 
 test('reading a chat clears its unread count', async () => {
-  const { openChat, pressButton } = await renderChats({
+  const { openChat } = await renderChats({
     messages: buildMessages(2),
     match: { unreadCount: 2 },
   });
 
   await openChat();
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.queryByLabelText('2 unread')).toBeNull();
 });
 
-test('a new match joins its room and appears as a face', async () => {
+test('a new match joins its room and is listed as new', async () => {
   const { server } = await renderChats();
   server.setHandler('listMatches', ({ params }) =>
     params.stage === 'new' ? { matches: [DIEGO_MATCH], nextCursor: null } : EMPTY_PAGE,
@@ -98,10 +99,10 @@ test('the end of the list loads the next page', async () => {
 
 test('a failed load offers a retry', async () => {
   const listMatches = () => Promise.reject(new ScriptedError(503, 'service_unavailable'));
-  const { server, pressButton } = await renderChats({ handlers: { listMatches } });
+  const { server } = await renderChats({ handlers: { listMatches } });
   server.setHandler('listMatches', () => EMPTY_PAGE);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('No chats yet')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ import { SPACING } from '@/theme';
 import { CLOCK_INTERVAL_MS } from '../chatText';
 import { ConversationRow } from '../components/ConversationRow';
 import { FailedMessage } from '../components/FailedMessage';
-import { NewMatchFaces } from '../components/NewMatchFaces';
+import { NewMatchList } from '../components/NewMatchList';
 import { ChatIllustration } from '../components/illustrations';
 import { type MatchList, useMatchList } from '../hooks/useMatchList';
 
@@ -54,7 +54,7 @@ export function ChatsScreen(): ReactNode {
             {failedMessages.map((message) => (
               <FailedMessage key={message.clientId} message={message} />
             ))}
-            <NewMatchFaces list={newMatchList} onOpenChat={openChat} />
+            <NewMatchList list={newMatchList} onOpenChat={openChat} />
             {conversations.length > 0 && <Section title="Messages" />}
           </View>
         }

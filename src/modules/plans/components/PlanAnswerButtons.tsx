@@ -12,18 +12,18 @@ import { PLAN_ERROR_TEXTS } from '../planText';
 
 export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
   const isOnline = useIsOnline();
-  const [acceptPlan, acceptance] = useAcceptPlanMutation();
-  const [declinePlan, refusal] = useDeclinePlanMutation();
-  const error = acceptance.error ?? refusal.error;
+  const [acceptPlan, acceptResult] = useAcceptPlanMutation();
+  const [declinePlan, declineResult] = useDeclinePlanMutation();
+  const error = acceptResult.error ?? declineResult.error;
 
   async function handleAccept(): Promise<void> {
-    refusal.reset();
+    declineResult.reset();
     const { data } = await acceptPlan({ planId });
     if (data) void notificationAsync(NotificationFeedbackType.Success);
   }
 
   async function handleDecline(): Promise<void> {
-    acceptance.reset();
+    acceptResult.reset();
     await declinePlan({ planId });
   }
 
@@ -38,14 +38,14 @@ export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
         <Button
           label="Not this time"
           variant="secondary"
-          isDisabled={!isOnline || acceptance.isLoading}
+          isDisabled={!isOnline || acceptResult.isLoading}
           onPress={handleDecline}
           style={styles.button}
         />
         <Button
           label="I’m in"
           variant="matcha"
-          isDisabled={!isOnline || refusal.isLoading}
+          isDisabled={!isOnline || declineResult.isLoading}
           onPress={handleAccept}
           style={styles.button}
         />

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { MY_USER_ID } from '@test/factories';
 import { buildPlan } from '@test/factories/plans';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, runExternalEvent } from '@test/renderApp';
 import { renderPlanChat } from '@test/renderPlanApp';
 
@@ -27,10 +28,10 @@ describe('a proposal', () => {
     ['I’m in', 'You’re both in'],
     ['Not this time', 'Declined'],
   ])('"%s" changes its status to "%s"', async (buttonName, expectedStatus) => {
-    const { user, server } = await renderPlanChat([buildPlan()]);
+    const { server } = await renderPlanChat([buildPlan()]);
     server.setUnresponsive('listPlans');
 
-    await user.press(getButton(buttonName));
+    await pressControl(buttonName);
 
     expect(await getCard().findByText(expectedStatus)).toBeVisible();
   });
@@ -58,9 +59,9 @@ describe('a proposal', () => {
   });
 
   test('links to the map before anyone accepts', async () => {
-    const { user } = await renderPlanChat([buildPlan()]);
+    await renderPlanChat([buildPlan()]);
 
-    await user.press(getButton('Show Hoshino Coffee on the map'));
+    await pressControl('Show Hoshino Coffee on the map');
 
     expect(openURL).toHaveBeenCalledWith(
       Platform.select({
@@ -80,11 +81,11 @@ describe('a proposal', () => {
   });
 
   test('shows its current state after a refused answer', async () => {
-    const { user, server, setPlans } = await renderPlanChat([buildPlan()]);
+    const { server, setPlans } = await renderPlanChat([buildPlan()]);
     server.setError('acceptPlan', 409, 'plan_state_changed');
     setPlans([buildPlan({ state: 'cancelled' })]);
 
-    await user.press(getButton('I’m in'));
+    await pressControl('I’m in');
 
     expect(await getCard().findByText('Cancelled')).toBeVisible();
   });
@@ -113,9 +114,9 @@ describe('socket events', () => {
 
 describe('an accepted plan', () => {
   test('gives directions by coordinates', async () => {
-    const { user } = await renderPlanChat([ACCEPTED_PLAN]);
+    await renderPlanChat([ACCEPTED_PLAN]);
 
-    await user.press(getButton('Directions'));
+    await pressControl('Directions');
 
     expect(openURL).toHaveBeenCalledWith(
       Platform.select({
@@ -127,17 +128,17 @@ describe('an accepted plan', () => {
 
   test('gives directions to a typed place by its encoded name', async () => {
     const plan = { ...ACCEPTED_PLAN, place: null, placeName: 'Tea & Co #2' };
-    const { user } = await renderPlanChat([plan]);
+    await renderPlanChat([plan]);
 
-    await user.press(getButton('Directions'));
+    await pressControl('Directions');
 
     expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/=Tea%20%26%20Co%20%232$/));
   });
 
   test('opens the calendar’s event form', async () => {
-    const { user, adapters } = await renderPlanChat([ACCEPTED_PLAN]);
+    const { adapters } = await renderPlanChat([ACCEPTED_PLAN]);
 
-    await user.press(getButton('Add to calendar'));
+    await pressControl('Add to calendar');
 
     expect(adapters.calendar.openEventForm).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -149,18 +150,18 @@ describe('an accepted plan', () => {
   });
 
   test('says so if the calendar is not accessible', async () => {
-    const { user, adapters } = await renderPlanChat([ACCEPTED_PLAN]);
+    const { adapters } = await renderPlanChat([ACCEPTED_PLAN]);
     adapters.calendar.openEventForm.mockRejectedValueOnce(new Error('Permission denied'));
 
-    await user.press(getButton('Add to calendar'));
+    await pressControl('Add to calendar');
 
     expect(await screen.findByText(/^Your calendar didn’t open/)).toBeOnTheScreen();
   });
 
   test('tells a friend who, when and where', async () => {
-    const { user, adapters } = await renderPlanChat([ACCEPTED_PLAN]);
+    const { adapters } = await renderPlanChat([ACCEPTED_PLAN]);
 
-    await user.press(getButton('Tell a friend'));
+    await pressControl('Tell a friend');
 
     expect(adapters.shareText.mock.lastCall[0].split('\n')).toEqual([
       'I’m meeting Amara from Ippuku.',
@@ -175,11 +176,10 @@ describe('an accepted plan', () => {
     ['Yes, cancel it', 1],
     ['Keep the plan', 0],
   ])('after "%s" has %i cancellation requests', async (buttonName, expectedCount) => {
-    const { user, server } = await renderPlanChat([ACCEPTED_PLAN]);
+    const { server } = await renderPlanChat([ACCEPTED_PLAN]);
 
-    await user.press(getButton('Cancel plan'));
-    await user.press(getButton(buttonName));
-    await advanceTime();
+    await pressControl('Cancel plan');
+    await pressControl(buttonName);
 
     expect(server.getRequests('cancelPlan')).toHaveLength(expectedCount);
   });

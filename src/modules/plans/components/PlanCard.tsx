@@ -15,9 +15,9 @@ import { usePlanContext } from '../hooks/usePlanContext';
 import { buildMapUrl } from '../mapUrls';
 import {
   getPlanStatus,
-  isAgreed,
+  isConfirmed,
   isAwaitingAnswer,
-  isCalledOff,
+  isAborted,
   type PlanStatus,
 } from '../planStatus';
 import { describeWalk, DRINK_LABELS } from '../planText';
@@ -61,7 +61,7 @@ export const PlanCard = memo(function PlanCard({
         <Chip {...STATUS_CHIPS[status]} />
       </View>
       <PlanSummary plan={plan} status={status} />
-      {(isAgreed(status) || (isAwaitingAnswer(status) && !plan.place)) && (
+      {(isConfirmed(status) || (isAwaitingAnswer(status) && !plan.place)) && (
         <Notice
           icon="shield-checkmark"
           tone="matcha"
@@ -71,11 +71,11 @@ export const PlanCard = memo(function PlanCard({
       {otherProfile && (
         <>
           {status === 'awaiting_me' && <PlanAnswerButtons planId={plan.id} />}
-          {isAgreed(status) && <PlanShortcuts plan={plan} firstName={otherProfile.firstName} />}
+          {isConfirmed(status) && <PlanShortcuts plan={plan} firstName={otherProfile.firstName} />}
           {(status === 'awaiting_other' || status === 'accepted') && (
             <CancelPlanButton planId={plan.id} firstName={otherProfile.firstName} />
           )}
-          {isCalledOff(status) && isLatest && (
+          {isAborted(status) && isLatest && (
             <Button
               label="Suggest another time"
               variant="secondary"
@@ -90,17 +90,17 @@ export const PlanCard = memo(function PlanCard({
 
 function PlanSummary({ plan, status }: { plan: PlanDetails; status: PlanStatus }): ReactNode {
   const { place } = plan;
-  const isOver = isCalledOff(status) || status === 'past';
+  const isInactive = isAborted(status) || status === 'past';
   return (
     <View style={styles.summary}>
-      <DateTile startsAt={plan.startsAt} isMuted={isOver} />
+      <DateTile startsAt={plan.startsAt} isMuted={isInactive} />
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <View style={styles.details}>
-            <Text variant="subheading" color={isOver ? 'textSecondary' : 'text'}>
+            <Text variant="subheading" color={isInactive ? 'textSecondary' : 'text'}>
               {plan.placeName}
             </Text>
-            {place?.nameJa && !isOver ? (
+            {place?.nameJa && !isInactive ? (
               <Text variant="small" color="textSecondary">
                 {place.nameJa}
               </Text>

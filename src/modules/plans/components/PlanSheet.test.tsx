@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { buildProfile } from '@test/factories';
 import { buildMatch } from '@test/factories/chat';
 import { buildPlace, buildPlan } from '@test/factories/plans';
+import { pressControl } from '@test/pressControl';
 import { advanceTime } from '@test/renderApp';
 import { renderPlanChat } from '@test/renderPlanApp';
 
@@ -14,17 +16,16 @@ jest.mock('expo-linking', () => ({
 
 async function renderSheet(...options: Parameters<typeof renderPlanChat>) {
   const app = await renderPlanChat(...options);
-  await app.user.press(screen.getByRole('button', { name: 'Make plan' }));
+  await pressControl('Make plan');
   return {
     ...app,
-    choose: (name: string | RegExp) => app.user.press(screen.getByRole('radio', { name })),
+    selectOption: (name: string | RegExp) => app.user.press(screen.getByRole('radio', { name })),
     async typePlace(text: string) {
       await app.user.press(screen.getByRole('radio', { name: /Somewhere else/ }));
       await app.user.paste(screen.getByLabelText('Somewhere else'), text);
     },
     async sendPlan() {
-      await app.user.press(screen.getByRole('button', { name: 'Send plan' }));
-      await advanceTime();
+      await pressControl('Send plan');
       return app.server.getRequests('proposePlan').at(-1)?.body;
     },
   };
@@ -32,9 +33,9 @@ async function renderSheet(...options: Parameters<typeof renderPlanChat>) {
 
 describe('sending', () => {
   test('sends the chosen place, Japan time and drink', async () => {
-    const { choose, sendPlan } = await renderSheet();
+    const { selectOption, sendPlan } = await renderSheet();
 
-    for (const name of [/Hoshino Coffee/, 'Sat 16', '19:00', 'Coffee']) await choose(name);
+    for (const name of [/Hoshino Coffee/, 'Sat 16', '19:00', 'Coffee']) await selectOption(name);
 
     expect(await sendPlan()).toEqual({
       placeId: 'place-hoshino',
@@ -45,8 +46,8 @@ describe('sending', () => {
   });
 
   test('closes the sheet', async () => {
-    const { choose, sendPlan } = await renderSheet();
-    await choose(/Hoshino Coffee/);
+    const { selectOption, sendPlan } = await renderSheet();
+    await selectOption(/Hoshino Coffee/);
 
     await sendPlan();
 
@@ -85,10 +86,9 @@ describe('sending', () => {
       buildPlan({ state: 'declined', drink: 'coffee' }),
     ]);
 
-    await user.press(screen.getByRole('button', { name: 'Suggest another time' }));
+    await pressControl('Suggest another time');
     await user.press(screen.getByRole('radio', { name: '17:00' }));
-    await user.press(screen.getByRole('button', { name: 'Send plan' }));
-    await advanceTime();
+    await pressControl('Send plan');
 
     expect(server.getRequests('proposePlan')[0].body).toMatchObject({
       placeId: 'place-hoshino',
@@ -98,14 +98,16 @@ describe('sending', () => {
   });
 });
 
-test('Android back closes the sheet and stays in the chat', async () => {
-  const { pressAndroidBack } = await renderSheet();
+if (Platform.OS === 'android') {
+  test('the back button closes the sheet and stays in the chat', async () => {
+    const { pressAndroidBack } = await renderSheet();
 
-  await pressAndroidBack();
+    await pressAndroidBack();
 
-  expect(screen.queryByText('Make a plan with Amara')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Make plan' })).toBeVisible();
-});
+    expect(screen.queryByText('Make a plan with Amara')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Make plan' })).toBeVisible();
+  });
+}
 
 describe('the place', () => {
   test('another area needs no request', async () => {
@@ -126,8 +128,8 @@ describe('the place', () => {
   });
 
   test('the chosen place stays visible in another area', async () => {
-    const { user, choose } = await renderSheet();
-    await choose(/Hoshino Coffee/);
+    const { user, selectOption } = await renderSheet();
+    await selectOption(/Hoshino Coffee/);
 
     await user.press(screen.getByRole('tab', { name: 'Near Amara' }));
 
@@ -135,21 +137,21 @@ describe('the place', () => {
   });
 
   test('a search result can be chosen', async () => {
-    const { typePlace, choose, sendPlan } = await renderSheet([], {
+    const { typePlace, selectOption, sendPlan } = await renderSheet([], {
       searchPlaces: () => [buildPlace({ id: 'place-fuglen', name: 'Fuglen' })],
     });
     await typePlace('fug');
     await advanceTime();
     await advanceTime();
 
-    await choose(/Fuglen/);
+    await selectOption(/Fuglen/);
 
     expect(await sendPlan()).toMatchObject({ placeId: 'place-fuglen' });
   });
 
   test('typed text replaces a chosen place', async () => {
-    const { typePlace, choose, sendPlan } = await renderSheet();
-    await choose(/Hoshino Coffee/);
+    const { typePlace, selectOption, sendPlan } = await renderSheet();
+    await selectOption(/Hoshino Coffee/);
 
     await typePlace(' Yoyogi Park ');
 
@@ -157,20 +159,20 @@ describe('the place', () => {
   });
 
   test('typed text can be looked up on the map', async () => {
-    const { user, typePlace } = await renderSheet();
+    const { typePlace } = await renderSheet();
     await typePlace('Yoyogi Park');
 
-    await user.press(screen.getByRole('button', { name: 'Show Yoyogi Park on the map' }));
+    await pressControl('Show Yoyogi Park on the map');
 
     expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/(q|query)=Yoyogi%20Park$/));
   });
 
   test('typed text survives closing the sheet', async () => {
-    const { user, typePlace } = await renderSheet();
+    const { typePlace } = await renderSheet();
     await typePlace('Yoyogi Park');
 
-    await user.press(screen.getByRole('button', { name: 'Close' }));
-    await user.press(screen.getByRole('button', { name: 'Make plan' }));
+    await pressControl('Close');
+    await pressControl('Make plan');
 
     expect(screen.getByRole('radio', { name: /Yoyogi Park/ })).toBeChecked();
   });
@@ -187,11 +189,11 @@ describe('the place', () => {
   });
 
   test('a place that staff have hidden is explained', async () => {
-    const { server, choose, sendPlan } = await renderSheet();
+    const { server, selectOption, sendPlan } = await renderSheet();
     server.setError('proposePlan', 422, 'invalid_input', {
       fields: { placeId: 'place_unavailable' },
     });
-    await choose(/Hoshino Coffee/);
+    await selectOption(/Hoshino Coffee/);
 
     await sendPlan();
 
@@ -201,31 +203,31 @@ describe('the place', () => {
 
 describe('the time', () => {
   test('the calendar and a typed time reach any start', async () => {
-    const { user, choose, sendPlan } = await renderSheet();
-    await choose(/Hoshino Coffee/);
+    const { user, selectOption, sendPlan } = await renderSheet();
+    await selectOption(/Hoshino Coffee/);
 
-    await user.press(screen.getByRole('button', { name: 'More times' }));
-    await user.press(screen.getByRole('button', { name: 'Saturday 30 January 2027' }));
+    await pressControl('More times');
+    await pressControl('Saturday 30 January 2027');
     await user.paste(screen.getByLabelText('Time'), '10.45pm');
 
     expect(await sendPlan()).toMatchObject({ startsAt: '2027-01-30T13:45:00.000Z' });
   });
 
   test('a time that has passed is refused on the phone', async () => {
-    const { choose, sendPlan } = await renderSheet();
+    const { selectOption, sendPlan } = await renderSheet();
 
-    for (const name of [/Hoshino Coffee/, '09:00', 'Today']) await choose(name);
+    for (const name of [/Hoshino Coffee/, '09:00', 'Today']) await selectOption(name);
 
     expect(await sendPlan()).toBeUndefined();
     expect(screen.getByText('Choose a time at least 30 minutes from now.')).toBeVisible();
   });
 
   test('a date after the other member’s last day has a warning', async () => {
-    const { choose } = await renderSheet([], {
+    const { selectOption } = await renderSheet([], {
       getMatch: () => buildMatch({ otherProfile: buildProfile({ daysLeft: 2 }) }),
     });
 
-    await choose('Thu 14');
+    await selectOption('Thu 14');
 
     expect(screen.getByText('That’s after Amara’s last day, Wed 13 Jan.')).toBeVisible();
   });

@@ -42,7 +42,7 @@ export function PlanSheet({
   const hasOpenProposal = plans.some((plan) => isAwaitingAnswer(getPlanStatus(plan, context)));
   const isOnline = useIsOnline();
 
-  /** The footer does not scroll, so it holds only the most pressing notice. */
+  /** The footer does not scroll, so it holds only the highest-priority notice. */
   function renderNotice(): ReactNode {
     if (!isOnline) {
       return <Notice icon="cloud-offline" tone="treat" text="Sending a plan needs a connection." />;

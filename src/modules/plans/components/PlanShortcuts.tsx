@@ -29,7 +29,7 @@ export function PlanShortcuts({ plan, firstName }: PlanShortcutsProps): ReactNod
       );
   }
 
-  function tellFriend(): void {
+  function sharePlan(): void {
     shareText(buildFriendMessage(plan, firstName)).catch(() =>
       showToast({ icon: 'alert-circle', text: 'Sharing didn’t work. Please try again.' }),
     );
@@ -48,7 +48,7 @@ export function PlanShortcuts({ plan, firstName }: PlanShortcutsProps): ReactNod
         accessibilityLabel="Add to calendar"
         onPress={addToCalendar}
       />
-      <Shortcut icon="share-outline" label="Tell a friend" onPress={tellFriend} />
+      <Shortcut icon="share-outline" label="Tell a friend" onPress={sharePlan} />
     </View>
   );
 }

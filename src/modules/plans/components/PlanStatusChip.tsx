@@ -7,7 +7,7 @@ import { usePlanContext } from '../hooks/usePlanContext';
 import { getPlanStatus } from '../planStatus';
 import { formatPlanTime } from '../planText';
 
-/** The plan of a row in Chats. A plan that is over or called off has no chip. */
+/** The plan of a row in Chats. A plan that is past, declined, cancelled or expired has no chip. */
 export function PlanStatusChip({ plan }: { plan: PlanDetails | null }): ReactNode {
   return plan && <LiveStatusChip plan={plan} />;
 }

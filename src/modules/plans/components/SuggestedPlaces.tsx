@@ -43,7 +43,7 @@ export function SuggestedPlaces({
   ];
   const places = query.data?.[area] ?? [];
   // A place from another area or from search stays visible, since it is the one that is sent.
-  const isSelectionElsewhere = selectedPlace && !places.some(({ id }) => id === selectedPlace.id);
+  const isSelectionUnlisted = selectedPlace && !places.some(({ id }) => id === selectedPlace.id);
 
   return (
     <>
@@ -55,7 +55,7 @@ export function SuggestedPlaces({
       />
       {places.length === 0 && <SuggestionsFallback query={query} />}
       <PlaceOptions
-        places={isSelectionElsewhere ? [...places, selectedPlace] : places}
+        places={isSelectionUnlisted ? [...places, selectedPlace] : places}
         selectedPlace={selectedPlace}
         onSelect={onSelect}
       />

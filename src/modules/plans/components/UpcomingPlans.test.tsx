@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openChatsTab } from '@test/chatScenario';
 import { MY_USER_ID } from '@test/factories';
 import { buildMatch, buildMessage } from '@test/factories/chat';
 import { buildPlan } from '@test/factories/plans';
-import { advanceTime } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
 import { renderPlanApp } from '@test/renderPlanApp';
 
 const ACCEPTED_PLAN = buildPlan({ state: 'accepted' });
@@ -13,16 +14,11 @@ const NOTICE_AGENDA = {
 };
 const NOTICE_TEXT = 'Your plan on Sat 16 Jan at 15:00 is off.';
 
-async function openChats(user) {
-  await user.press(screen.getByLabelText(/^Chats/));
-  await advanceTime();
-}
-
 test('the next plan opens its chat', async () => {
   const { user } = await renderPlanApp([ACCEPTED_PLAN]);
-  await openChats(user);
+  await openChatsTab(user);
 
-  await user.press(screen.getByRole('button', { name: /Matcha with Amara/ }));
+  await pressControl(/Matcha with Amara/);
 
   expect(await screen.findByText('You’re both in')).toBeVisible();
 });
@@ -32,7 +28,7 @@ test('the next plan is readable after an offline cold start', async () => {
   server.setReachable(false);
 
   await restartApp();
-  await openChats(user);
+  await openChatsTab(user);
 
   expect(screen.getByText('Hoshino Coffee · Shibuya')).toBeVisible();
 });
@@ -40,9 +36,9 @@ test('the next plan is readable after an offline cold start', async () => {
 test('a notice disappears before the server confirms its dismissal', async () => {
   const { user, server } = await renderPlanApp([], { getPlanAgenda: () => NOTICE_AGENDA });
   server.setUnresponsive('dismissPlanNotice');
-  await openChats(user);
+  await openChatsTab(user);
 
-  await user.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await pressControl('Dismiss');
 
   expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
 });
@@ -50,10 +46,9 @@ test('a notice disappears before the server confirms its dismissal', async () =>
 test('a notice returns if its dismissal fails', async () => {
   const { user, server } = await renderPlanApp([], { getPlanAgenda: () => NOTICE_AGENDA });
   server.setError('dismissPlanNotice', 503, 'service_unavailable');
-  await openChats(user);
+  await openChatsTab(user);
 
-  await user.press(screen.getByRole('button', { name: 'Dismiss' }));
-  await advanceTime();
+  await pressControl('Dismiss');
 
   expect(screen.getByText(NOTICE_TEXT)).toBeVisible();
 });
@@ -71,7 +66,7 @@ test.each([
     }),
   });
 
-  await openChats(user);
+  await openChatsTab(user);
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });

@@ -20,23 +20,25 @@ import { SPACING } from '@/theme';
 
 import { usePlanContext } from '../hooks/usePlanContext';
 import { buildDirectionsUrl } from '../mapUrls';
-import { getPlanStatus, isAgreed } from '../planStatus';
+import { getPlanStatus, isConfirmed } from '../planStatus';
 import { describeMeeting, formatPlanTime } from '../planText';
 
 interface UpcomingPlansProps {
   onOpenChat: (matchId: string) => void;
 }
 
-/** The top of Chats: plans that are off, then the next accepted plan. */
+/** The top of Chats: cancellation notices, then the next accepted plan. */
 export function UpcomingPlans({ onOpenChat }: UpcomingPlansProps): ReactNode {
   const { data: agenda } = useGetPlanAgendaQuery();
   const context = usePlanContext();
-  const nextPlan = agenda?.upcomingPlans.find(({ plan }) => isAgreed(getPlanStatus(plan, context)));
+  const nextPlan = agenda?.upcomingPlans.find(({ plan }) =>
+    isConfirmed(getPlanStatus(plan, context)),
+  );
 
   return (
     <>
       {agenda?.notices.map((notice) => (
-        <PlanOffNotice key={notice.planId} notice={notice} />
+        <CancellationNotice key={notice.planId} notice={notice} />
       ))}
       {nextPlan && (
         <Section title="Next plan">
@@ -47,7 +49,7 @@ export function UpcomingPlans({ onOpenChat }: UpcomingPlansProps): ReactNode {
   );
 }
 
-function PlanOffNotice({ notice }: { notice: PlanNoticeDetails }): ReactNode {
+function CancellationNotice({ notice }: { notice: PlanNoticeDetails }): ReactNode {
   const showToast = useShowToast();
   const [dismissNotice, { isLoading, isSuccess }] = useDismissPlanNoticeMutation();
   if (isLoading || isSuccess) return null;

@@ -6,14 +6,14 @@ import type { MeetingPlace } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import { useSearchPlacesQuery } from '@/store/plans/api';
 
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 
 /** Searches once typing pauses. The previous results stay until the next ones arrive. */
 export function usePlaceSearch(text: string): { places: MeetingPlace[]; isError: boolean } {
   const [query, setQuery] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(normalizeText(text)), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setQuery(normalizeText(text)), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
 

@@ -84,11 +84,11 @@ function buildDefaultValues(): PlanFormValues {
 }
 
 function buildValuesFromPlan({ place, placeName, startsAt, drink }: PlanDetails): PlanFormValues {
-  const isStillPossible = !findStartError(new Date(startsAt), Date.now());
+  const isStartValid = !findStartError(new Date(startsAt), Date.now());
   return {
     place,
     placeText: place ? '' : placeName,
-    date: isStillPossible ? getJapanDate(startsAt) : buildDefaultValues().date,
+    date: isStartValid ? getJapanDate(startsAt) : buildDefaultValues().date,
     timeText: formatJapanTime(startsAt, 'HH:mm'),
     drink,
   };

@@ -25,7 +25,7 @@ const ERROR_TEXTS: ErrorTexts = {
     'You’ve already told us that they’re under 18. To tell us more, choose another reason.',
 };
 
-function getRefusalText(error: unknown): string {
+function getReportErrorText(error: unknown): string {
   // The usual text for a limit says to wait, but a report about a child should not.
   return hasErrorCode(error, 'underage_report_limit_reached')
     ? 'You’ve reached today’s limit for this reason. Choose Other, and tell us their age in the note.'
@@ -50,7 +50,7 @@ export function useReportForm(
         reportCreate: { targetId, reason, note, shouldBlock },
       });
       if (error) {
-        setStatus(getRefusalText(error));
+        setStatus(getReportErrorText(error));
         return;
       }
       resetForm();

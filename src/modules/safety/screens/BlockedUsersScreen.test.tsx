@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildBlockedUser } from '@test/factories/safety';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 const NOAH_PAGE = { items: [buildBlockedUser()], nextCursor: null };
@@ -12,13 +13,12 @@ async function openBlockedUsers(
 ) {
   const app = await renderApp({ server });
   await app.user.press(screen.getByLabelText('You'));
-  await app.user.press(screen.getByRole('button', { name: /Blocked users/ }));
-  await advanceTime();
+  await pressControl(/Blocked users/);
   return app;
 }
 
 async function unblockNoah(user) {
-  await user.press(screen.getByRole('button', { name: 'Unblock Noah' }));
+  await pressControl('Unblock Noah');
   await user.press(screen.getByLabelText('Unblock'));
   await advanceTime();
 }
@@ -43,10 +43,10 @@ test('unblocking offline says that it needs a connection', async () => {
 });
 
 test('a blocked person can be reported, with no offer to block them again', async () => {
-  const { user } = await openBlockedUsers();
+  await openBlockedUsers();
 
-  await user.press(screen.getByRole('button', { name: 'Report Noah' }));
-  await user.press(screen.getByRole('button', { name: /Spam/ }));
+  await pressControl('Report Noah');
+  await pressControl(/Spam/);
 
   expect(screen.getByRole('button', { name: 'Send report' })).toBeEnabled();
   expect(screen.queryByRole('checkbox')).toBeNull();
@@ -55,10 +55,10 @@ test('a blocked person can be reported, with no offer to block them again', asyn
 test('a failed list offers a retry', async () => {
   const server = new InMemoryServer();
   server.setError('listBlockedUsers', 503, 'service_unavailable');
-  const { user } = await openBlockedUsers(server);
+  await openBlockedUsers(server);
   server.setHandler('listBlockedUsers', () => NOAH_PAGE);
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressControl('Try again');
 
   expect(await screen.findByText('Noah')).toBeOnTheScreen();
 });

@@ -13,8 +13,8 @@ import { useSelection } from '../hooks/useSelection';
 
 export function BlockedUsersScreen(): ReactNode {
   const query = useListBlockedUserPagesInfiniteQuery();
-  const unblocking = useSelection<BlockedUser>();
-  const reporting = useSelection<BlockedUser>();
+  const unblockSelection = useSelection<BlockedUser>();
+  const reportSelection = useSelection<BlockedUser>();
 
   return (
     <Screen header={<DetailHeader title="Blocked users" />}>
@@ -28,14 +28,14 @@ export function BlockedUsersScreen(): ReactNode {
               icon="flag-outline"
               color="textSecondary"
               label={`Report ${getPersonName(user)}`}
-              onPress={() => reporting.open(user)}
+              onPress={() => reportSelection.open(user)}
             />
             <Button
               isCompact
               variant="secondary"
               label="Unblock"
               accessibilityLabel={`Unblock ${getPersonName(user)}`}
-              onPress={() => unblocking.open(user)}
+              onPress={() => unblockSelection.open(user)}
             />
           </>
         )}
@@ -47,16 +47,20 @@ export function BlockedUsersScreen(): ReactNode {
           />
         }
       />
-      {unblocking.item && (
-        <UnblockDialog {...unblocking.item} isOpen={unblocking.isOpen} onClose={unblocking.close} />
+      {unblockSelection.item && (
+        <UnblockDialog
+          {...unblockSelection.item}
+          isOpen={unblockSelection.isOpen}
+          onClose={unblockSelection.close}
+        />
       )}
-      {reporting.item && (
+      {reportSelection.item && (
         <ReportSheet
-          key={reporting.item.userId}
-          {...reporting.item}
+          key={reportSelection.item.userId}
+          {...reportSelection.item}
           isBlocked
-          isOpen={reporting.isOpen}
-          onClose={reporting.close}
+          isOpen={reportSelection.isOpen}
+          onClose={reportSelection.close}
         />
       )}
     </Screen>

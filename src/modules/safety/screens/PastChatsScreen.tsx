@@ -12,7 +12,7 @@ import { useSelection } from '../hooks/useSelection';
 
 export function PastChatsScreen(): ReactNode {
   const query = useListPastChatPagesInfiniteQuery();
-  const reporting = useSelection<PastChat>();
+  const reportSelection = useSelection<PastChat>();
 
   return (
     <Screen header={<DetailHeader title="Report a past chat" />}>
@@ -26,7 +26,7 @@ export function PastChatsScreen(): ReactNode {
             variant="secondary"
             label="Report"
             accessibilityLabel={`Report ${getPersonName(chat)}`}
-            onPress={() => reporting.open(chat)}
+            onPress={() => reportSelection.open(chat)}
           />
         )}
         emptyState={
@@ -37,12 +37,12 @@ export function PastChatsScreen(): ReactNode {
           />
         }
       />
-      {reporting.item && (
+      {reportSelection.item && (
         <ReportSheet
-          key={reporting.item.userId}
-          {...reporting.item}
-          isOpen={reporting.isOpen}
-          onClose={reporting.close}
+          key={reportSelection.item.userId}
+          {...reportSelection.item}
+          isOpen={reportSelection.isOpen}
+          onClose={reportSelection.close}
         />
       )}
     </Screen>

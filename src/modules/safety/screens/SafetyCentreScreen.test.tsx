@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { buildPastChat } from '@test/factories/safety';
+import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
@@ -17,29 +18,23 @@ async function openSafetyCentre(pastChats = [buildPastChat()]) {
     server: new InMemoryServer({ listPastChats: () => ({ items: pastChats, nextCursor: null }) }),
   });
   await app.user.press(screen.getByLabelText('You'));
-  await app.user.press(screen.getByRole('button', { name: /Safety centre/ }));
+  await pressControl(/Safety centre/);
   return app;
 }
 
 async function openPastChats(pastChats?) {
   const app = await openSafetyCentre(pastChats);
-  await app.user.press(screen.getByRole('button', { name: /Report a past chat/ }));
-  await advanceTime();
+  await pressControl(/Report a past chat/);
   return app;
 }
 
 async function startReport(note = 'Asked me for money') {
   const app = await openPastChats();
-  await app.user.press(screen.getByRole('button', { name: 'Report Noah' }));
-  await app.user.press(screen.getByRole('button', { name: /Spam/ }));
+  await pressControl('Report Noah');
+  await pressControl(/Spam/);
   fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), note);
   await advanceTime();
   return app;
-}
-
-async function sendReport(user) {
-  await user.press(screen.getByRole('button', { name: 'Send report' }));
-  await advanceTime();
 }
 
 test.each([
@@ -73,7 +68,7 @@ describe('report sheet', () => {
     const { user, server } = await startReport();
     await user.press(screen.getByRole('checkbox', { name: /Also block Noah/ }));
 
-    await sendReport(user);
+    await pressControl('Send report');
 
     expect(server.getRequests('createReport').map(({ body }) => body)).toEqual([
       { targetId: 'user-noah', reason: 'spam', note: 'Asked me for money', shouldBlock: true },
@@ -81,38 +76,38 @@ describe('report sheet', () => {
   });
 
   test('a sent report closes the sheet and thanks the member', async () => {
-    const { user } = await startReport();
+    await startReport();
 
-    await sendReport(user);
+    await pressControl('Send report');
 
     expect(screen.getByText('Thanks, a person will review this.')).toBeOnTheScreen();
     expect(screen.queryByLabelText(NOTE_LABEL)).toBeNull();
   });
 
   test('a note over the limit is not sent', async () => {
-    const { user, server } = await startReport('x'.repeat(501));
+    const { server } = await startReport('x'.repeat(501));
 
-    await sendReport(user);
+    await pressControl('Send report');
 
     expect(screen.getByText('Keep this to 500 characters or fewer.')).toBeOnTheScreen();
     expect(server.getRequests('createReport')).toEqual([]);
   });
 
   test('a refusal names its cause and keeps the note', async () => {
-    const { user, server } = await startReport();
+    const { server } = await startReport();
     server.setError('createReport', 409, 'underage_already_reported');
 
-    await sendReport(user);
+    await pressControl('Send report');
 
     expect(screen.getByText(/You’ve already told us/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Asked me for money')).toBeOnTheScreen();
   });
 
   test('the underage limit offers another way to report', async () => {
-    const { user, server } = await startReport();
+    const { server } = await startReport();
     server.setError('createReport', 429, 'underage_report_limit_reached');
 
-    await sendReport(user);
+    await pressControl('Send report');
 
     expect(screen.getByText(/Choose Other/)).toBeOnTheScreen();
   });
@@ -127,10 +122,10 @@ describe('report sheet', () => {
   });
 
   test('closing the sheet keeps the draft', async () => {
-    const { user } = await startReport();
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await startReport();
+    await pressControl('Close');
 
-    await user.press(screen.getByRole('button', { name: 'Report Noah' }));
+    await pressControl('Report Noah');
 
     expect(screen.getByDisplayValue('Asked me for money')).toBeOnTheScreen();
   });

@@ -9,12 +9,12 @@ import type { MatchList } from '../hooks/useMatchList';
 
 const AVATAR_SIZE = 64;
 
-interface NewMatchFacesProps {
+interface NewMatchListProps {
   list: MatchList;
   onOpenChat: (matchId: string) => void;
 }
 
-export function NewMatchFaces({ list, onOpenChat }: NewMatchFacesProps): ReactNode {
+export function NewMatchList({ list, onOpenChat }: NewMatchListProps): ReactNode {
   const styles = useStyles();
   if (!list.matches?.length) return null;
 
@@ -28,7 +28,7 @@ export function NewMatchFaces({ list, onOpenChat }: NewMatchFacesProps): ReactNo
           <Touchable
             aria-label={`${getOtherName(match)}, new match`}
             onPress={() => onOpenChat(match.id)}
-            style={styles.face}
+            style={styles.item}
           >
             <View style={styles.ring}>
               <Avatar photo={match.otherProfile?.photos[0]} size={AVATAR_SIZE} />
@@ -47,10 +47,10 @@ export function NewMatchFaces({ list, onOpenChat }: NewMatchFacesProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The faces scroll to the edges of the screen, past its padding.
+  // The avatars scroll to the edges of the screen, past its padding.
   list: { marginHorizontal: -SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  face: { width: AVATAR_SIZE + SPACING.sm, gap: SPACING.xs },
+  item: { width: AVATAR_SIZE + SPACING.sm, gap: SPACING.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.matcha, borderRadius: RADIUS.full },
   name: { alignSelf: 'stretch' },
 }));

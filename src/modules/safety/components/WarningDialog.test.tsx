@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildWarning } from '@test/factories/safety';
-import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 const TITLE = 'A warning about your account';
 
 function renderWarnedApp(warnings = [buildWarning()]) {
   return renderApp({ server: new InMemoryServer({ listWarnings: () => warnings }) });
-}
-
-async function acknowledgeWarning(user) {
-  await user.press(screen.getByRole('button', { name: 'I understand' }));
-  await advanceTime();
 }
 
 test('a warning appears while the app is open', async () => {
@@ -25,27 +21,27 @@ test('a warning appears while the app is open', async () => {
 });
 
 test('acknowledging a warning closes it', async () => {
-  const { user } = await renderWarnedApp();
+  await renderWarnedApp();
 
-  await acknowledgeWarning(user);
+  await pressControl('I understand');
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
 test('a second warning follows the first', async () => {
   const harassmentWarning = buildWarning({ id: 'warning-2', reason: 'harassment' });
-  const { user } = await renderWarnedApp([buildWarning(), harassmentWarning]);
+  await renderWarnedApp([buildWarning(), harassmentWarning]);
 
-  await acknowledgeWarning(user);
+  await pressControl('I understand');
 
   expect(screen.getByText(/take no for an answer/)).toBeOnTheScreen();
 });
 
 test('a warning stays if the acknowledgement fails', async () => {
-  const { user, server } = await renderWarnedApp();
+  const { server } = await renderWarnedApp();
   server.setError('acknowledgeWarning', 503, 'service_unavailable');
 
-  await acknowledgeWarning(user);
+  await pressControl('I understand');
 
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });
@@ -57,11 +53,11 @@ test('a warning cannot be postponed while the server works', async () => {
 });
 
 test('a server outage does not trap the member behind a warning', async () => {
-  const { user, server } = await renderWarnedApp();
+  const { server } = await renderWarnedApp();
   server.setError('acknowledgeWarning', 503, 'service_unavailable');
-  await acknowledgeWarning(user);
+  await pressControl('I understand');
 
-  await user.press(screen.getByRole('button', { name: 'Show me later' }));
+  await pressControl('Show me later');
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { ReportReason } from '@/store/api/generatedApi';
 import { useAcknowledgeWarningMutation, useListWarningsQuery } from '@/store/safety/api';
 
-const REMINDERS: Record<ReportReason, string> = {
+const RULES_BY_REASON: Record<ReportReason, string> = {
   fake: 'Your name, photos and profile must really be yours.',
   harassment: 'Be respectful, and take no for an answer.',
   underage: 'Ippuku is for adults 18+, and your profile must show your real age.',
@@ -15,7 +15,7 @@ const REMINDERS: Record<ReportReason, string> = {
 };
 
 /** Covers the app with the oldest warning until the member acknowledges it. */
-export function WarningNotice(): ReactNode {
+export function WarningDialog(): ReactNode {
   const isOnline = useIsOnline();
   const warning = useListWarningsQuery().data?.[0];
   const [acknowledgeWarning, { error }] = useAcknowledgeWarningMutation();
@@ -29,7 +29,7 @@ export function WarningNotice(): ReactNode {
       icon="warning"
       tone="treat"
       title="A warning about your account"
-      message={`A moderator reviewed a report about you. ${REMINDERS[warning.reason]}\n\nIf it happens again, your account may be suspended or banned.`}
+      message={`A moderator reviewed a report about you. ${RULES_BY_REASON[warning.reason]}\n\nIf it happens again, your account may be suspended or banned.`}
       error={error && getErrorText(error)}
       confirmLabel="I understand"
       onConfirm={async () => acknowledgeWarning({ warningId: warning.id })}
