@@ -4,7 +4,7 @@ import {
   getMessages,
   openChat,
   openChats,
-  openUnmatchDialog,
+  selectChatMenuItem,
   sendMessage,
   waitUntilSaved,
 } from './pages/chat';
@@ -38,7 +38,7 @@ test('chat: an unmatch ends the chat on both phones', async ({ server, openApp }
   const tomPage = await openChat(await openApp(tom), 'Amara');
   await getComposer(amaraPage).fill('Are you free on');
 
-  await openUnmatchDialog(tomPage);
+  await selectChatMenuItem(tomPage, 'Unmatch');
   await tomPage
     .getByRole('dialog', { name: 'Unmatch Amara?' })
     .getByText('Unmatch', { exact: true })

@@ -1,3 +1,4 @@
+import { openChats } from './pages/chat';
 import { EMPTY_DECK_TEXT, getTopCard } from './pages/deck';
 import {
   chooseFromChatMenu,
@@ -16,8 +17,7 @@ test('acceptance 10: a block removes the chat for both, and each from the otherâ
 }) => {
   const { amara, noah } = await createReportableChat(server);
   const amaraPage = await openApp(amara);
-  const noahPage = await openApp(noah);
-  await noahPage.getByRole('tab', { name: /Chats/ }).click();
+  const noahPage = await openChats(await openApp(noah));
   await expect(noahPage.getByText(REPORTED_MESSAGE)).toBeVisible();
 
   await chooseFromChatMenu(amaraPage, 'Block');

@@ -1,6 +1,8 @@
+/** Steps that the chat, plan and safety flows and scenes share. */
 import type { Locator, Page } from '@playwright/test';
 
 import type { Member, Row, TestServer } from '../support';
+import type { MemberSpec } from '../support/specs';
 
 export interface Chat {
   tom: Member;
@@ -8,14 +10,15 @@ export interface Chat {
   match: Row;
 }
 
-export async function createChat(server: TestServer): Promise<Chat> {
-  const tom = await server.createMember({ firstName: 'Tom' });
+export async function createChat(server: TestServer, amaraSpec: MemberSpec = {}): Promise<Chat> {
+  const tom = await server.createMember({ firstName: 'Tom', stationId: 'tokyo-shibuya' });
   const amara = await server.createMember({
     firstName: 'Amara',
     daysLeft: 12,
     stationId: 'tokyo-shimo-kitazawa',
+    ...amaraSpec,
   });
-  return { tom, amara, match: await server.createMatch(tom, amara, { minutesAgo: 60 }) };
+  return { tom, amara, match: await server.createMatch(tom, amara, { minutesAgo: 24 * 60 }) };
 }
 
 export async function openChats(page: Page): Promise<Page> {
@@ -45,10 +48,17 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
-export async function openUnmatchDialog(page: Page): Promise<void> {
+export async function selectChatMenuItem(
+  page: Page,
+  name: 'Unmatch' | 'Block' | 'Report',
+): Promise<void> {
   await page.getByRole('button', { name: 'Chat menu' }).click();
-  await page.getByRole('button', { name: 'Unmatch' }).click();
-  await page.getByRole('heading', { name: /^Unmatch .+\?$/ }).waitFor();
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<Page> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  return page;
 }
 
 /** The app saves its caches after a short delay, which a restart must not interrupt. */

@@ -1,35 +1,22 @@
 /** Steps that the plan flows and the plan scenes share. */
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, type Member, type Row, type TestServer } from '../support';
+import { type Chat, createChat } from './chat';
+import { expect, type TestServer } from '../support';
+import type { MemberSpec } from '../support/specs';
 
 export const SATURDAY_15_00 = new Date('2027-01-16T15:00:00+09:00');
 
 /** Tom at Shibuya and Amara at Ikebukuro, for whom halfway is Shinjuku. */
-export async function createPair(
+export async function createPlanChat(
   server: TestServer,
-  amaraSpec: Parameters<TestServer['createMember']>[0] = {},
-): Promise<{ tom: Member; amara: Member; match: Row }> {
-  const tom = await server.createMember({ firstName: 'Tom', stationId: 'tokyo-shibuya' });
-  const amara = await server.createMember({
-    firstName: 'Amara',
-    stationId: 'tokyo-ikebukuro',
-    ...amaraSpec,
-  });
-  const match = await server.createMatch(tom, amara, { minutesAgo: 60 });
+  amaraSpec: MemberSpec = {},
+): Promise<Chat> {
+  const chat = await createChat(server, { stationId: 'tokyo-ikebukuro', ...amaraSpec });
+  const { tom, amara, match } = chat;
   await server.createMessage(match, amara, 'Are you free this weekend?', { minutesAgo: 20 });
   await server.createMessage(match, tom, 'Saturday works for me', { minutesAgo: 10 });
-  return { tom, amara, match };
-}
-
-export async function openChats(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /Chats/ }).click();
-}
-
-export async function openChat(page: Page): Promise<void> {
-  await openChats(page);
-  await page.getByText(/Saturday works for me/).click();
-  await page.getByRole('button', { name: 'Make plan' }).waitFor();
+  return chat;
 }
 
 export async function openPlanSheet(page: Page): Promise<Locator> {
@@ -38,6 +25,15 @@ export async function openPlanSheet(page: Page): Promise<Locator> {
   // A click while the sheet is rising would scroll its container, which a finger cannot do.
   await expect(sheet.getByRole('button', { name: 'Send plan' })).toBeInViewport({ ratio: 1 });
   return sheet;
+}
+
+/** Returns the first suggestion near `stationName`. */
+export function getSuggestion(sheet: Locator, stationName: string): Locator {
+  return sheet.getByRole('radio', { name: new RegExp(`from ${stationName}`) }).first();
+}
+
+export async function sendPlan(sheet: Locator): Promise<void> {
+  await sheet.getByRole('button', { name: 'Send plan' }).click();
 }
 
 export async function typePlace(sheet: Locator, text: string): Promise<void> {

@@ -1,6 +1,7 @@
 /** Steps that the safety flows and the safety and console scenes share. */
 import type { Page } from '@playwright/test';
 
+import { openChats, selectChatMenuItem } from './chat';
 import type { Member, Row, TestServer } from '../support';
 
 export const REPORTED_MESSAGE = 'Can you lend me ¥20,000 until Friday?';
@@ -20,10 +21,9 @@ export async function createReportableChat(
 }
 
 export async function chooseFromChatMenu(page: Page, action: 'Block' | 'Report'): Promise<void> {
-  await page.getByRole('tab', { name: /Chats/ }).click();
+  await openChats(page);
   await page.getByText(REPORTED_MESSAGE).click();
-  await page.getByRole('button', { name: 'Chat menu' }).click();
-  await page.getByRole('button', { name: action, exact: true }).click();
+  await selectChatMenuItem(page, action);
 }
 
 /** Opens the You tab, then presses each of `rowNames` in turn. */

@@ -6,12 +6,14 @@ import {
   getComposer,
   openChat,
   openChats,
-  openUnmatchDialog,
+  selectChatMenuItem,
   sendMessage,
+  waitForText,
 } from '../pages/chat';
 import {
   defineScenes,
   failRequests,
+  type Fixtures,
   goOffline,
   restoreNetwork,
   stallRequests,
@@ -19,6 +21,7 @@ import {
 } from '../support';
 
 const LIST_PATTERN = '**/api/matches?*';
+const MESSAGES_PATTERN = '**/messages*';
 const LONG_NAME = 'Maria-Guadalupe Wolfeschlegelsteinhausen';
 
 async function createConversation(server: TestServer): Promise<Chat> {
@@ -36,9 +39,12 @@ async function createConversation(server: TestServer): Promise<Chat> {
   return chat;
 }
 
-async function waitForText(page: Page, text: string | RegExp): Promise<Page> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  return page;
+async function openConversation(
+  { server, openApp }: Fixtures,
+  beforeLoad?: (page: Page) => Promise<unknown>,
+): Promise<Page> {
+  const { tom } = await createConversation(server);
+  return openChat(await openApp(tom, { beforeLoad }), 'Amara');
 }
 
 defineScenes('chat', {
@@ -62,23 +68,23 @@ defineScenes('chat', {
     const page = await openChats(await openApp(await server.createMember(), { beforeLoad }));
     return waitForText(page, 'That didn’t load');
   },
+  async 'chats, offline with a queued message'(fixtures) {
+    const page = await openConversation(fixtures);
+    await goOffline(page);
+    await sendMessage(page, 'Is 3 pm still good?');
+    await page.getByRole('button', { name: 'Back' }).click();
+    return waitForText(page, /^Sending:/);
+  },
   async 'chat, openers'({ server, openApp }) {
     const { tom } = await createChat(server);
     return waitForText(await openChat(await openApp(tom), 'Amara'), 'Try an opener');
   },
-  async 'chat, conversation'({ server, openApp }) {
-    const { tom } = await createConversation(server);
-    return waitForText(await openChat(await openApp(tom), 'Amara'), /· Sent$/);
-  },
-  async 'chat, loading'({ server, openApp }) {
-    const { tom } = await createConversation(server);
-    const beforeLoad = (page: Page) => stallRequests(page, '**/messages*');
-    return openChat(await openApp(tom, { beforeLoad }), 'Amara');
-  },
-  async 'chat, error'({ server, openApp }) {
-    const { tom } = await createConversation(server);
-    const beforeLoad = (page: Page) => failRequests(page, '**/messages*');
-    const page = await openChat(await openApp(tom, { beforeLoad }), 'Amara');
+  'chat, conversation': async (fixtures) =>
+    waitForText(await openConversation(fixtures), /· Sent$/),
+  'chat, loading': (fixtures) =>
+    openConversation(fixtures, (page) => stallRequests(page, MESSAGES_PATTERN)),
+  async 'chat, error'(fixtures) {
+    const page = await openConversation(fixtures, (page) => failRequests(page, MESSAGES_PATTERN));
     return waitForText(page, 'That didn’t load');
   },
   async 'chat, offline'({ server, openApp }) {
@@ -90,23 +96,21 @@ defineScenes('chat', {
     return waitForText(page, 'sending');
   },
   async 'chat, long name and text'({ server, openApp }) {
-    const tom = await server.createMember({ firstName: 'Tom' });
-    const other = await server.createMember({ firstName: LONG_NAME });
-    const match = await server.createMatch(tom, other);
-    await server.createMessage(match, other, `https://example.com/${'menu'.repeat(25)}`);
+    const { tom, amara, match } = await createChat(server, { firstName: LONG_NAME });
+    await server.createMessage(match, amara, `https://example.com/${'menu'.repeat(25)}`);
     const page = await openChat(await openApp(tom), LONG_NAME);
     await getComposer(page).fill('So much to tell you. '.repeat(50));
     return waitForText(page, /^Too long/);
   },
-  async 'chat, menu'({ server, openApp }) {
-    const page = await openChat(await openApp((await createConversation(server)).tom), 'Amara');
+  async 'chat, menu'(fixtures) {
+    const page = await openConversation(fixtures);
     await page.getByRole('button', { name: 'Chat menu' }).click();
     return waitForText(page, 'View profile');
   },
-  async 'chat, unmatch'({ server, openApp }) {
-    const page = await openChat(await openApp((await createConversation(server)).tom), 'Amara');
-    await openUnmatchDialog(page);
-    return page;
+  async 'chat, unmatch'(fixtures) {
+    const page = await openConversation(fixtures);
+    await selectChatMenuItem(page, 'Unmatch');
+    return waitForText(page, 'Unmatch Amara?');
   },
   async 'chat, closed with an unsent message'({ server, openApp }) {
     const { tom, amara, match } = await createConversation(server);

@@ -1,31 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { openChat, openChats, waitForText } from '../pages/chat';
 import {
-  createPair,
+  createPlanChat,
   getPlanCard,
   getPlanSheet,
-  openChat,
-  openChats,
+  getSuggestion,
   openPlanSheet,
   SATURDAY_15_00,
+  sendPlan,
   typePlace,
 } from '../pages/plans';
-import {
-  defineScenes,
-  failRequests,
-  type Fixtures,
-  goOffline,
-  stallRequests,
-  type TestServer,
-} from '../support';
+import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
+import type { MemberSpec, PlanSpec } from '../support/specs';
 
-const SUGGESTIONS_URL = '**/place-suggestions';
+const SUGGESTIONS_PATTERN = '**/place-suggestions';
+const PLANS_PATTERN = '**/api/matches/*/plans';
 const LONG_NAME = 'Maria de los Ángeles Fernández-Villanuev';
 
-type PlanSpec = Parameters<TestServer['createPlan']>[2];
-
 interface SheetOptions {
-  amaraSpec?: Parameters<typeof createPair>[1];
+  amaraSpec?: MemberSpec;
   beforeLoad?: (page: Page) => Promise<unknown>;
 }
 
@@ -33,10 +27,17 @@ async function showSheet(
   { server, openApp }: Fixtures,
   { amaraSpec, beforeLoad }: SheetOptions = {},
 ) {
-  const { tom } = await createPair(server, amaraSpec);
-  const page = await openApp(tom, { beforeLoad });
-  await openChat(page);
+  const { tom, amara } = await createPlanChat(server, amaraSpec);
+  const page = await openChat(await openApp(tom, { beforeLoad }), amara.firstName);
   await openPlanSheet(page);
+  return page;
+}
+
+async function submitSheet(fixtures: Fixtures, interceptRequests: typeof stallRequests) {
+  const page = await showSheet(fixtures);
+  await getSuggestion(getPlanSheet(page), 'Shibuya').click();
+  await interceptRequests(page, PLANS_PATTERN);
+  await sendPlan(getPlanSheet(page));
   return page;
 }
 
@@ -45,10 +46,9 @@ async function showCard(
   proposer: 'tom' | 'amara',
   spec: PlanSpec = {},
 ) {
-  const pair = await createPair(server, { daysLeft: 12 });
-  await server.createPlan(pair.match, pair[proposer], { startsAt: SATURDAY_15_00, ...spec });
-  const page = await openApp(pair.tom);
-  await openChat(page);
+  const chat = await createPlanChat(server);
+  await server.createPlan(chat.match, chat[proposer], { startsAt: SATURDAY_15_00, ...spec });
+  const page = await openChat(await openApp(chat.tom), 'Amara');
   await getPlanCard(page).waitFor();
   return page;
 }
@@ -56,16 +56,13 @@ async function showCard(
 defineScenes('plans', {
   async sheet(fixtures) {
     const page = await showSheet(fixtures);
-    await page
-      .getByRole('radio', { name: /from Shibuya/ })
-      .nth(1)
-      .click();
+    await getSuggestion(getPlanSheet(page), 'Shibuya').click();
     return page;
   },
   'sheet loading': (fixtures) =>
-    showSheet(fixtures, { beforeLoad: (page) => stallRequests(page, SUGGESTIONS_URL) }),
+    showSheet(fixtures, { beforeLoad: (page) => stallRequests(page, SUGGESTIONS_PATTERN) }),
   'sheet error': (fixtures) =>
-    showSheet(fixtures, { beforeLoad: (page) => failRequests(page, SUGGESTIONS_URL) }),
+    showSheet(fixtures, { beforeLoad: (page) => failRequests(page, SUGGESTIONS_PATTERN) }),
   async 'sheet empty with a long name'(fixtures) {
     const page = await showSheet(fixtures, {
       amaraSpec: { firstName: LONG_NAME, stationId: 'kyoto-hozukyo' },
@@ -76,37 +73,36 @@ defineScenes('plans', {
   async 'sheet search'(fixtures) {
     const page = await showSheet(fixtures);
     await typePlace(getPlanSheet(page), 'hoshino');
-    await page
-      .getByRole('radio', { name: /Hoshino Coffee/ })
-      .first()
-      .waitFor();
-    return page;
+    return waitForText(page, 'Hoshino Coffee');
   },
   async 'sheet calendar after the last day'(fixtures) {
     const page = await showSheet(fixtures, { amaraSpec: { daysLeft: 3 } });
     await page.getByRole('button', { name: 'More times' }).click();
     await page.getByRole('button', { name: 'Saturday 23 January 2027' }).click();
-    await page.getByText(/last day/).waitFor();
-    return page;
+    return waitForText(page, /last day/);
   },
   async 'sheet invalid'(fixtures) {
     const page = await showSheet(fixtures);
-    await getPlanSheet(page).getByRole('button', { name: 'Send plan' }).click();
-    await page.getByText('Choose a place, or type one.').waitFor();
-    return page;
+    await sendPlan(getPlanSheet(page));
+    return waitForText(page, 'Choose a place, or type one.');
   },
+  'sheet submitting': (fixtures) => submitSheet(fixtures, stallRequests),
+  'sheet not sent': async (fixtures) =>
+    waitForText(await submitSheet(fixtures, failRequests), 'Ippuku is having trouble'),
   async 'sheet offline'(fixtures) {
     const page = await showSheet(fixtures);
-    await page
-      .getByRole('radio', { name: /from Shibuya/ })
-      .first()
-      .waitFor();
+    await getSuggestion(getPlanSheet(page), 'Shibuya').waitFor();
     await goOffline(page);
-    await page.getByText('Sending a plan needs a connection.').waitFor();
-    return page;
+    return waitForText(page, 'Sending a plan needs a connection.');
   },
 
   'card waiting for you': (fixtures) => showCard(fixtures, 'amara'),
+  async 'card answering'(fixtures) {
+    const page = await showCard(fixtures, 'amara');
+    await stallRequests(page, '**/accept');
+    await page.getByRole('button', { name: 'I’m in' }).click();
+    return page;
+  },
   'card sent with a typed place': (fixtures) =>
     showCard(fixtures, 'tom', { placeText: 'The bench by the pond in Inokashira Park' }),
   'card accepted': (fixtures) => showCard(fixtures, 'tom', { state: 'accepted' }),
@@ -121,32 +117,12 @@ defineScenes('plans', {
   },
 
   async 'next plan and notice'({ server, openApp }) {
-    const { tom, amara, match } = await createPair(server);
+    const { tom, amara, match } = await createPlanChat(server);
     await server.createPlan(match, amara, { startsAt: SATURDAY_15_00, state: 'accepted' });
     const noah = await server.createMember({ firstName: 'Noah' });
     const closedMatch = await server.createMatch(tom, noah);
     await server.createPlan(closedMatch, noah, { state: 'accepted' });
     await server.callApi(noah, 'POST', `/api/matches/${closedMatch.id}/close`);
-    const page = await openApp(tom);
-    await openChats(page);
-    await page.getByText('Saturday works for me').waitFor();
-    return page;
-  },
-});
-
-defineScenes('console places', {
-  list: async ({ server, openWebPage }) =>
-    openWebPage('/console/places?query=tea+shibuya', await server.createStaff()),
-  empty: async ({ server, openWebPage }) =>
-    openWebPage('/console/places?visibility=hidden', await server.createStaff()),
-  edit: async ({ server, openWebPage }) =>
-    openWebPage('/console/places/osm-n10029775420', await server.createStaff()),
-  async 'add invalid'({ server, openWebPage }) {
-    const page = await openWebPage('/console/places/new', await server.createStaff());
-    await page.getByLabel('Name', { exact: true }).fill('Kissa Étoile');
-    await page.getByLabel('Coordinates').fill('43.0687, 141.3508');
-    await page.getByRole('button', { name: 'Add place' }).click();
-    await page.getByRole('alert').waitFor();
-    return page;
+    return waitForText(await openChats(await openApp(tom)), 'Saturday works for me');
   },
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { waitForText } from '../pages/chat';
 import {
   chooseFromChatMenu,
   createReportableChat,
@@ -10,6 +11,8 @@ import {
 } from '../pages/safety';
 import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
 
+const BLOCKED_USERS_ROWS = ['Blocked users'];
+const PAST_CHATS_ROWS = ['Safety centre', 'Report a past chat'];
 const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
 
 /** Amara has matched with three people and blocked them. One has deleted their account since. */
@@ -34,8 +37,27 @@ async function openAsNewMember({ server, openApp }: Fixtures, ...rowNames: strin
   return openSafetyScreen(await openApp(await server.createMember()), ...rowNames);
 }
 
-async function waitForText(page: Page, text: string): Promise<Page> {
-  await page.getByText(text).waitFor();
+/** Presses each of `rowNames` in turn, while `interceptRequests` answers the list's request. */
+async function openInterceptedList(
+  fixtures: Fixtures,
+  interceptRequests: (page: Page, url: RegExp) => Promise<void>,
+  rowNames: string[],
+) {
+  const page = await openAsNewMember(fixtures);
+  await interceptRequests(page, /\/api\/(blocks|past-chats)/);
+  return openSafetyScreen(page, ...rowNames);
+}
+
+async function openFilledReport(fixtures: Fixtures) {
+  const page = await openChatAction(fixtures, 'Report');
+  await fillReport(page);
+  return page;
+}
+
+async function submitReport(fixtures: Fixtures, interceptRequests: typeof stallRequests) {
+  const page = await openFilledReport(fixtures);
+  await interceptRequests(page, '**/api/reports');
+  await page.getByRole('button', { name: 'Send report' }).click();
   return page;
 }
 
@@ -52,26 +74,38 @@ defineScenes('safety', {
   'block dialog': async (fixtures) =>
     waitForText(await openChatAction(fixtures, 'Block'), 'Block Noah?'),
 
+  'block dialog, offline': async (fixtures) => {
+    const page = await openChatAction(fixtures, 'Block');
+    await goOffline(page);
+    await page
+      .getByRole('dialog', { name: 'Block Noah?' })
+      .getByRole('button', { name: 'Block' })
+      .click();
+    return waitForText(page, 'This needs a connection');
+  },
+
   'report, reasons': async (fixtures) =>
     waitForText(await openChatAction(fixtures, 'Report'), 'Fake profile'),
 
   'report, details': async (fixtures) => {
-    const page = await openChatAction(fixtures, 'Report');
-    await fillReport(page);
+    const page = await openFilledReport(fixtures);
     await page.getByRole('checkbox').click();
     return page;
   },
 
   'report, offline': async (fixtures) => {
-    const page = await openChatAction(fixtures, 'Report');
-    await fillReport(page);
+    const page = await openFilledReport(fixtures);
     await goOffline(page);
     return waitForText(page, 'Reporting needs a connection');
   },
 
+  'report, submitting': (fixtures) => submitReport(fixtures, stallRequests),
+
+  'report, not sent': async (fixtures) =>
+    waitForText(await submitReport(fixtures, failRequests), 'Ippuku is having trouble'),
+
   'report, sent': async (fixtures) => {
-    const page = await openChatAction(fixtures, 'Report');
-    await fillReport(page);
+    const page = await openFilledReport(fixtures);
     await sendReport(page);
     return page;
   },
@@ -88,29 +122,41 @@ defineScenes('safety', {
   'blocked users, empty': async (fixtures) =>
     waitForText(await openAsNewMember(fixtures, 'Blocked users'), 'You haven’t blocked anyone'),
 
-  'blocked users, loading': async (fixtures) => {
-    const page = await openAsNewMember(fixtures);
-    await stallRequests(page, '**/api/blocks*');
-    return openSafetyScreen(page, 'Blocked users');
-  },
+  'blocked users, loading': (fixtures) =>
+    openInterceptedList(fixtures, stallRequests, BLOCKED_USERS_ROWS),
 
-  'blocked users, error': async (fixtures) => {
-    const page = await openAsNewMember(fixtures);
-    await failRequests(page, '**/api/blocks*');
-    return waitForText(await openSafetyScreen(page, 'Blocked users'), 'That didn’t load');
-  },
+  'blocked users, error': async (fixtures) =>
+    waitForText(
+      await openInterceptedList(fixtures, failRequests, BLOCKED_USERS_ROWS),
+      'That didn’t load',
+    ),
+
+  'blocked users, offline': async (fixtures) =>
+    waitForText(
+      await openInterceptedList(fixtures, goOffline, BLOCKED_USERS_ROWS),
+      'No connection',
+    ),
 
   'past chats': async (fixtures) => {
     const page = await openAppAfterBlocks(fixtures);
-    await openSafetyScreen(page, 'Safety centre', 'Report a past chat');
+    await openSafetyScreen(page, ...PAST_CHATS_ROWS);
     return waitForText(page, 'Deleted member');
   },
 
   'past chats, empty': async (fixtures) =>
+    waitForText(await openAsNewMember(fixtures, ...PAST_CHATS_ROWS), 'No past chats'),
+
+  'past chats, loading': (fixtures) =>
+    openInterceptedList(fixtures, stallRequests, PAST_CHATS_ROWS),
+
+  'past chats, error': async (fixtures) =>
     waitForText(
-      await openAsNewMember(fixtures, 'Safety centre', 'Report a past chat'),
-      'No past chats',
+      await openInterceptedList(fixtures, failRequests, PAST_CHATS_ROWS),
+      'That didn’t load',
     ),
+
+  'past chats, offline': async (fixtures) =>
+    waitForText(await openInterceptedList(fixtures, goOffline, PAST_CHATS_ROWS), 'No connection'),
 
   warning: async ({ server, openApp, openWebPage }) => {
     const { amara, noah } = await createReportableChat(server);
