@@ -47,7 +47,7 @@ export function ChatMenu({ match, isClosed, onViewProfile }: ChatMenuProps): Rea
           )}
           {!isClosed && (
             <Row
-              icon="person-remove"
+              icon="unlink"
               label={match.otherProfile ? 'Unmatch' : 'Remove chat'}
               trailingIcon={null}
               onPress={() => setOverlay('unmatch')}

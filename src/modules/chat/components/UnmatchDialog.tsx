@@ -36,7 +36,7 @@ export function UnmatchDialog({
   return (
     <Dialog
       isOpen={isOpen}
-      icon="person-remove"
+      icon="unlink"
       tone="danger"
       title={name ? `Unmatch ${name}?` : 'Remove this chat?'}
       message={
