@@ -8,10 +8,19 @@ import {
   sendMessage,
   waitUntilSaved,
 } from './pages/chat';
-import { expect, goOffline, makeServerUnreachable, restoreNetwork, test } from './support';
+import {
+  blockSockets,
+  expect,
+  goOffline,
+  makeServerUnreachable,
+  restoreNetwork,
+  test,
+} from './support';
 
 // The socket's backoff can reach 10 seconds.
 const AFTER_RECONNECT = { timeout: 20_000 };
+// Without a socket, the app polls every 10 seconds.
+const AFTER_POLLING = { timeout: 20_000 };
 
 test('chat: two members talk, with a badge for what is unread', async ({ server, openApp }) => {
   const { tom, amara } = await createChat(server);
@@ -98,6 +107,21 @@ test('offline: messages from before and after a reconnect appear once', async ({
   await sendMessage(amaraPage, 'After');
 
   await expect(getMessages(tomPage)).toHaveText(['After', 'Before'], AFTER_RECONNECT);
+});
+
+test('offline: two members talk on a network that blocks WebSockets', async ({
+  server,
+  openApp,
+}) => {
+  const { tom, amara } = await createChat(server);
+  const amaraPage = await openChat(await openApp(amara), 'Tom');
+  const tomPage = await openChat(await openApp(tom, { beforeLoad: blockSockets }), 'Amara');
+
+  await sendMessage(tomPage, 'Hostel Wi-Fi here');
+  await getMessages(amaraPage).waitFor();
+  await sendMessage(amaraPage, 'Got it');
+
+  await expect(getMessages(tomPage)).toHaveText(['Got it', 'Hostel Wi-Fi here'], AFTER_POLLING);
 });
 
 test('offline: a chat that was never opened is readable after a restart', async ({

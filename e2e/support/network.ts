@@ -49,11 +49,16 @@ async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   await page.evaluate('navigator.connection.dispatchEvent(new Event("change"))');
 }
 
+/** Closes and refuses sockets, while API calls work. */
+export async function blockSockets(page: Page): Promise<void> {
+  getSocketProxy(page).isBlocked = true;
+  await dropSockets(page);
+}
+
 /** The phone has a network, but API calls and sockets fail. */
 export async function makeServerUnreachable(page: Page): Promise<void> {
-  getSocketProxy(page).isBlocked = true;
   await page.route(API_PATTERN, (route) => route.abort('connectionrefused'));
-  await dropSockets(page);
+  await blockSockets(page);
 }
 
 /** The phone has no network. `page.reload()` then acts as a cold start. */

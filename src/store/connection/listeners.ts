@@ -3,9 +3,21 @@ import { computeBackoffMs } from '@/services/backoff';
 import { generatedApi } from '../api/generatedApi';
 import { refetchSubscribedQueries } from '../api/refetch';
 import { clearCredentials, setCredentials } from '../session/slice';
-import type { AppThunk, StartListening } from '../types';
-import { refreshServerData, selectIsOnline, setSocketConnected } from './slice';
+import type { AppThunk, RootState, StartListening } from '../types';
+import {
+  refreshServerData,
+  selectIsOnline,
+  selectIsSocketConnected,
+  setSocketConnected,
+} from './slice';
 import { createSocketAction } from './socketEvents';
+
+const POLLING_INTERVAL_MS = 10_000;
+
+/** True while HTTP works but no event can arrive, as on a network that blocks WebSockets. */
+function selectNeedsPolling(state: RootState): boolean {
+  return state.session.token !== null && selectIsOnline(state) && !selectIsSocketConnected(state);
+}
 
 /** Any response, or its absence, updates `isServerReachable`. With a token, it detects a 401 too. */
 function probeServer(): AppThunk<Promise<unknown>> {
@@ -60,6 +72,18 @@ export function registerConnectionListeners(startListening: StartListening): voi
       for (let retryCount = 0; getState().connection.hasNetwork; retryCount += 1) {
         await delay(computeBackoffMs(retryCount));
         await dispatch(probeServer());
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectNeedsPolling(state) !== selectNeedsPolling(previousState),
+    effect: async (_, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      while (selectNeedsPolling(getState())) {
+        await delay(POLLING_INTERVAL_MS);
+        await dispatch(refetchSubscribedQueries());
       }
     },
   });

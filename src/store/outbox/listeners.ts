@@ -1,16 +1,19 @@
 import { computeBackoffMs } from '@/services/backoff';
 
-import type { MessageSendRequest } from '../api/generatedApi';
-import type { MessageSendAck, SocketErrorAck } from '../api/generatedSocketTypes';
 import { receiveMessage } from '../chat/listeners';
-import { selectIsSocketConnected } from '../connection/slice';
+import { selectIsOnline, selectIsSocketConnected } from '../connection/slice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { failMessage, type OutboxMessage, selectNextPendingMessage } from './slice';
+import { sendOverHttp, sendOverSocket } from './transports';
 
 const PERMANENT_FAILURE_CODES = ['not_found', 'match_read_only', 'invalid_input'];
 
+function selectCanSend(state: RootState): boolean {
+  return selectIsSocketConnected(state) || (selectIsOnline(state) && state.session.token !== null);
+}
+
 function selectSendableMessage(state: RootState): OutboxMessage | undefined {
-  return selectIsSocketConnected(state) ? selectNextPendingMessage(state) : undefined;
+  return selectCanSend(state) ? selectNextPendingMessage(state) : undefined;
 }
 
 /** Resolves with the delay before the next attempt, or null if the message is no longer pending. */
@@ -18,27 +21,27 @@ function sendMessage(
   { matchId, body, clientId }: OutboxMessage,
   retryCount: number,
 ): AppThunk<Promise<number | null>> {
-  return async (dispatch, getState, { socketClient }) => {
+  return async (dispatch, getState) => {
     const { userId } = getState().session;
-    const request: MessageSendRequest = { matchId, body, clientId };
-    const ack = await socketClient
-      .sendEvent<MessageSendAck | SocketErrorAck>('message:send', request)
-      .catch(() => null);
+    // Some networks block WebSockets and pass HTTP.
+    const sendRequest = selectIsSocketConnected(getState()) ? sendOverSocket : sendOverHttp;
+    const result = await dispatch(sendRequest({ matchId, body, clientId }));
 
     if (userId !== getState().session.userId) return null;
-    if (ack && 'message' in ack) {
-      dispatch(receiveMessage(ack.message));
+    if ('message' in result) {
+      dispatch(receiveMessage(result.message));
       return null;
     }
-    if (ack && PERMANENT_FAILURE_CODES.includes(ack.error.code)) {
-      dispatch(failMessage({ clientId, code: ack.error.code }));
+    const { errorCode, retryAfterSeconds } = result;
+    if (errorCode && PERMANENT_FAILURE_CODES.includes(errorCode)) {
+      dispatch(failMessage({ clientId, code: errorCode }));
       return null;
     }
-    return ack?.retryAfterSeconds ? ack.retryAfterSeconds * 1000 : computeBackoffMs(retryCount);
+    return retryAfterSeconds ? retryAfterSeconds * 1000 : computeBackoffMs(retryCount);
   };
 }
 
-/** Sends the outbox in order, one message at a time, for as long as the socket is connected. */
+/** Sends the outbox in order, one message at a time, for as long as the server is reachable. */
 export function registerOutboxListeners(startListening: StartListening): void {
   let isSending = false;
   startListening({
@@ -52,7 +55,7 @@ export function registerOutboxListeners(startListening: StartListening): void {
           const retryDelayMs = await dispatch(sendMessage(message, retryCount));
           retryCount = retryDelayMs === null ? 0 : retryCount + 1;
           if (retryDelayMs !== null) {
-            await condition((_action, state) => !selectIsSocketConnected(state), retryDelayMs);
+            await condition((_action, state) => !selectCanSend(state), retryDelayMs);
           }
         }
       } finally {
