@@ -11,7 +11,10 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch): () => void {
     dispatch(setHasNetwork(isConnected !== false)),
   );
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') dispatch(refreshServerData());
+    if (status !== 'active') return;
+    // iOS reports no network change to an app in the background. This call notifies the listener.
+    void NetInfo.refresh();
+    dispatch(refreshServerData());
   });
   return () => {
     unsubscribeFromNetwork();
