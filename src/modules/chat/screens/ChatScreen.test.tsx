@@ -131,8 +131,11 @@ describe('thread', () => {
 });
 
 describe('screen reader', () => {
+  /** Omits those of the deck, on which the app starts. */
   function getAnnouncements() {
-    return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
+    return AccessibilityInfo.announceForAccessibility.mock.calls
+      .map(([text]) => text)
+      .filter((text) => /Amara|Plan/.test(text));
   }
 
   test('opening a chat announces none of its history', async () => {

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { buildBlockedUser } from '@test/factories/safety';
 import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 const NOAH_PAGE = { items: [buildBlockedUser()], nextCursor: null };
