@@ -10,8 +10,9 @@ export const STORAGE_KEYS = {
   tutorialSeen: 'ippuku.tutorialSeen',
   userId: 'ippuku.userId',
   inviteCode: 'ippuku.inviteCode',
-  /** The only key in secure storage. */
+  // These two are in secure storage.
   sessionToken: 'ippuku.sessionToken',
+  tokensToRevoke: 'ippuku.tokensToRevoke',
 } as const;
 
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -13,6 +13,8 @@ export interface SessionState {
   token: string | null;
   /** The code of the 401 or 403 that ended the last session or refused a sign-in. */
   rejectionCode: string | null;
+  /** The tokens of sessions that have ended on the phone, but not yet on the server. */
+  tokensToRevoke: string[];
 }
 
 const initialState: SessionState = {
@@ -21,6 +23,7 @@ const initialState: SessionState = {
   userId: null,
   token: null,
   rejectionCode: null,
+  tokensToRevoke: [],
 };
 
 /** The server answered 401 or 403 with this error code. */
@@ -48,6 +51,12 @@ export const sessionSlice = createSlice({
     dismissRejection(state) {
       state.rejectionCode = null;
     },
+    queueRevocation(state, { payload }: PayloadAction<string>) {
+      state.tokensToRevoke.push(payload);
+    },
+    finishRevocation(state, { payload }: PayloadAction<string>) {
+      state.tokensToRevoke = state.tokensToRevoke.filter((token) => token !== payload);
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(rejectSession, (state, { payload }) => {
@@ -62,4 +71,6 @@ export const {
   setCredentials,
   clearCredentials,
   dismissRejection,
+  queueRevocation,
+  finishRevocation,
 } = sessionSlice.actions;

@@ -10,28 +10,18 @@ import {
   removeMemberValues,
 } from '../persistence/memberStorage';
 import type { AppThunk } from '../types';
-import { clearCredentials, finishRestore, setCredentials } from './slice';
+import { loadTokensToRevoke } from './revocation';
+import { clearCredentials, finishRestore, queueRevocation, setCredentials } from './slice';
 
 /** Unsent messages and unverified receipts wait for a member who did not choose to sign out. */
 const KEPT_AFTER_FORCED_SIGN_OUT: readonly MemberStateName[] = ['outbox', 'billing'];
 
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { storage, secureStorage, crashReporter }) => {
+  return async (dispatch, _, { storage, crashReporter }) => {
     let tutorialSeen = false;
     try {
-      const [tutorialFlag, userId, token] = await Promise.all([
-        storage.getItem(STORAGE_KEYS.tutorialSeen),
-        storage.getItem(STORAGE_KEYS.userId),
-        secureStorage.getItem(STORAGE_KEYS.sessionToken),
-      ]);
-      tutorialSeen = tutorialFlag === 'true';
-      if (userId && token) {
-        await dispatch(loadMemberData(userId));
-        dispatch(setCredentials({ userId, token }));
-      } else if (token) {
-        // The iOS Keychain outlives the app, so this token belongs to an earlier install.
-        await secureStorage.removeItem(STORAGE_KEYS.sessionToken);
-      }
+      tutorialSeen = (await storage.getItem(STORAGE_KEYS.tutorialSeen)) === 'true';
+      await dispatch(restoreTokens());
     } catch (error) {
       // An unreadable Keystore leads to Sign-in, not to a splash screen that never ends.
       crashReporter?.reportError(error);
@@ -50,6 +40,15 @@ export function startSession({ token, me }: SignInResult): AppThunk<Promise<void
   };
 }
 
+/** Clears the phone at once. The server revokes the session as soon as it can be reached. */
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { token } = getState().session;
+    if (token) dispatch(queueRevocation(token));
+    return dispatch(endSession({ isForced: false }));
+  };
+}
+
 /** Removes the session and the member's data from the phone. It does not call the server. */
 export function endSession({ isForced }: { isForced: boolean }): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage, secureStorage }) => {
@@ -65,6 +64,25 @@ export function endSession({ isForced }: { isForced: boolean }): AppThunk<Promis
       storage.removeItem(STORAGE_KEYS.userId),
       removeMemberValues(storage, { userId, names }),
     ]);
+  };
+}
+
+function restoreTokens(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { storage, secureStorage }) => {
+    const [userId, token, tokensToRevoke] = await Promise.all([
+      storage.getItem(STORAGE_KEYS.userId),
+      secureStorage.getItem(STORAGE_KEYS.sessionToken),
+      loadTokensToRevoke(secureStorage),
+    ]);
+    for (const endedToken of tokensToRevoke) dispatch(queueRevocation(endedToken));
+    if (userId && token) {
+      await dispatch(loadMemberData(userId));
+      dispatch(setCredentials({ userId, token }));
+    } else if (token) {
+      // The iOS Keychain outlives the app, so this token belongs to an earlier install.
+      dispatch(queueRevocation(token));
+      await secureStorage.removeItem(STORAGE_KEYS.sessionToken);
+    }
   };
 }
 

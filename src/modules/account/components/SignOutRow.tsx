@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Dialog, Row } from '@/components';
-import { signOut } from '@/store/account/thunks';
+import { signOut } from '@/store/session/thunks';
 import { useAppDispatch } from '@/store/hooks';
 
 export function SignOutRow({ email }: { email: string | null }): ReactNode {

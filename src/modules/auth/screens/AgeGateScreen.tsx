@@ -6,7 +6,7 @@ import { Button, DetailHeader, Dialog, ErrorNotice, Notice, ScrollScreen } from 
 import { getErrorText } from '@/modules/shared/errorText';
 import { getJapanDate } from '@/services/japanTime';
 import { useSetBirthDateMutation } from '@/store/account/api';
-import { signOut } from '@/store/account/thunks';
+import { signOut } from '@/store/session/thunks';
 import { useAppDispatch } from '@/store/hooks';
 
 import { type BirthDate, findBirthDateError, parseBirthDate } from '../birthDate';

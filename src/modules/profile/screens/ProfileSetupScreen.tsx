@@ -11,7 +11,7 @@ import {
   useAnnouncement,
   useBackHandler,
 } from '@/components';
-import { signOut } from '@/store/account/thunks';
+import { signOut } from '@/store/session/thunks';
 import { useAppDispatch } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
