@@ -16,6 +16,7 @@ import { registerProfileListeners } from './profile/listeners';
 import { rootReducer } from './rootReducer';
 import { registerSafetyListeners } from './safety/listeners';
 import { registerSessionListeners } from './session/listeners';
+import { registerSetupListeners } from './setup/listeners';
 import type { AppDispatch, RootState } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -33,6 +34,7 @@ const LISTENER_REGISTRATIONS = [
   registerPlansListeners,
   registerProfileListeners,
   registerSafetyListeners,
+  registerSetupListeners,
 ];
 
 export function createStore(adapters: Adapters): AppStore {
