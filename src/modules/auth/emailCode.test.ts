@@ -3,7 +3,7 @@ import { parseCodeInput } from './emailCode';
 test.each([
   ['a typed digit', '123', '12', '123'],
   ['a deleted digit', '1', '12', '1'],
-  ['a seventh digit', '1234567', '123456', '123456'],
+  ['a digit typed after a refused code', '1234567', '123456', '7'],
   ['a paste with separators', ' 123-456\n', '', '123456'],
   ['full-width digits', '１２３４５６', '', '123456'],
   ['a pasted sentence', 'Your code is 123456. It works for 10 minutes.', '', '123456'],

@@ -2,9 +2,9 @@ import { extractDigits } from './digits';
 
 export const CODE_LENGTH = 6;
 
-/** Returns the code after an edit. A whole code that is pasted after `previousCode` replaces it. */
+/** Returns the code after an edit. Digits that do not fit after `previousCode` replace it. */
 export function parseCodeInput(text: string, previousCode: string): string {
   const digits = extractDigits(text);
-  const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : digits;
-  return (addedDigits.length >= CODE_LENGTH ? addedDigits : digits).slice(0, CODE_LENGTH);
+  const isOverflow = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(isOverflow ? previousCode.length : 0).slice(0, CODE_LENGTH);
 }

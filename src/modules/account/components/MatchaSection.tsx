@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Row, RowGroup, Text } from '@/components';
+import { Card, Icon, type IconName, Row, RowGroup, Text } from '@/components';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import { useGetInviteQuery, useListCouponsQuery } from '@/store/codes/api';
 import { SPACING } from '@/theme';
 
-const MIN_FIGURE_WIDTH = 88;
+const MIN_STATISTIC_WIDTH = 84;
 
-/** The member's figures, and the rows that lead to more matchas. The rows work without data. */
+/** The member's statistics, and the rows that lead to more matchas. The rows work without data. */
 export function MatchaSection(): ReactNode {
   const navigation = useNavigation();
   const { data: allowance } = useGetAllowanceQuery();
@@ -20,14 +20,14 @@ export function MatchaSection(): ReactNode {
 
   return (
     <>
-      <View style={styles.figures}>
+      <View style={styles.statistics}>
         {allowance?.access ? (
-          <Figure value="∞" label="unlimited" />
+          <Statistic icon="infinite" label="unlimited" />
         ) : (
-          <Figure value={allowance?.remainingToday} label="left today" />
+          <Statistic value={allowance?.remainingToday} label="left today" />
         )}
-        <Figure value={allowance?.bonusBalance} label="bonus" />
-        <Figure
+        <Statistic value={allowance?.bonusBalance} label="bonus" />
+        <Statistic
           value={inviteeCount}
           label={inviteeCount === 1 ? 'friend invited' : 'friends invited'}
         />
@@ -56,11 +56,23 @@ export function MatchaSection(): ReactNode {
   );
 }
 
-function Figure({ value = '–', label }: { value?: number | string; label: string }): ReactNode {
+interface StatisticProps {
+  /** Undefined until it has loaded. */
+  value?: number;
+  /** Replaces `value`. */
+  icon?: IconName;
+  label: string;
+}
+
+function Statistic({ value, icon, label }: StatisticProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}>
-      <Text variant="heading">{value}</Text>
+    <Card accessible style={[styles.statistic, { flexBasis: MIN_STATISTIC_WIDTH * fontScale }]}>
+      {icon ? (
+        <Icon name={icon} size={28} color="matcha" />
+      ) : (
+        <Text variant="heading">{value ?? '–'}</Text>
+      )}
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
@@ -69,8 +81,8 @@ function Figure({ value = '–', label }: { value?: number | string; label: stri
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: {
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: {
     flexGrow: 1,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,

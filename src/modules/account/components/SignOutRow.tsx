@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { Dialog, Row } from '@/components';
-import { signOut } from '@/store/session/thunks';
-import { useAppDispatch } from '@/store/hooks';
+import { Row } from '@/components';
+import { SignOutDialog } from '@/modules/auth/components/SignOutDialog';
 
 export function SignOutRow({ email }: { email: string | null }): ReactNode {
-  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -16,14 +14,10 @@ export function SignOutRow({ email }: { email: string | null }): ReactNode {
         trailingIcon={null}
         onPress={() => setIsOpen(true)}
       />
-      <Dialog
+      <SignOutDialog
         isOpen={isOpen}
-        icon="log-out"
-        title="Sign out?"
         message="Your chats will be here when you’re back. Messages that haven’t sent yet will be lost."
-        confirmLabel="Yes, sign out"
-        onConfirm={() => dispatch(signOut())}
-        onCancel={() => setIsOpen(false)}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

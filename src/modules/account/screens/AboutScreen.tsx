@@ -12,6 +12,7 @@ import { SPACING } from '@/theme';
 interface Link {
   icon: IconName;
   label: string;
+  description?: string;
   url: string;
 }
 
@@ -22,7 +23,12 @@ const LEGAL_LINKS: Link[] = [
 ];
 
 const DATA_LINKS: Link[] = [
-  { icon: 'download', label: 'Download the place data (ODbL)', url: '/places.csv' },
+  {
+    icon: 'download',
+    label: 'Download place data',
+    description: 'Open Database License',
+    url: '/places.csv',
+  },
   { icon: 'map', label: 'OpenStreetMap copyright', url: 'https://www.openstreetmap.org/copyright' },
   {
     icon: 'layers',

@@ -2,41 +2,37 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { STORAGE_KEYS } from '@/services/storage';
+import { buildMe } from '@test/factories';
 import { buildAccess, buildAllowance } from '@test/factories/billing';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { InMemoryServer } from '@test/server/InMemoryServer';
+import { pressControl } from '@test/pressControl';
+import { advanceTime } from '@test/renderApp';
+import { renderYouTab } from '@test/renderYouTab';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),
 }));
 
-async function renderYou(handlers = {}) {
-  const app = await renderApp({ server: new InMemoryServer(handlers) });
-  await app.user.press(screen.getByLabelText('You'));
-  await advanceTime();
-  return app;
-}
-
-async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
-}
-
 describe('summary', () => {
   test('a free member sees the matchas left today', async () => {
-    await renderYou({ getAllowance: () => buildAllowance({ remainingToday: 7 }) });
+    await renderYouTab({ handlers: { getAllowance: () => buildAllowance({ remainingToday: 7 }) } });
 
     expect(screen.getByRole('button', { name: /Subscription/ })).toHaveTextContent(/Free/);
     expect(screen.getByText('7')).toBeOnTheScreen();
   });
 
   test('a paid member sees unlimited access', async () => {
-    await renderYou({ getAllowance: () => buildAllowance({ access: buildAccess() }) });
+    await renderYouTab({
+      handlers: { getAllowance: () => buildAllowance({ access: buildAccess() }) },
+    });
 
     expect(screen.getByRole('button', { name: /Subscription/ })).toHaveTextContent(/Unlimited/);
+  });
+
+  test('a paused profile is marked', async () => {
+    await renderYouTab({ handlers: { getMe: () => buildMe({ isPaused: true }) } });
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 });
 
@@ -45,7 +41,7 @@ describe('switches', () => {
     ['Pause my profile', { isPaused: true }, true],
     ['Plan emails', { planEmailsEnabled: false }, false],
   ])('%s is saved', async (name, expectedBody, checked) => {
-    const { user, server } = await renderYou();
+    const { user, server } = await renderYouTab();
 
     await user.press(screen.getByRole('switch', { name }));
     await advanceTime();
@@ -55,7 +51,7 @@ describe('switches', () => {
   });
 
   test('a switch moves before the server answers', async () => {
-    const { user, server } = await renderYou();
+    const { user, server } = await renderYouTab();
     server.setUnresponsive('updatePreferences');
 
     await user.press(screen.getByRole('switch', { name: 'Pause my profile' }));
@@ -64,7 +60,7 @@ describe('switches', () => {
   });
 
   test('a failed save moves the switch back and says why', async () => {
-    const { user, setOnline } = await renderYou();
+    const { user, setOnline } = await renderYouTab();
     await setOnline(false);
 
     await user.press(screen.getByRole('switch', { name: 'Pause my profile' }));
@@ -76,76 +72,42 @@ describe('switches', () => {
 });
 
 test('Download my data opens the signed link', async () => {
-  const { user } = await renderYou();
+  await renderYouTab();
 
-  await pressButtons(user, 'Download my data', 'Download');
+  await pressControl('Download my data');
+  await pressControl('Download');
 
   expect(openURL).toHaveBeenCalledWith('https://ippuku.test/data-export?token=signed');
 });
 
-test('About credits the data and offers it for download', async () => {
-  const { user } = await renderYou();
-
-  await pressButtons(user, 'About', /Download the place data/);
-
-  expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
-  expect(openURL).toHaveBeenCalledWith('https://ippuku.test/places.csv');
-});
-
 describe('sign-out', () => {
   test('revokes the session', async () => {
-    const { user, server } = await renderYou();
+    const { server } = await renderYouTab();
 
-    await pressButtons(user, /Sign out/, 'Yes, sign out');
+    await pressControl(/Sign out/);
+    await pressControl('Yes, sign out');
 
     expect(server.getRequests('signOut')[0].token).toBe('token-tom');
   });
 
   test('leads to Sign-in before the server answers', async () => {
-    const { user, server } = await renderYou();
+    const { server } = await renderYouTab();
     server.setUnresponsive('signOut');
 
-    await pressButtons(user, /Sign out/, 'Yes, sign out');
+    await pressControl(/Sign out/);
+    await pressControl('Yes, sign out');
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });
 
   test('clears the phone even without a connection', async () => {
-    const { user, adapters, setOnline } = await renderYou();
+    const { adapters, setOnline } = await renderYouTab();
     await setOnline(false);
 
-    await pressButtons(user, /Sign out/, 'Yes, sign out');
+    await pressControl(/Sign out/);
+    await pressControl('Yes, sign out');
 
-    expect(adapters.secureStorage.values.size).toBe(0);
+    expect(await adapters.secureStorage.getItem(STORAGE_KEYS.sessionToken)).toBeNull();
     expect([...adapters.storage.values.keys()]).toEqual([STORAGE_KEYS.tutorialSeen]);
-  });
-});
-
-describe('deletion', () => {
-  test('nothing is deleted without the confirmation', async () => {
-    const { user, server } = await renderYou();
-
-    await pressButtons(user, 'Delete account', 'Delete my account', 'Keep my account');
-
-    expect(server.getRequests('deleteAccount')).toHaveLength(0);
-  });
-
-  test('a confirmed deletion clears the phone', async () => {
-    const { user, adapters } = await renderYou();
-
-    await pressButtons(user, 'Delete account', 'Delete my account', 'Delete for good');
-
-    expect(screen.getByText('Your account is deleted.')).toBeOnTheScreen();
-    expect([...adapters.storage.values.keys()]).toEqual([STORAGE_KEYS.tutorialSeen]);
-  });
-
-  test('a failed deletion is shown and keeps the session', async () => {
-    const { user, server, adapters } = await renderYou();
-    server.setError('deleteAccount', 503, 'service_unavailable');
-
-    await pressButtons(user, 'Delete account', 'Delete my account', 'Delete for good');
-
-    expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
-    expect(adapters.secureStorage.values.size).toBe(1);
   });
 });

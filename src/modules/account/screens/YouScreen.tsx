@@ -20,7 +20,7 @@ export function YouScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<TabHeader title="You" />} contentStyle={styles.content}>
-      <ProfileSummary profile={me.profile} />
+      <ProfileSummary profile={me.profile} isPaused={me.isPaused} />
       <MissingPhotoNotice />
       <MatchaSection />
       <RowGroup title="Safety">

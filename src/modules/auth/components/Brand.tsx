@@ -5,15 +5,17 @@ import { G } from 'react-native-svg';
 import { Illustration, TeaBowlShape, Text } from '@/components';
 import { SPACING } from '@/theme';
 
+interface BrandProps {
+  caption: string;
+  /** Replaces the logo. */
+  artwork?: ReactNode;
+}
+
 /** The logo, the wordmark and one line below them. */
-export function Brand({ caption }: { caption: string }): ReactNode {
+export function Brand({ caption, artwork = <Logo /> }: BrandProps): ReactNode {
   return (
     <View style={styles.brand}>
-      <Illustration tone="matcha">
-        <G transform="translate(29 26) scale(1.6)">
-          <TeaBowlShape />
-        </G>
-      </Illustration>
+      {artwork}
       <Text role="heading" variant="display" style={styles.wordmark}>
         Ippuku
       </Text>
@@ -21,6 +23,16 @@ export function Brand({ caption }: { caption: string }): ReactNode {
         {caption}
       </Text>
     </View>
+  );
+}
+
+function Logo(): ReactNode {
+  return (
+    <Illustration tone="matcha">
+      <G transform="translate(29 26) scale(1.6)">
+        <TeaBowlShape />
+      </G>
+    </Illustration>
   );
 }
 

@@ -5,33 +5,42 @@ import { Text, Touchable } from '@/components';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import { SIZE, SPACING } from '@/theme';
 
-const LINKS = [
-  { label: 'Terms of use', path: '/terms' },
-  { label: 'Privacy policy', path: '/privacy' },
-];
-
 export function LegalConsent(): ReactNode {
-  const openUrl = useOpenUrl();
   return (
     <View>
       <Text variant="small" color="textSecondary" align="center">
-        By continuing, you agree to these:
+        By continuing, you accept our
       </Text>
       <View style={styles.links}>
-        {LINKS.map(({ label, path }) => (
-          <Touchable key={path} role="link" onPress={() => openUrl(path)} style={styles.link}>
-            <Text variant="smallStrong" color="primary" style={styles.label}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+        <LegalLink label="Terms of use" path="/terms" />
+        <Text variant="small" color="textSecondary">
+          and
+        </Text>
+        <LegalLink label="Privacy policy" path="/privacy" />
       </View>
     </View>
   );
 }
 
+/** A link nested in the sentence's `Text` could not have a 44-point target. */
+function LegalLink({ label, path }: { label: string; path: string }): ReactNode {
+  const openUrl = useOpenUrl();
+  return (
+    <Touchable role="link" onPress={() => openUrl(path)} style={styles.link}>
+      <Text variant="smallStrong" color="primary" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
+  link: { minHeight: SIZE.touchTarget },
   label: { textDecorationLine: 'underline' },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components';
 import { SPACING } from '@/theme';
 
-export function StepHeading({
-  title,
-  children,
-}: {
+interface StepHeadingProps {
   title: string;
+  /** The sentence under the title. */
   children: ReactNode;
-}): ReactNode {
+}
+
+export function StepHeading({ title, children }: StepHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="title">
@@ -21,4 +21,4 @@ export function StepHeading({
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACING.xs, marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs } });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMe } from '@test/factories';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 async function submitDate(day, month, year) {
@@ -10,15 +11,11 @@ async function submitDate(day, month, year) {
   fireEvent.changeText(screen.getByLabelText('Day'), day);
   fireEvent.changeText(screen.getByLabelText('Month'), month);
   fireEvent.changeText(screen.getByLabelText('Year'), year);
-  await app.user.press(screen.getByRole('button', { name: 'Continue' }));
-  await advanceTime();
+  await pressControl('Continue');
   return app;
 }
 
-async function confirmAge(user) {
-  await user.press(screen.getByRole('button', { name: 'Yes, that’s right' }));
-  await advanceTime();
-}
+const confirmAge = () => pressControl('Yes, that’s right');
 
 test('the age is confirmed before anything is sent', async () => {
   const { server } = await submitDate('15', '6', '1999');
@@ -28,9 +25,9 @@ test('the age is confirmed before anything is sent', async () => {
 });
 
 test('a confirmed date is sent and ends the age gate', async () => {
-  const { user, server } = await submitDate('5', '６', '1999');
+  const { server } = await submitDate('5', '６', '1999');
 
-  await confirmAge(user);
+  await confirmAge();
 
   expect(server.getRequests('setBirthDate')[0].body).toEqual({ birthDate: '1999-06-05' });
   expect(screen.queryByText('When were you born?')).not.toBeOnTheScreen();
@@ -43,19 +40,19 @@ test('an impossible date is explained', async () => {
 });
 
 test('a refused age shows the adults-only screen', async () => {
-  const { user, server } = await submitDate('1', '1', '2010');
+  const { server } = await submitDate('1', '1', '2010');
   server.setError('setBirthDate', 403, 'account_underage');
 
-  await confirmAge(user);
+  await confirmAge();
 
   expect(screen.getByText('This app is for adults 18+')).toBeOnTheScreen();
 });
 
 test('a lost connection keeps the date', async () => {
-  const { user, setOnline } = await submitDate('15', '6', '1999');
+  const { setOnline } = await submitDate('15', '6', '1999');
   await setOnline(false);
 
-  await confirmAge(user);
+  await confirmAge();
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Year')).toHaveDisplayValue('1999');

@@ -6,8 +6,8 @@ import { Button, DetailHeader, Dialog, ErrorNotice, Notice, ScrollScreen } from 
 import { getErrorText } from '@/modules/shared/errorText';
 import { getJapanDate } from '@/services/japanTime';
 import { useSetBirthDateMutation } from '@/store/account/api';
-import { signOut } from '@/store/session/thunks';
 import { useAppDispatch } from '@/store/hooks';
+import { signOut } from '@/store/session/thunks';
 
 import { type BirthDate, findBirthDateError, parseBirthDate } from '../birthDate';
 import { BirthDateField } from '../components/BirthDateField';
@@ -18,11 +18,11 @@ const ERROR_TEXTS = {
   birth_date_locked: 'This account already has a birth date. Sign out and in again to continue.',
 };
 
-/** It does not name the minimum age, which would invite a false date. */
+/** The screen does not name the minimum age, which would invite a false date. */
 export function AgeGateScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const [setBirthDate] = useSetBirthDateMutation();
-  const [birthDate, setEnteredBirthDate] = useState<BirthDate | null>(null);
+  const [saveBirthDate] = useSetBirthDateMutation();
+  const [birthDate, setBirthDate] = useState<BirthDate | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const form = useFormik({
@@ -33,13 +33,13 @@ export function AgeGateScreen(): ReactNode {
       setStatus(errorText);
       if (errorText) return;
       Keyboard.dismiss();
-      setEnteredBirthDate(parseBirthDate(fields, today));
+      setBirthDate(parseBirthDate(fields, today));
       setIsConfirming(true);
     },
   });
 
   async function confirmBirthDate({ isoDate }: BirthDate): Promise<void> {
-    const { error } = await setBirthDate({ birthDateUpdate: { birthDate: isoDate } });
+    const { error } = await saveBirthDate({ birthDateUpdate: { birthDate: isoDate } });
     setIsConfirming(false);
     if (error) form.setStatus(getErrorText(error, ERROR_TEXTS));
   }

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session/thunks';
 import type { ScreenProps } from '@/types/navigation';
 
-import { CodeField } from '../components/CodeField';
+import { EmailCodeField } from '../components/EmailCodeField';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { StepHeading } from '../components/StepHeading';
 import { CODE_LENGTH } from '../emailCode';
@@ -26,6 +26,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
   const [code, setCode] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
+  const isCodeRefused = errorText === ERROR_TEXTS.invalid_email_code;
 
   async function submitCode(completeCode: string): Promise<void> {
     setIsSubmitting(true);
@@ -64,7 +65,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
       footer={
         <Button
           label="Continue"
-          isDisabled={code.length < CODE_LENGTH}
+          // Sending a refused code again would use up one of its five attempts.
+          isDisabled={code.length < CODE_LENGTH || isCodeRefused}
           isLoading={isSubmitting}
           onPress={() => submitCode(code)}
         />
@@ -74,11 +76,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         We sent a {CODE_LENGTH}-digit code to <Text variant="bodyStrong">{email}</Text>. If it isn’t
         there, look in your spam folder.
       </StepHeading>
-      <CodeField
-        code={code}
-        isInvalid={errorText === ERROR_TEXTS.invalid_email_code}
-        onChange={changeCode}
-      />
+      <EmailCodeField code={code} isInvalid={isCodeRefused} onChange={changeCode} />
       <ErrorNotice text={errorText} />
       <ResendCodeButton onResend={resendCode} />
     </ScrollScreen>

@@ -4,8 +4,9 @@ import { G, Path, Rect } from 'react-native-svg';
 import { TeaBowlShape } from '@/components';
 import { FIXED_COLORS, useColors } from '@/theme';
 
-import { Artwork, LabelShape, SparkleShape } from './Artwork';
+import { Artwork } from './Artwork';
 import { Portrait } from './Portrait';
+import { LabelShape, SparkleShape } from './shapes';
 
 const { clay, coral, forest, gold, ink, paper, sky, tea } = FIXED_COLORS;
 

@@ -4,7 +4,8 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { TeaBowlShape } from '@/components';
 import { FIXED_COLORS } from '@/theme';
 
-import { Artwork, CardShape, LabelShape, SparkleShape } from './Artwork';
+import { Artwork } from './Artwork';
+import { CardShape, LabelShape, SparkleShape } from './shapes';
 
 const { clay, forest, gold, paper, sky, tea } = FIXED_COLORS;
 

@@ -3,7 +3,8 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { FIXED_COLORS } from '@/theme';
 
-import { Artwork, CardShape, LabelShape, SparkleShape } from './Artwork';
+import { Artwork } from './Artwork';
+import { CardShape, LabelShape, SparkleShape } from './shapes';
 
 const { coral, gold, ink, paper, sky, tea } = FIXED_COLORS;
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, ScrollView } from 'react-native';
 
 import { advanceTime, renderApp } from '@test/renderApp';
 
@@ -15,6 +15,27 @@ test('a screen reader reaches only the current slide', async () => {
 
   expect(screen.getByRole('heading')).toHaveTextContent('Swipe up: my treat');
 });
+
+test('a new slide is announced with its text', async () => {
+  await renderApp({ session: 'firstOpen' });
+
+  swipeToSlide(1);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Swipe up: my treat\. Offer to get the drinks/),
+  );
+});
+
+if (Platform.OS === 'android') {
+  test('the back button returns to the previous slide', async () => {
+    const { pressAndroidBack } = await renderApp({ session: 'firstOpen' });
+    swipeToSlide(1);
+
+    await pressAndroidBack();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ x: 0 }));
+  });
+}
 
 test('Skip leads to Sign-in', async () => {
   const { user } = await renderApp({ session: 'firstOpen' });

@@ -44,9 +44,10 @@ export function TutorialScreen(): ReactNode {
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
+  const currentSlide = SLIDES[currentIndex];
   const isLastSlide = currentIndex === SLIDES.length - 1;
 
-  useAnnouncement(SLIDES[currentIndex]?.title);
+  useAnnouncement(currentSlide && `${currentSlide.title}. ${currentSlide.text}`);
   useBackHandler(currentIndex > 0, () => scrollToSlide(currentIndex - 1));
 
   function scrollToSlide(index: number): void {
@@ -118,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.lg,
   },
   title: { marginTop: SPACING.lg },
   text: { maxWidth: 310 },

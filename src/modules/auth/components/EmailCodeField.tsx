@@ -6,14 +6,14 @@ import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { CODE_LENGTH, parseCodeInput } from '../emailCode';
 
-interface CodeFieldProps {
+interface EmailCodeFieldProps {
   code: string;
   isInvalid: boolean;
   onChange: (code: string) => void;
 }
 
 /** One box for each digit, under a single invisible input that takes typing, paste and autofill. */
-export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactNode {
+export function EmailCodeField({ code, isInvalid, onChange }: EmailCodeFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(code.length, CODE_LENGTH - 1);
