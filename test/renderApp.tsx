@@ -8,6 +8,7 @@ import { STORAGE_KEYS } from '@/services/storage';
 
 import { MY_USER_ID } from './factories';
 import { createFakeBilling } from './fakes/billing';
+import { createFakePhotoLibrary } from './fakes/photoLibrary';
 import { createFakeCalendar, createFakeReminders } from './fakes/planAdapters';
 import { InMemoryStorage } from './fakes/storage';
 import { InMemoryServer } from './server/InMemoryServer';
@@ -40,6 +41,7 @@ export function createTestAdapters({
     socketClient: server.socket,
     storage: new InMemoryStorage(STORED_SESSIONS[session].values),
     secureStorage: new InMemoryStorage(STORED_SESSIONS[session].secureValues),
+    photoLibrary: createFakePhotoLibrary(),
     calendar: createFakeCalendar(),
     reminders: createFakeReminders(),
     shareText: jest.fn(async () => undefined),

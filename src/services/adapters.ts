@@ -6,6 +6,7 @@ import type { Billing } from './billing';
 import { type Calendar, nativeCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import { createHttpClient } from './httpClient';
+import { nativePhotoLibrary, type PhotoLibrary } from './photoLibrary';
 import { nativeReminders, type Reminders } from './reminders';
 import { openShareSheet, type ShareText } from './share';
 import { createSocketClient, type SocketClient } from './socketClient';
@@ -18,6 +19,7 @@ export interface Adapters {
   socketClient: SocketClient;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  photoLibrary: PhotoLibrary;
   calendar: Calendar;
   reminders: Reminders;
   shareText: ShareText;
@@ -33,6 +35,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     socketClient: createSocketClient(apiUrl),
     storage: AsyncStorage,
     secureStorage: nativeSecureStorage,
+    photoLibrary: nativePhotoLibrary,
     calendar: nativeCalendar,
     reminders: nativeReminders,
     shareText: openShareSheet,

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchImageLibraryAsync,
   PermissionStatus,
 } from 'expo-image-picker';
@@ -9,20 +10,19 @@ import {
 const MAX_EDGE_LENGTH = 1600;
 const JPEG_QUALITY = 0.85;
 
-export interface PickedPhoto {
-  uri: string;
-  width: number;
-  height: number;
+export type PickResult = { status: 'picked'; uris: string[] } | { status: 'denied' | 'failed' };
+
+export interface PhotoLibrary {
+  /** Opens the system picker. Cancelling gives an empty list. */
+  pickPhotos: (maxCount: number) => Promise<PickResult>;
+  /** Returns, once, the URIs that were picked while Android had destroyed the app's activity. */
+  recoverPickedPhotos: () => Promise<string[]>;
+  /** A picked file is the original, which can be HEIC or over the server's limit. */
+  convertToJpeg: (uri: string) => Promise<ArrayBuffer>;
 }
 
-export type PickResult =
-  { status: 'picked'; photos: PickedPhoto[] } | { status: 'denied' | 'failed' };
-
-/**
- * Opens the system picker, which shares only the chosen photos. It needs no permission unless the
- * phone restricts it, so none is requested. Cancelling gives an empty list.
- */
-export async function pickPhotos(maxCount: number): Promise<PickResult> {
+/** The system picker shares only the chosen photos, so no permission is requested. */
+async function pickPhotos(maxCount: number): Promise<PickResult> {
   try {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images'],
@@ -30,17 +30,24 @@ export async function pickPhotos(maxCount: number): Promise<PickResult> {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
-    // Some Android pickers ignore `selectionLimit`.
-    return { status: 'picked', photos: assets?.slice(0, maxCount) ?? [] };
+    return { status: 'picked', uris: assets?.map(({ uri }) => uri) ?? [] };
   } catch {
     const { status } = await getMediaLibraryPermissionsAsync();
     return { status: status === PermissionStatus.DENIED ? 'denied' : 'failed' };
   }
 }
 
-/** The picker returns the original file, which can be HEIC or over the server's limit. */
-export async function convertToJpeg({ uri, width, height }: PickedPhoto): Promise<ArrayBuffer> {
+async function recoverPickedPhotos(): Promise<string[]> {
+  // It rejects if a picked file is no longer readable, which leaves nothing to recover.
+  const result = await getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? (result.assets?.map(({ uri }) => uri) ?? []) : [];
+}
+
+async function convertToJpeg(uri: string): Promise<ArrayBuffer> {
   const context = ImageManipulator.manipulate(uri);
+  // The picker can report a width and height of 0, so the decoded image is measured instead.
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_LENGTH) {
     context.resize(width > height ? { width: MAX_EDGE_LENGTH } : { height: MAX_EDGE_LENGTH });
   }
@@ -50,7 +57,9 @@ export async function convertToJpeg({ uri, width, height }: PickedPhoto): Promis
     compress: JPEG_QUALITY,
     base64: true,
   });
-  context.release();
-  image.release();
+  // Garbage collection would free these bitmaps too, but only after several had accumulated.
+  for (const nativeObject of [context, original, image]) nativeObject.release();
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)).buffer;
 }
+
+export const nativePhotoLibrary: PhotoLibrary = { pickPhotos, recoverPickedPhotos, convertToJpeg };

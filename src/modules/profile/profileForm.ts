@@ -3,10 +3,9 @@ import { array, object, string } from 'yup';
 
 import { CODE_ERROR_TEXTS } from '@/modules/codes/codeText';
 import { type ErrorTexts, getFieldErrors } from '@/modules/shared/errorText';
-import { CITY_LABELS } from '@/modules/shared/profileText';
 import { createTextSchema } from '@/modules/shared/validation';
 import { getJapanDate } from '@/services/japanTime';
-import type { Me, Profile, ProfileInput, StationSummary } from '@/store/api/generatedApi';
+import type { Me, Profile, ProfileInput } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import type { ProfileDraft } from '@/store/setup/slice';
 
@@ -56,10 +55,6 @@ export function buildProfileInput(draft: ProfileDraft): ProfileInput {
   if (!gender || !reason || !station) throw new Error('draft lacks a gender, reason or station');
   const photoIds = photos.map((photo) => photo.id);
   return { firstName, gender, reason, departureDate, bio, photoIds, stationId: station.id };
-}
-
-export function formatStation({ name, city }: StationSummary): string {
-  return `${name}, ${CITY_LABELS[city]}`;
 }
 
 export function isPastDate(date: string | null, now: number): boolean {

@@ -1,6 +1,13 @@
 import type { IconName } from '@/components';
 import { formatCount } from '@/services/text';
-import type { City, DistanceBand, Gender, Profile, StayReason } from '@/store/api/generatedApi';
+import type {
+  City,
+  DistanceBand,
+  Gender,
+  Profile,
+  StationSummary,
+  StayReason,
+} from '@/store/api/generatedApi';
 
 export const CITY_LABELS: Record<City, string> = { tokyo: 'Tokyo', osaka: 'Osaka', kyoto: 'Kyoto' };
 
@@ -24,7 +31,7 @@ export const REASON_ICONS: Record<StayReason, IconName> = {
   living: 'home',
 };
 
-const DISTANCE_LABELS: Record<DistanceBand, string> = {
+export const DISTANCE_LABELS: Record<DistanceBand, string> = {
   under_2_km: 'under 2 km',
   from_2_to_5_km: '2–5 km',
   from_5_to_10_km: '5–10 km',
@@ -35,9 +42,12 @@ export function formatDaysLeft(daysLeft: number): string {
   return `${formatCount(daysLeft, 'day')} left`;
 }
 
-/** Returns "Shimo-Kitazawa · 2–5 km". It names the city only if that is not `viewerCity`. */
+/** Returns "Namba, Osaka". It names the city only if that is not `viewerCity`. */
+export function formatStationName({ name, city }: StationSummary, viewerCity?: City): string {
+  return city === viewerCity || name === CITY_LABELS[city] ? name : `${name}, ${CITY_LABELS[city]}`;
+}
+
+/** Returns "Shimo-Kitazawa · 2–5 km". */
 export function formatLocation({ station, distanceBand }: Profile, viewerCity?: City): string {
-  const cityName = CITY_LABELS[station.city];
-  const city = station.city === viewerCity || station.name === cityName ? '' : `, ${cityName}`;
-  return `${station.name}${city} · ${DISTANCE_LABELS[distanceBand]}`;
+  return `${formatStationName(station, viewerCity)} · ${DISTANCE_LABELS[distanceBand]}`;
 }

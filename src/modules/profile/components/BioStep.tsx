@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Chip, Text } from '@/components';
-import { REASON_ICONS, REASON_LABELS } from '@/modules/shared/profileText';
+import { formatStationName, REASON_ICONS, REASON_LABELS } from '@/modules/shared/profileText';
 import { SPACING } from '@/theme';
 
 import { BioField } from './ProfileFields';
 import type { FieldProps } from '../hooks/useProfileForm';
-import { formatStation } from '../profileForm';
 
 /** The bio field, under a summary of the card that it completes. */
 export function BioStep({ form }: FieldProps): ReactNode {
@@ -22,7 +21,7 @@ export function BioStep({ form }: FieldProps): ReactNode {
           </Text>
           {station && (
             <Text variant="small" color="textSecondary">
-              {formatStation(station)}
+              {formatStationName(station)}
             </Text>
           )}
           {reason && <Chip icon={REASON_ICONS[reason]} label={REASON_LABELS[reason]} />}

@@ -15,6 +15,7 @@ export function CodeStep({ form }: FieldProps): ReactNode {
   const { code } = form.values;
   const isOfferCurrent = originalArgs?.codeInput.code === code && !form.errors.code;
   const offerText = offer && isOfferCurrent ? describeOffer(offer) : null;
+  const canCheck = code.trim() !== '' && !offerText && !form.errors.code;
   useAnnouncement(offerText);
 
   async function submitCode(): Promise<void> {
@@ -31,18 +32,10 @@ export function CodeStep({ form }: FieldProps): ReactNode {
         onChangeText={(text) => form.setValue('code', text)}
         onSubmit={submitCode}
       />
-      {offerText ? (
-        <Notice icon="checkmark-circle" tone="matcha" text={offerText} />
-      ) : (
-        <Button
-          label="Check code"
-          variant="secondary"
-          isDisabled={!code.trim()}
-          onPress={submitCode}
-        />
-      )}
-      {/* An error adds a second footer button, which leaves no room on a short phone. */}
-      {!form.errors.code && (
+      {offerText && <Notice icon="checkmark-circle" tone="matcha" text={offerText} />}
+      {canCheck && <Button label="Check code" variant="secondary" onPress={submitCode} />}
+      {/* On a short phone, the footer's error notice would cut the picture in half. */}
+      {!form.requestError && (
         <View style={styles.artwork}>
           <TicketIllustration />
         </View>

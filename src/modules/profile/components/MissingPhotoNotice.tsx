@@ -12,7 +12,7 @@ export function MissingPhotoNotice(): ReactNode {
     <Notice
       icon="image"
       tone="treat"
-      text="Your profile has no photo, so people can’t spot you."
+      text="You’re hidden from the deck until you add a photo."
       action={
         <Button
           label="Add one"

@@ -1,20 +1,22 @@
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Button, ErrorNotice, Notice } from '@/components';
-import { type PickResult, pickPhotos } from '@/services/photoLibrary';
+import { Button, ErrorNotice, Notice, useAnnouncement } from '@/components';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
 import { SPACING } from '@/theme';
 
 import { FieldGroup } from './FieldGroup';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import type { PhotoUpload } from '../hooks/usePhotoUploads';
 import type { FieldProps } from '../hooks/useProfileForm';
 import { PROFILE_LIMITS } from '../profileForm';
 
 const COLUMN_COUNT = 3;
+const DENIED_TEXT = 'Ippuku isn’t allowed to open your photos. You can change that in Settings.';
 
 interface Slot {
   id: string;
@@ -26,30 +28,22 @@ interface Slot {
 export function PhotoGrid({ form }: FieldProps): ReactNode {
   const { photos } = form.values;
   const { items: uploads, addUpload, retryUpload, removeUpload } = form.uploads;
-  const [pickStatus, setPickStatus] = useState<PickResult['status'] | 'picking'>('picked');
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   const usedCount = photos.length + uploads.length;
   const freeCount = PROFILE_LIMITS.photoIds - usedCount;
+  const picker = usePhotoPicker(freeCount, addUpload);
   const slots: Slot[] = [
     ...photos.map((photo) => ({ id: photo.id, photo })),
     ...uploads.map((upload) => ({ id: upload.id, upload })),
     ...Array.from({ length: freeCount }, (_, index) => ({ id: `free-${usedCount + index}` })),
   ];
 
-  async function addPhotos(): Promise<void> {
-    // The picker can close seconds before it returns, while it downloads from a cloud library.
-    if (pickStatus === 'picking') return;
-    setPickStatus('picking');
-    const result = await pickPhotos(freeCount);
-    setPickStatus(result.status);
-    if (result.status === 'picked') result.photos.forEach(addUpload);
-  }
-
   function movePhoto(fromIndex: number, toIndex: number): void {
     const reordered = [...photos];
     reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
     form.setValue('photos', reordered);
+    AccessibilityInfo.announceForAccessibility(`Now photo ${toIndex + 1} of ${photos.length}`);
   }
 
   function removePhoto(removedIndex: number): void {
@@ -57,14 +51,17 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
       'photos',
       photos.filter((_, index) => index !== removedIndex),
     );
+    AccessibilityInfo.announceForAccessibility('Photo removed');
   }
 
   function renderTile({ photo, upload }: Slot, index: number): ReactNode {
     if (photo) return <PhotoTile photo={photo} index={index} onPress={() => setOpenIndex(index)} />;
     if (!upload) {
       const isNext = index === usedCount;
-      const isBusy = isNext && pickStatus === 'picking';
-      return <EmptyTile index={index} isNext={isNext} isBusy={isBusy} onPress={addPhotos} />;
+      const isBusy = isNext && picker.status === 'picking';
+      return (
+        <EmptyTile index={index} isNext={isNext} isBusy={isBusy} onPress={picker.openPicker} />
+      );
     }
     return (
       <UploadTile
@@ -80,17 +77,10 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
     <FieldGroup hint={photos.length > 0 ? 'Hold and drag to reorder, or tap to edit.' : undefined}>
       {/* Above the grid, because on a short phone nothing under it is in view. */}
       <ErrorNotice text={form.errors.photos ?? uploads.find((upload) => upload.error)?.error} />
-      {pickStatus === 'failed' && (
+      {picker.status === 'failed' && (
         <ErrorNotice text="We couldn’t open that photo. Try another one." />
       )}
-      {pickStatus === 'denied' && (
-        <Notice
-          icon="lock-closed"
-          tone="treat"
-          text="Ippuku isn’t allowed to open your photos. You can change that in Settings."
-          action={<Button label="Settings" variant="plain" isCompact onPress={openSettings} />}
-        />
-      )}
+      {picker.status === 'denied' && <PermissionNotice />}
       <Sortable.Grid
         data={slots}
         columns={COLUMN_COUNT}
@@ -115,5 +105,15 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
         onClose={() => setOpenIndex(null)}
       />
     </FieldGroup>
+  );
+}
+
+function PermissionNotice(): ReactNode {
+  useAnnouncement(DENIED_TEXT);
+  return (
+    <>
+      <Notice icon="lock-closed" tone="treat" text={DENIED_TEXT} />
+      <Button label="Open Settings" variant="secondary" isCompact onPress={openSettings} />
+    </>
   );
 }

@@ -8,6 +8,9 @@ import { createThemedStyles, FIXED_COLORS, RADIUS, SIZE, SPACING, useColors } fr
 
 import type { PhotoUpload } from '../hooks/usePhotoUploads';
 
+// A tile does not grow with its text.
+const MAX_FONT_SCALE = 1.4;
+
 interface TileProps {
   index: number;
   onPress: () => void;
@@ -29,11 +32,11 @@ export function PhotoTile({
       style={styles.tile}
     >
       <Photo photo={photo} size="thumbnail" style={StyleSheet.absoluteFill} />
-      <View style={[styles.corner, styles.disc]}>
+      <View style={styles.cornerBadge}>
         <Icon name="ellipsis-horizontal" size={16} fixedColor={FIXED_COLORS.ink} />
       </View>
       {index === 0 && (
-        <Text variant="caption" style={styles.mainBadge}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" style={styles.mainBadge}>
           Main
         </Text>
       )}
@@ -77,15 +80,15 @@ export function UploadTile({ upload, index, onRetry, onRemove }: UploadTileProps
   const percentage = Math.round(upload.progress * 100);
   return (
     <View style={styles.tile}>
-      <Image
-        source={{ uri: upload.source.uri }}
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={{ uri: upload.uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       {upload.error ? (
         <Touchable aria-label={`Retry photo ${index + 1}`} onPress={onRetry} style={styles.overlay}>
           <Icon name="refresh" size={28} fixedColor={FIXED_COLORS.paper} />
-          <Text variant="smallStrong" style={styles.overlayText}>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="smallStrong"
+            style={styles.overlayText}
+          >
             Retry
           </Text>
         </Touchable>
@@ -100,11 +103,19 @@ export function UploadTile({ upload, index, onRetry, onRemove }: UploadTileProps
           style={styles.overlay}
         >
           <ActivityIndicator aria-hidden color={FIXED_COLORS.paper} />
-          <Text variant="smallStrong" style={styles.overlayText}>{`${percentage}%`}</Text>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="smallStrong"
+            style={styles.overlayText}
+          >{`${percentage}%`}</Text>
         </View>
       )}
-      <Touchable aria-label={`Remove photo ${index + 1}`} onPress={onRemove} style={styles.remove}>
-        <View style={[styles.corner, styles.disc]}>
+      <Touchable
+        aria-label={`Remove photo ${index + 1}`}
+        onPress={onRemove}
+        style={styles.removeButton}
+      >
+        <View style={styles.cornerBadge}>
           <Icon name="close" size={16} fixedColor={FIXED_COLORS.ink} />
         </View>
       </Touchable>
@@ -123,8 +134,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   emptyTile: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.border },
   nextTile: { borderColor: colors.primary, backgroundColor: colors.highlight },
-  corner: { position: 'absolute', top: 6, right: 6 },
-  disc: { padding: 5, borderRadius: RADIUS.full, backgroundColor: FIXED_COLORS.paper },
+  cornerBadge: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    padding: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: FIXED_COLORS.paper,
+  },
   mainBadge: {
     position: 'absolute',
     bottom: 6,
@@ -146,7 +163,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: `${FIXED_COLORS.ink}B3`,
   },
   overlayText: { color: FIXED_COLORS.paper },
-  remove: {
+  removeButton: {
     position: 'absolute',
     top: 0,
     right: 0,

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, Chip, Icon, Photo, Text } from '@/components';
+import { Card, Chip, Icon, type IconName, Photo, Text } from '@/components';
 import { ProfileChips } from '@/modules/shared/components/ProfileChips';
 import { useMe } from '@/modules/shared/hooks/useMe';
-import { formatLocation, GENDER_LABELS } from '@/modules/shared/profileText';
+import { DISTANCE_LABELS, formatStationName, GENDER_LABELS } from '@/modules/shared/profileText';
 import type { Profile, ProfileView } from '@/store/api/generatedApi';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
-
-import { formatStation } from '../profileForm';
 
 const PHOTO_ASPECT_RATIO = 4 / 5;
 // Leaves room for the name under the first photo, also on a short phone.
@@ -27,10 +25,8 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
   const [mainPhoto, ...otherPhotos] = profile.photos;
   const getPhotoLabel = (number: number): string =>
     `${profile.firstName}, photo ${number} of ${profile.photos.length}`;
-  const location =
-    profile.id === me?.id
-      ? formatStation(profile.station)
-      : formatLocation(profile, me?.profile?.station.city);
+  const isOwnProfile = profile.id === me?.id;
+  const viewerCity = isOwnProfile ? undefined : me?.profile?.station.city;
 
   return (
     <>
@@ -58,17 +54,12 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
         </View>
         <View style={styles.details}>
           <Text role="heading" variant="title">{`${profile.firstName}, ${profile.age}`}</Text>
-          <View style={styles.fact}>
-            <Icon name="train-outline" size={18} color="textSecondary" />
-            <Text color="textSecondary" style={styles.factText}>
-              {location}
-            </Text>
-          </View>
-          <View style={styles.fact}>
-            <Icon name="person-outline" size={18} color="textSecondary" />
-            <Text color="textSecondary" style={styles.factText}>
-              {GENDER_LABELS[profile.gender]}
-            </Text>
+          <View style={styles.facts}>
+            <Fact icon="train-outline" text={formatStationName(profile.station, viewerCity)} />
+            {!isOwnProfile && (
+              <Fact icon="navigate-outline" text={DISTANCE_LABELS[profile.distanceBand]} />
+            )}
+            <Fact icon="person-outline" text={GENDER_LABELS[profile.gender]} />
           </View>
           <ProfileChips profile={profile} />
           {profile.bio ? <Text style={styles.bio}>{profile.bio}</Text> : null}
@@ -84,6 +75,18 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
         />
       ))}
     </>
+  );
+}
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={18} color="textSecondary" />
+      <Text color="textSecondary" style={styles.factText}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -106,8 +109,9 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
   },
   details: { gap: SPACING.sm, padding: SPACING.lg },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  factText: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
+  fact: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
+  factText: { flexShrink: 1 },
   bio: { marginTop: SPACING.xs },
   photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADIUS.sheet },
 }));

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/components';
+import { formatStationName } from '@/modules/shared/profileText';
 import { SPACING } from '@/theme';
 
 import { FieldGroup } from './FieldGroup';
 import { PickerButton } from './PickerButton';
 import { StationPicker } from './StationPicker';
 import type { FieldProps } from '../hooks/useProfileForm';
-import { formatStation } from '../profileForm';
 
 /** The chosen station, which opens the search in a sheet. */
 export function StationField({ form }: FieldProps): ReactNode {
@@ -25,7 +25,7 @@ export function StationField({ form }: FieldProps): ReactNode {
       <PickerButton
         label="Home station"
         icon="train-outline"
-        text={station ? formatStation(station) : 'Pick a station'}
+        text={station ? formatStationName(station) : 'Pick a station'}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="Where are you based?" onClose={() => setIsOpen(false)}>

@@ -1,15 +1,21 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ChoiceChips, ErrorNotice, Notice, OptionRow, TextField } from '@/components';
-import { QueryFallback } from '@/modules/shared/components/QueryFallback';
-import { CITY_LABELS } from '@/modules/shared/profileText';
+import {
+  ChoiceChips,
+  ErrorNotice,
+  Notice,
+  OptionRow,
+  TextField,
+  useAnnouncement,
+} from '@/components';
+import { CITY_LABELS, formatStationName } from '@/modules/shared/profileText';
 import type { City, StationOption, StationSummary } from '@/store/api/generatedApi';
 import { useListStationsQuery } from '@/store/profile/api';
 import { SPACING } from '@/theme';
 
 import { listChoices } from '../choices';
-import { formatStation } from '../profileForm';
+import { StationListFallback } from './StationListFallback';
 import { buildStationIndex, searchStations, type StationMatch } from '../stationSearch';
 
 // Short enough to need no virtualised list. Typing more narrows the rest.
@@ -52,7 +58,7 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
         label="Search stations"
         isLabelHidden
         icon="search"
-        placeholder="Station or neighbourhood"
+        placeholder="Station or area"
         value={searchText}
         autoCapitalize="none"
         autoComplete="off"
@@ -65,16 +71,16 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
       {value && value.city !== city && (
         <Notice
           icon="location"
-          text={`Until you pick another, your station is ${formatStation(value)}.`}
+          text={`Until you pick another, your station is ${formatStationName(value)}.`}
         />
       )}
-      {!stations && <QueryFallback query={query} />}
-      {stations && matches.length === 0 && (
-        <Notice
-          icon="train"
-          text={`Nothing by that name in ${CITY_LABELS[city]}. Try a station nearby, or another city.`}
+      {!stations && (
+        <StationListFallback
+          error={query.isFetching ? undefined : query.error}
+          onRetry={query.refetch}
         />
       )}
+      {stations && matches.length === 0 && <NoMatchNotice city={city} />}
       {matches.length > 0 && (
         <View role="radiogroup" aria-label="Stations" style={styles.list}>
           {matches.map((match) => (
@@ -92,6 +98,12 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
       )}
     </>
   );
+}
+
+function NoMatchNotice({ city }: { city: City }): ReactNode {
+  const text = `Nothing by that name in ${CITY_LABELS[city]}. Try a station nearby, or another city.`;
+  useAnnouncement(text);
+  return <Notice icon="train" text={text} />;
 }
 
 function describeMatch({ station: { lines }, alias }: StationMatch): string {

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 
 import { getErrorText } from '@/modules/shared/errorText';
-import { convertToJpeg, type PickedPhoto } from '@/services/photoLibrary';
+import { useAdapters } from '@/modules/shared/hooks/useAdapters';
 import { isApiError } from '@/store/api/errors';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
 import { useUploadJpegMutation } from '@/store/profile/api';
@@ -11,7 +11,8 @@ const UNREADABLE_TEXT = 'We couldn’t read that photo. Try another one.';
 
 export interface PhotoUpload {
   id: string;
-  source: PickedPhoto;
+  /** The picked file on the phone. */
+  uri: string;
   /** From 0 to 1. */
   progress: number;
   error: string | null;
@@ -20,13 +21,14 @@ export interface PhotoUpload {
 export interface PhotoUploads {
   /** The photos that are waiting, uploading or have failed. */
   items: PhotoUpload[];
-  addUpload: (source: PickedPhoto) => void;
+  addUpload: (uri: string) => void;
   retryUpload: (upload: PhotoUpload) => void;
   removeUpload: (id: string) => void;
 }
 
 /** Uploads one photo at a time, which keeps the picked order and suits a slow connection. */
 export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): PhotoUploads {
+  const { photoLibrary } = useAdapters();
   const [uploadJpeg] = useUploadJpegMutation();
   const [items, setItems] = useState<PhotoUpload[]>([]);
   const queueRef = useRef(Promise.resolve());
@@ -48,9 +50,9 @@ export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): Phot
     setItems((current) => current.filter((item) => item.id !== id));
   }
 
-  async function sendUpload({ id, source }: PhotoUpload, signal: AbortSignal): Promise<void> {
+  async function sendUpload({ id, uri }: PhotoUpload, signal: AbortSignal): Promise<void> {
     try {
-      const content = await convertToJpeg(source);
+      const content = await photoLibrary.convertToJpeg(uri);
       if (signal.aborted) return;
       const request = uploadJpeg({
         content,
@@ -76,8 +78,8 @@ export function usePhotoUploads(onUploaded: (photo: ProfilePhoto) => void): Phot
   return {
     items,
     removeUpload,
-    addUpload(source) {
-      const upload = { id: nanoid(), source, progress: 0, error: null };
+    addUpload(uri) {
+      const upload = { id: nanoid(), uri, progress: 0, error: null };
       setItems((current) => [...current, upload]);
       enqueueUpload(upload);
     },

@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { getErrorText } from '@/modules/shared/errorText';
 import type { ProfileDraft } from '@/store/setup/slice';
@@ -54,9 +55,10 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
     clearError(field);
   }
 
-  const uploads = usePhotoUploads((photo) =>
-    updateValue('photos', ({ photos }) => [...photos, photo]),
-  );
+  const uploads = usePhotoUploads((photo) => {
+    updateValue('photos', ({ photos }) => [...photos, photo]);
+    AccessibilityInfo.announceForAccessibility('Photo added');
+  });
 
   return {
     values,

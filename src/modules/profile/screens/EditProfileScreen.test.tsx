@@ -1,32 +1,27 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildMe, buildPhoto, buildProfile } from '@test/factories';
 import { buildStation } from '@test/factories/profile';
 import { pressControl } from '@test/pressControl';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { InMemoryServer } from '@test/server/InMemoryServer';
+import { renderYouTab } from '@test/renderYouTab';
 
 const PROFILE = buildProfile({ firstName: 'Tom', photos: ['a', 'b', 'c'].map(buildPhoto) });
 
-let app;
-
-async function renderEditor(meValues = {}) {
-  const server = new InMemoryServer({ getMe: () => buildMe({ profile: PROFILE, ...meValues }) });
-  app = await renderApp({ server });
-  await app.user.press(screen.getByText('You'));
-  await advanceTime();
-  await pressControl('Edit profile');
+function renderEditor(meValues = {}) {
+  const getMe = () => buildMe({ profile: PROFILE, ...meValues });
+  return renderYouTab({ rowName: 'Edit profile', handlers: { getMe } });
 }
 
-const typeName = (name) => app.user.paste(screen.getByLabelText('First name'), name);
-const getSubmittedProfile = () => app.server.getRequests('updateProfile').at(-1).body;
+const typeName = (name) => fireEvent.changeText(screen.getByLabelText('First name'), name);
+const getSubmittedProfile = (server) => server.getRequests('updateProfile').at(-1).body;
 
 test('a saved change shows on You', async () => {
-  await renderEditor();
-  app.server.setHandler('updateProfile', () =>
+  const { server } = await renderEditor();
+  server.setHandler('updateProfile', () =>
     buildMe({ profile: { ...PROFILE, firstName: 'Tomás' } }),
   );
-  await typeName('Tomás');
+  typeName('Tomás');
 
   await pressControl('Save');
 
@@ -40,19 +35,19 @@ test.each([
   ['Photo 1, main', 'Move later', ['b', 'a', 'c']],
   ['Photo 2', 'Remove photo', ['a', 'c']],
 ])('%s, "%s" saves %j', async (photoName, action, expectedIds) => {
-  await renderEditor();
+  const { server } = await renderEditor();
 
   await pressControl(photoName);
   await pressControl(new RegExp(action));
   await pressControl('Save');
 
-  expect(getSubmittedProfile().photoIds).toEqual(expectedIds);
+  expect(getSubmittedProfile(server).photoIds).toEqual(expectedIds);
 });
 
 test('a station in another city can be chosen', async () => {
-  await renderEditor();
+  const { server } = await renderEditor();
   const namba = buildStation({ id: 'osaka-namba', city: 'osaka', name: 'Namba' });
-  app.server.setHandler('listStations', ({ params }) => ({
+  server.setHandler('listStations', ({ params }) => ({
     stations: params.city === 'osaka' ? [namba] : [],
   }));
 
@@ -61,26 +56,46 @@ test('a station in another city can be chosen', async () => {
   await pressControl(/Namba/, 'radio');
   await pressControl('Save');
 
-  expect(getSubmittedProfile().stationId).toBe('osaka-namba');
+  expect(getSubmittedProfile(server).stationId).toBe('osaka-namba');
 });
 
 test('a past departure date can be cleared', async () => {
-  await renderEditor({ departureDate: '2027-01-02' });
+  const { server } = await renderEditor({ departureDate: '2027-01-02' });
 
   await pressControl('Clear departure date');
   await pressControl('Save');
 
-  expect(getSubmittedProfile().departureDate).toBeNull();
+  expect(getSubmittedProfile(server).departureDate).toBeNull();
 });
 
 test('a name over the limit is kept and not sent', async () => {
-  await renderEditor();
-  await typeName('a'.repeat(41));
+  const { server } = await renderEditor();
+  typeName('a'.repeat(41));
 
   await pressControl('Save');
 
   expect(screen.getByText('Keep this to 40 characters or fewer.')).toBeOnTheScreen();
-  expect(app.server.getRequests('updateProfile')).toEqual([]);
+  expect(server.getRequests('updateProfile')).toEqual([]);
+});
+
+test('the footer names a field that is invalid', async () => {
+  await renderEditor();
+  typeName(' ');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Not saved yet. Check your first name.')).toBeOnTheScreen();
+});
+
+test('changes survive a refetch on return to the foreground', async () => {
+  const { server, setAppState } = await renderEditor();
+  typeName('Tomás');
+  server.setHandler('getMe', () => buildMe({ profile: { ...PROFILE, bio: 'From another phone' } }));
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(screen.getByDisplayValue('Tomás')).toBeOnTheScreen();
 });
 
 test('a member without a photo is led from their profile to adding one', async () => {
@@ -94,9 +109,9 @@ test('a member without a photo is led from their profile to adding one', async (
 });
 
 test('a failed save keeps the changes', async () => {
-  await renderEditor();
-  app.server.setError('updateProfile', 503, 'service_unavailable');
-  await typeName('Tomás');
+  const { server } = await renderEditor();
+  server.setError('updateProfile', 503, 'service_unavailable');
+  typeName('Tomás');
 
   await pressControl('Save');
 
@@ -109,7 +124,7 @@ test.each([
   ['Discard', 0],
 ])('going back with changes asks, and "%s" leaves %i forms open', async (answer, formCount) => {
   await renderEditor();
-  await typeName('Tomás');
+  typeName('Tomás');
 
   await pressControl('Back');
   await pressControl(answer);
@@ -124,3 +139,14 @@ test('going back without changes does not ask', async () => {
 
   expect(screen.queryByLabelText('First name')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button asks before it discards changes', async () => {
+    const { pressAndroidBack } = await renderEditor();
+    typeName('Tomás');
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+}

@@ -21,10 +21,23 @@ import { PhotoGrid } from '../components/PhotoGrid';
 import { BioField, IdentityFields, ReasonField } from '../components/ProfileFields';
 import { StationField } from '../components/StationField';
 import { useProfileForm } from '../hooks/useProfileForm';
-import { buildProfileDraft, buildProfileInput, isPastDate } from '../profileForm';
-import { SETUP_STEPS } from '../setupSteps';
+import {
+  buildProfileDraft,
+  buildProfileInput,
+  isPastDate,
+  type ProfileField,
+} from '../profileForm';
 
-const ALL_FIELDS = SETUP_STEPS.flatMap((step) => step.fields);
+/** In the order of the screen, with the words that name them in an error. */
+const FIELDS: { name: ProfileField; label: string }[] = [
+  { name: 'photos', label: 'photos' },
+  { name: 'firstName', label: 'first name' },
+  { name: 'gender', label: 'gender' },
+  { name: 'bio', label: 'bio' },
+  { name: 'reason', label: 'reason for being here' },
+  { name: 'departureDate', label: 'leaving date' },
+  { name: 'station', label: 'station' },
+];
 
 export function EditProfileScreen(): ReactNode {
   const me = useMe();
@@ -49,7 +62,7 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
   }, [isSaved, navigation, showToast]);
 
   async function saveProfile(): Promise<void> {
-    if (!(await form.validateFields(ALL_FIELDS))) return;
+    if (!(await form.validateFields(FIELDS.map(({ name }) => name)))) return;
     const { error } = await updateProfile({ profileInput: buildProfileInput(form.values) });
     if (error) form.showRequestError(error);
   }
@@ -60,7 +73,7 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
   }
 
   // The field at fault can be scrolled out of view.
-  const hasFieldError = Object.keys(form.errors).length > 0;
+  const invalidField = FIELDS.find(({ name }) => form.errors[name]);
   return (
     <ScrollScreen
       header={<DetailHeader title="Edit profile" />}
@@ -68,7 +81,9 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
       footer={
         <>
           <ErrorNotice
-            text={hasFieldError ? 'Not saved yet. Check what’s marked in red.' : form.requestError}
+            text={
+              invalidField ? `Not saved yet. Check your ${invalidField.label}.` : form.requestError
+            }
           />
           <Button label="Save" isDisabled={!form.isDirty} onPress={saveProfile} />
         </>

@@ -15,14 +15,14 @@ async function renderProfile(scriptServer = () => undefined) {
     nativeEvent: { actionName: 'activate' },
   });
   await advanceTime();
-  expect(screen.getByRole('button', { name: 'Flag this profile' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Report Amara' })).toBeOnTheScreen();
   return app;
 }
 
 const renderView = (values) =>
   renderProfile((server) => server.setHandler('getProfile', () => buildProfileView(values)));
 
-const queryBlockButton = () => screen.queryByRole('button', { name: /Block Amara/ });
+const queryBlockButton = () => screen.queryByRole('button', { name: /We won’t tell them/ });
 
 test('the profile shows before the server answers', async () => {
   await renderProfile((server) => server.setUnresponsive('getProfile'));
@@ -68,7 +68,7 @@ test('a hidden profile loses its details, and can still be reported', async () =
   await renderProfile((server) => server.setError('getProfile', 404, 'not_found'));
 
   expect(screen.queryByRole('heading', { name: 'Amara, 26' })).toBeNull();
-  expect(screen.getByRole('button', { name: /Report Amara/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /A person reads every report/ })).toBeOnTheScreen();
 });
 
 test('blocking closes the profile', async () => {

@@ -37,8 +37,11 @@ function OwnProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode {
       header={<DetailHeader title="Your profile" />}
       footer={<Button label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />}
     >
-      <Notice icon="eye" text="This is how other members see you." />
-      <MissingPhotoNotice />
+      {profile.photos.length > 0 ? (
+        <Notice icon="eye" text="This is how other members see you." />
+      ) : (
+        <MissingPhotoNotice />
+      )}
       <ProfileDetails profile={profile} />
     </ScrollScreen>
   );
@@ -51,8 +54,8 @@ function OtherProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode 
   const [overlay, setOverlay] = useState<'block' | 'report' | null>(null);
 
   const profile = view?.profile ?? knownProfile;
-  const isGone = hasErrorCode(error, 'not_found');
-  const canSwipe = !isGone && source !== 'chat' && (view?.canSwipe ?? true);
+  const isUnavailable = hasErrorCode(error, 'not_found');
+  const canSwipe = !isUnavailable && source !== 'chat' && (view?.canSwipe ?? true);
   const overlayProps = {
     userId: profile.id,
     firstName: profile.firstName,
@@ -67,14 +70,14 @@ function OtherProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode 
         <DetailHeader title={profile.firstName}>
           <IconButton
             icon="flag-outline"
-            label="Flag this profile"
+            label={`Report ${profile.firstName}`}
             onPress={() => setOverlay('report')}
           />
         </DetailHeader>
       }
       footer={canSwipe && <ProfileAnswerBar profile={profile} onAnswered={navigation.goBack} />}
     >
-      {isGone ? (
+      {isUnavailable ? (
         <EmptyState
           illustration={<SpilledTeaIllustration />}
           title="This profile isn’t available"
@@ -87,14 +90,16 @@ function OtherProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode 
       <RowGroup title="Safety">
         <Row
           icon="flag"
-          label={`Report ${profile.firstName}`}
+          label="Report"
+          description="A person reads every report"
           trailingIcon={null}
           onPress={() => setOverlay('report')}
         />
         <Row
           icon="ban"
           tone="danger"
-          label={`Block ${profile.firstName}`}
+          label="Block"
+          description="We won’t tell them"
           trailingIcon={null}
           onPress={() => setOverlay('block')}
         />

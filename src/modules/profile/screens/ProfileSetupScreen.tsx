@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
@@ -7,30 +6,41 @@ import {
   DetailHeader,
   ErrorNotice,
   ScrollScreen,
-  Text,
   useAnnouncement,
   useBackHandler,
 } from '@/components';
-import { signOut } from '@/store/session/thunks';
-import { useAppDispatch } from '@/store/hooks';
-import { SPACING } from '@/theme';
+import { SignOutDialog } from '@/modules/auth/components/SignOutDialog';
+import { StepHeading } from '@/modules/auth/components/StepHeading';
 
 import { SetupProgress } from '../components/SetupProgress';
 import { useProfileSetup } from '../hooks/useProfileSetup';
 import { SETUP_STEPS } from '../setupSteps';
 
 export function ProfileSetupScreen(): ReactNode {
-  const dispatch = useAppDispatch();
   const { form, stepIndex, openStep, finishSetup } = useProfileSetup();
   const { title, subtitle, fields, Content, isSearch } = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isLastStep = stepIndex === SETUP_STEPS.length - 1;
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const goBack = (): void => openStep(stepIndex - 1);
   useBackHandler(stepIndex > 0, goBack);
   useAnnouncement(title);
 
   async function continueSetup(): Promise<void> {
     if (await form.validateFields(fields)) openStep(stepIndex + 1);
+  }
+
+  function renderMainButton(): ReactNode {
+    if (stepIndex < SETUP_STEPS.length - 1)
+      return <Button label="Continue" onPress={continueSetup} />;
+    if (form.errors.code)
+      return <Button label="Continue without a code" onPress={() => finishSetup('')} />;
+    return (
+      <Button
+        label="Start swiping"
+        variant="matcha"
+        onPress={() => finishSetup(form.values.code)}
+      />
+    );
   }
 
   return (
@@ -49,7 +59,7 @@ export function ProfileSetupScreen(): ReactNode {
               label="Sign out"
               variant="plain"
               isCompact
-              onPress={() => dispatch(signOut())}
+              onPress={() => setIsSigningOut(true)}
             />
           )}
         </DetailHeader>
@@ -57,36 +67,17 @@ export function ProfileSetupScreen(): ReactNode {
       footer={
         <>
           <ErrorNotice text={form.requestError} />
-          {isLastStep ? (
-            <Button
-              label="Start swiping"
-              variant="matcha"
-              onPress={() => finishSetup(form.values.code)}
-            />
-          ) : (
-            <Button label="Continue" onPress={continueSetup} />
-          )}
-          {isLastStep && form.errors.code ? (
-            <Button
-              label="Continue without a code"
-              variant="plain"
-              onPress={() => finishSetup('')}
-            />
-          ) : null}
+          {renderMainButton()}
         </>
       }
     >
-      {!(isSearch && isKeyboardVisible) && (
-        <View style={styles.heading}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textSecondary">{subtitle}</Text>
-        </View>
-      )}
+      {!(isSearch && isKeyboardVisible) && <StepHeading title={title}>{subtitle}</StepHeading>}
       <Content form={form} />
+      <SignOutDialog
+        isOpen={isSigningOut}
+        message="What you’ve filled in so far will be lost."
+        onClose={() => setIsSigningOut(false)}
+      />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ heading: { gap: SPACING.xs } });
