@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import {
   expectHeading,
+  openSignIn,
   openYouTab,
   pressButton,
   requestDeletionCode,
@@ -11,27 +10,15 @@ import {
   signIn,
   submitBirthDate,
 } from './pages/accounts';
-import { expect, test } from './support';
+import { advanceSetup, openFromYou } from './pages/profile';
+import { expect, goOffline, restoreNetwork, test } from './support';
 
 const EMAIL = 'mina@example.com';
 
-async function completeSetup(page: Page): Promise<void> {
-  await page.getByRole('textbox', { name: 'First name' }).fill('Mina');
-  await page.getByRole('radio', { name: 'Woman' }).click();
-  await pressButton(page, 'Continue');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add photo 1');
-  await (await fileChooser).setFiles('server/dev/seed/portraits/tom-1.webp');
-  await expect(page.getByLabel('Photo 1, main')).toBeVisible();
-  await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: /Studying/ }).click();
-  await pressButton(page, 'Continue');
-  await page.getByRole('textbox', { name: 'Search stations' }).fill('shibuya');
-  await page.getByRole('radio', { name: /^Shibuya/ }).click();
-  await pressButton(page, 'Continue');
-  await expectHeading(page, 'Say a little hello');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Start swiping');
+function expectRevokedToken(server, account) {
+  return expect(() =>
+    expect(server.callApi(account, 'GET', '/api/me')).rejects.toThrow('401'),
+  ).toPass();
 }
 
 test('acceptance 1: the tutorial shows on first open and never after Done', async ({ openApp }) => {
@@ -52,8 +39,7 @@ test('acceptance 2: a 17-year-old is blocked and cannot reach the deck', async (
   server,
   openApp,
 }) => {
-  const page = await openApp(null);
-  await pressButton(page, 'Skip');
+  const page = await openSignIn({ openApp });
   await signIn(page, server, EMAIL);
   await submitBirthDate(page, '11012010');
   await expectHeading(page, 'You’re 17, right?');
@@ -68,13 +54,13 @@ test('acceptance 2: a 17-year-old is blocked and cannot reach the deck', async (
 
 test('account: a newcomer goes from the tutorial to the deck', async ({ server, openApp }) => {
   await server.createMember({ firstName: 'Amara' });
-  const page = await openApp(null);
-  await pressButton(page, 'Skip');
+  const page = await openSignIn({ openApp });
 
   await signIn(page, server, EMAIL);
   await submitBirthDate(page, '15061999');
   await pressButton(page, 'Yes, that’s right');
-  await completeSetup(page);
+  await advanceSetup(page, 'code');
+  await pressButton(page, 'Start swiping');
 
   await expect(page.getByText('Amara')).toBeVisible();
 });
@@ -91,9 +77,25 @@ test('account: signing out revokes the token, and signing in returns', async ({
   await pressButton(page, 'Yes, sign out');
 
   await expectHeading(page, 'Ippuku');
-  await expect(() => expect(server.callApi(tom, 'GET', '/api/me')).rejects.toThrow('401')).toPass();
+  await expectRevokedToken(server, tom);
   await signIn(page, server, tom.email);
   await openYouTab(page);
+});
+
+test('offline: signing out revokes the token once the connection returns', async ({
+  server,
+  openApp,
+}) => {
+  const tom = await server.createMember({ firstName: 'Tom' });
+  const page = await openApp(tom);
+  await openFromYou(page, /^Sign out/);
+  await goOffline(page);
+  await pressButton(page, 'Yes, sign out');
+  await expectHeading(page, 'Ippuku');
+
+  await restoreNetwork(page);
+
+  await expectRevokedToken(server, tom);
 });
 
 test('account: deletion leaves the other person a chat with Deleted member', async ({
@@ -107,9 +109,8 @@ test('account: deletion leaves the other person a chat with Deleted member', asy
   await amaraPage.getByRole('tab', { name: /Chats/ }).click();
   await expect(amaraPage.getByText('Hello!')).toBeVisible();
   const tomPage = await openApp(tom);
-  await openYouTab(tomPage);
+  await openFromYou(tomPage, 'Delete account');
 
-  await pressButton(tomPage, 'Delete account');
   await pressButton(tomPage, 'Delete my account');
   await pressButton(tomPage, 'Delete for good');
 
@@ -124,8 +125,7 @@ test('account: a ban outlives deletion on the web', async ({ server, openApp, op
   await webPage.getByLabel('Code').fill(await server.getEmailCode(EMAIL));
   await pressButton(webPage, 'Delete my account');
   await expectHeading(webPage, 'Your account is deleted');
-  const page = await openApp(null);
-  await pressButton(page, 'Skip');
+  const page = await openSignIn({ openApp });
 
   await signIn(page, server, EMAIL);
 
@@ -162,8 +162,7 @@ test('meeting: export downloads one archive with the data and photos', async ({
   openApp,
 }) => {
   const page = await openApp(await server.createMember({ firstName: 'Tom' }));
-  await openYouTab(page);
-  await pressButton(page, 'Download my data');
+  await openFromYou(page, 'Download my data');
   // With the header that openApp sets, every navigation would load the app again.
   await page.setExtraHTTPHeaders({});
 

@@ -1,7 +1,14 @@
 import type { AllowanceStatus, InviteSummary, Me } from '@/store/api/generatedApi';
 
 import { pressButton } from './pages/accounts';
-import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from './pages/profile';
+import {
+  ADULT,
+  advanceSetup,
+  CODE_FIELD_NAME,
+  openFromYou,
+  pickPortraits,
+  resumeSetup,
+} from './pages/profile';
 import { expect, test } from './support';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -90,8 +97,7 @@ test('billing: a coupon entered in setup is claimed into the bonus balance', asy
   openApp,
 }) => {
   await server.createCode({ code: 'MATCHA5', matchas: 5 });
-  const page = await openApp(await server.createAccount(ADULT));
-  await advanceSetup(page, 'code');
+  const page = await resumeSetup({ server, openApp }, 'code');
   await page.getByRole('textbox', { name: CODE_FIELD_NAME }).fill(' matcha-5 ');
   await pressButton(page, 'Start swiping');
   await openFromYou(page, /Coupons/);

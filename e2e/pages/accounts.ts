@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, type TestServer } from '../support';
+import { expect, type Fixtures, type TestServer } from '../support';
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -15,9 +15,21 @@ export async function showNextSlide(page: Page, title: string): Promise<void> {
   await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
 }
 
-export async function requestCode(page: Page, email: string): Promise<void> {
+/** Opens a fresh install and skips the tutorial. */
+export async function openSignIn({ openApp }: Pick<Fixtures, 'openApp'>): Promise<Page> {
+  const page = await openApp(null);
+  await pressButton(page, 'Skip');
+  await expectHeading(page, 'Ippuku');
+  return page;
+}
+
+export async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await pressButton(page, 'Email me a code');
+}
+
+export async function requestCode(page: Page, email: string): Promise<void> {
+  await submitEmail(page, email);
   await expectHeading(page, 'Check your email');
 }
 

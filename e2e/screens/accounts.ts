@@ -1,10 +1,14 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import {
   expectHeading,
+  openSignIn,
   openYouTab,
   pressButton,
   requestCode,
   showNextSlide,
   submitBirthDate,
+  submitEmail,
 } from '../pages/accounts';
 import {
   defineScenes,
@@ -15,16 +19,11 @@ import {
   stallRequests,
 } from '../support';
 
-async function openSignIn({ openApp }: Fixtures) {
-  const page = await openApp(null);
-  await pressButton(page, 'Skip');
-  await expectHeading(page, 'Ippuku');
-  return page;
-}
+const EMAIL = 'mina@example.com';
 
 async function openCodeStep(fixtures: Fixtures) {
   const page = await openSignIn(fixtures);
-  await requestCode(page, 'mina@example.com');
+  await requestCode(page, EMAIL);
   return page;
 }
 
@@ -70,9 +69,26 @@ defineScenes('onboarding', {
   'sign-in': openSignIn,
   'sign-in invalid': async (fixtures) => {
     const page = await openSignIn(fixtures);
-    await page.getByRole('textbox', { name: 'Email' }).fill('mina@example');
-    await pressButton(page, 'Email me a code');
+    await submitEmail(page, 'mina@example');
     await expect(page.getByText('Enter an email address like')).toBeVisible();
+    return page;
+  },
+  'sign-in submitting': async (fixtures) => {
+    const page = await openSignIn(fixtures);
+    await stallRequests(page);
+    await submitEmail(page, EMAIL);
+    return page;
+  },
+  'sign-in offline': async (fixtures) => {
+    const page = await openSignIn(fixtures);
+    await goOffline(page);
+    await submitEmail(page, EMAIL);
+    await expect(page.getByText('This needs a connection')).toBeVisible();
+    return page;
+  },
+  'sign-in after an expired session': async ({ server, openApp }) => {
+    const page = await openApp({ ...(await server.createAccount()), token: 'expired' });
+    await expect(page.getByText('You’ve been signed out')).toBeVisible();
     return page;
   },
   code: async (fixtures) => {
@@ -88,9 +104,17 @@ defineScenes('onboarding', {
   },
   'code wrong': async (fixtures) => {
     const page = await openCodeStep(fixtures);
-    const code = await fixtures.server.getEmailCode('mina@example.com');
+    const code = await fixtures.server.getEmailCode(EMAIL);
     await page.getByLabel('6-digit code').fill(code === '482913' ? '482914' : '482913');
     await expect(page.getByText('That code is wrong')).toBeVisible();
+    return page;
+  },
+  'code offline': async (fixtures) => {
+    const page = await openCodeStep(fixtures);
+    await fixtures.clock.advanceTo(addMinutes(fixtures.clock.getTime(), 1));
+    await goOffline(page);
+    await page.getByLabel('6-digit code').fill('482913');
+    await expect(page.getByText('This needs a connection')).toBeVisible();
     return page;
   },
   'age gate': openAgeGate,
@@ -104,6 +128,21 @@ defineScenes('onboarding', {
     const page = await openAgeGate(fixtures);
     await submitBirthDate(page, '15061999');
     await expectHeading(page, 'You’re 27, right?');
+    return page;
+  },
+  'age gate submitting': async (fixtures) => {
+    const page = await openAgeGate(fixtures);
+    await submitBirthDate(page, '15061999');
+    await stallRequests(page);
+    await pressButton(page, 'Yes, that’s right');
+    return page;
+  },
+  'age gate offline': async (fixtures) => {
+    const page = await openAgeGate(fixtures);
+    await goOffline(page);
+    await submitBirthDate(page, '15061999');
+    await pressButton(page, 'Yes, that’s right');
+    await expect(page.getByText('This needs a connection')).toBeVisible();
     return page;
   },
   underage: async (fixtures) => {
@@ -133,6 +172,13 @@ defineScenes('account', {
     return page;
   },
   you: (fixtures) => openYou(fixtures),
+  'you loading': async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember({ firstName: 'Tom' }), {
+      beforeLoad: (newPage) => stallRequests(newPage, /\/api\/(allowance|coupons|invite)$/),
+    });
+    await openYouTab(page);
+    return page;
+  },
   'you end': async (fixtures) => {
     const page = await openYou(fixtures);
     await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
@@ -171,6 +217,13 @@ defineScenes('account', {
     return page;
   },
   'download my data': (fixtures) => openYou(fixtures, 'Download my data'),
+  'download my data offline': async (fixtures) => {
+    const page = await openYou(fixtures, 'Download my data');
+    await goOffline(page);
+    await pressButton(page, 'Download');
+    await expect(page.getByText('This needs a connection')).toBeVisible();
+    return page;
+  },
   'sign out': (fixtures) => openYou(fixtures, /^Sign out/),
   about: (fixtures) => openYou(fixtures, 'About'),
   'about attribution': async (fixtures) => {
@@ -179,6 +232,12 @@ defineScenes('account', {
     return page;
   },
   'delete account': (fixtures) => openYou(fixtures, 'Delete account'),
+  'delete account submitting': async (fixtures) => {
+    const page = await openYou(fixtures, 'Delete account', 'Delete my account');
+    await stallRequests(page);
+    await pressButton(page, 'Delete for good');
+    return page;
+  },
   'delete account failed': async (fixtures) => {
     const page = await openYou(fixtures, 'Delete account', 'Delete my account');
     await failRequests(page);

@@ -1,35 +1,48 @@
 import type { Me } from '@/store/api/generatedApi';
 
 import { pressButton } from '../pages/accounts';
-import { ADULT, advanceSetup, CODE_FIELD_NAME, openFromYou, pickPortraits } from '../pages/profile';
+import { CODE_FIELD_NAME, openFromYou, pickPortraits, resumeSetup } from '../pages/profile';
 import { defineScenes, failRequests, goOffline, stallRequests } from '../support';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
+const STATIONS_URL = /\/api\/stations/;
 
-async function openSetup({ server, openApp }, step) {
-  const page = await openApp(await server.createAccount(ADULT));
-  await advanceSetup(page, step);
-  return page;
-}
-
-async function openEditor({ server, openApp }) {
-  const page = await openApp(await server.createMember({ firstName: 'Tom', daysLeft: 12 }));
+async function openEditor({ server, openApp }, daysLeft = 12) {
+  const page = await openApp(await server.createMember({ firstName: 'Tom', daysLeft }));
   await openFromYou(page, 'Edit profile');
   await page.getByRole('button', { name: 'Save' }).waitFor();
   return page;
 }
 
+async function saveFirstName(page, firstName) {
+  await page.getByRole('textbox', { name: 'First name' }).fill(firstName);
+  await pressButton(page, 'Save');
+}
+
 defineScenes('setup', {
   'name with errors': async (fixtures) => {
-    const page = await openSetup(fixtures, 'name');
+    const page = await resumeSetup(fixtures, 'name', { draft: { firstName: '', gender: null } });
     await pressButton(page, 'Continue');
     await page.getByText('Tell us what to call you.').waitFor();
     return page;
   },
+  'sign out': async (fixtures) => {
+    const page = await resumeSetup(fixtures, 'name');
+    await pressButton(page, 'Sign out');
+    await page.getByText('Sign out?').waitFor();
+    return page;
+  },
+  'photos denied': async (fixtures) => {
+    const page = await resumeSetup(fixtures, 'photos', {
+      draft: { photos: [] },
+      path: '/?photos=denied',
+    });
+    await pressButton(page, 'Add photo 1');
+    await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+    return page;
+  },
   'photos with a failed and a running upload': async (fixtures) => {
-    const page = await openSetup(fixtures, 'photos');
-    await pickPortraits(page, 'lena-1');
-    await page.getByRole('button', { name: 'Photo 1, main' }).waitFor();
+    const page = await resumeSetup(fixtures, 'photos');
     await failRequests(page, '**/api/photos');
     await pickPortraits(page, 'lena-1');
     await page.getByRole('button', { name: 'Retry photo 2' }).waitFor();
@@ -39,40 +52,55 @@ defineScenes('setup', {
     return page;
   },
   stay: async (fixtures) => {
-    const page = await openSetup(fixtures, 'stay');
+    const page = await resumeSetup(fixtures, 'stay');
     await page.getByRole('radio', { name: 'Visiting' }).click();
     return page;
   },
   station: async (fixtures) => {
-    const page = await openSetup(fixtures, 'station');
+    const page = await resumeSetup(fixtures, 'station');
     await page.getByRole('textbox', { name: 'Search stations' }).fill('shinju');
     await page.getByRole('radio', { name: /^Shinjuku 新宿/ }).click();
     return page;
   },
-  bio: (fixtures) => openSetup(fixtures, 'bio'),
+  'station loading': (fixtures) =>
+    resumeSetup(fixtures, 'station', { beforeLoad: (page) => stallRequests(page, STATIONS_URL) }),
+  'station failed': async (fixtures) => {
+    const page = await resumeSetup(fixtures, 'station', {
+      beforeLoad: (newPage) => failRequests(newPage, STATIONS_URL),
+    });
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    return page;
+  },
+  'station not found': async (fixtures) => {
+    const page = await resumeSetup(fixtures, 'station');
+    await page.getByRole('textbox', { name: 'Search stations' }).fill('Dotonbori');
+    await page.getByText('Nothing by that name').waitFor();
+    return page;
+  },
+  bio: (fixtures) => resumeSetup(fixtures, 'bio'),
   'code accepted': async (fixtures) => {
     await fixtures.server.createCode({ code: 'MATCHA5', matchas: 5 });
-    const page = await openSetup(fixtures, 'code');
+    const page = await resumeSetup(fixtures, 'code');
     await page.getByRole('textbox', { name: CODE_FIELD_NAME }).fill('MATCHA5');
     await pressButton(page, 'Check code');
     await page.getByText(/That works/).waitFor();
     return page;
   },
   'code refused': async (fixtures) => {
-    const page = await openSetup(fixtures, 'code');
+    const page = await resumeSetup(fixtures, 'code');
     await page.getByRole('textbox', { name: CODE_FIELD_NAME }).fill('MATCHA6');
     await pressButton(page, 'Start swiping');
     await page.getByRole('button', { name: 'Continue without a code' }).waitFor();
     return page;
   },
   submitting: async (fixtures) => {
-    const page = await openSetup(fixtures, 'code');
+    const page = await resumeSetup(fixtures, 'code');
     await stallRequests(page, '**/api/me/profile');
     await pressButton(page, 'Start swiping');
     return page;
   },
   offline: async (fixtures) => {
-    const page = await openSetup(fixtures, 'code');
+    const page = await resumeSetup(fixtures, 'code');
     await goOffline(page);
     await pressButton(page, 'Start swiping');
     await page.getByText(/needs a connection/).waitFor();
@@ -106,6 +134,15 @@ defineScenes('profile', {
     await page.getByRole('button', { name: /^Block/ }).scrollIntoViewIfNeeded();
     return page;
   },
+  offline: async ({ server, openApp }) => {
+    await server.createMember({ firstName: 'Amara' });
+    const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+    await page.getByRole('button', { name: /^Amara, / }).waitFor();
+    await goOffline(page);
+    await pressButton(page, /^Amara, /);
+    await page.getByRole('button', { name: 'Report Amara' }).waitFor();
+    return page;
+  },
   unavailable: async ({ server, openApp }) => {
     const tom = await server.createMember({ firstName: 'Tom' });
     const amara = await server.createMember({ firstName: 'Amara' });
@@ -129,7 +166,34 @@ defineScenes('profile', {
     await page.getByRole('heading', { name: 'Your profile' }).waitFor();
     return page;
   },
-  edit: openEditor,
+  edit: (fixtures) => openEditor(fixtures),
+  'edit, departure date passed': (fixtures) => openEditor(fixtures, -3),
+  'edit, invalid': async (fixtures) => {
+    const page = await openEditor(fixtures);
+    await saveFirstName(page, ' ');
+    await page.getByText('Not saved yet').waitFor();
+    return page;
+  },
+  'edit, saving': async (fixtures) => {
+    const page = await openEditor(fixtures);
+    await stallRequests(page);
+    await saveFirstName(page, 'Tomás');
+    return page;
+  },
+  'edit, failed': async (fixtures) => {
+    const page = await openEditor(fixtures);
+    await failRequests(page);
+    await saveFirstName(page, 'Tomás');
+    await page.getByText(/having trouble/).waitFor();
+    return page;
+  },
+  'edit, offline': async (fixtures) => {
+    const page = await openEditor(fixtures);
+    await goOffline(page);
+    await saveFirstName(page, 'Tomás');
+    await page.getByText(/needs a connection/).waitFor();
+    return page;
+  },
   'edit, photo actions': async (fixtures) => {
     const page = await openEditor(fixtures);
     await pressButton(page, 'Photo 2');
