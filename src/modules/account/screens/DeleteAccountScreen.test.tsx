@@ -23,6 +23,16 @@ test('a confirmed deletion clears the phone', async () => {
   expect([...adapters.storage.values.keys()]).toEqual([STORAGE_KEYS.tutorialSeen]);
 });
 
+test('a deletion in progress cannot be cancelled', async () => {
+  const { server } = await renderYouTab({ rowName: 'Delete account' });
+  server.setUnresponsive('deleteAccount');
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+
+  expect(screen.getByRole('button', { name: 'Keep my account' })).toBeDisabled();
+});
+
 test('a failed deletion is shown and keeps the session', async () => {
   const { server, adapters } = await renderYouTab({ rowName: 'Delete account' });
   server.setError('deleteAccount', 503, 'service_unavailable');

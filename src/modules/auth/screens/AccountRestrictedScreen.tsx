@@ -1,11 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Row, RowGroup, ScrollScreen, Text, useBackHandler } from '@/components';
+import {
+  Button,
+  EmptyStateContent,
+  Row,
+  RowGroup,
+  ScrollScreen,
+  useBackHandler,
+} from '@/components';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { dismissRejection } from '@/store/session/slice';
-import { SPACING, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 
 import { NorenIllustration } from '../components/NorenIllustration';
 import { SupportRow } from '../components/SupportRow';
@@ -57,15 +63,11 @@ export function AccountRestrictedScreen(): ReactNode {
 
   return (
     <ScrollScreen footer={<Button label="Back to sign-in" onPress={returnToSignIn} />}>
-      <View style={styles.summary}>
-        <NorenIllustration tone={tone} />
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
+      <EmptyStateContent
+        illustration={<NorenIllustration tone={tone} />}
+        title={title}
+        message={message}
+      />
       <RowGroup>
         <SupportRow />
         <Row
@@ -85,8 +87,3 @@ export function AccountRestrictedScreen(): ReactNode {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  title: { marginTop: SPACING.sm },
-});

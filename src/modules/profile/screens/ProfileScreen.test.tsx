@@ -75,7 +75,8 @@ test('blocking closes the profile', async () => {
   const { user } = await renderProfile();
 
   await user.press(queryBlockButton());
-  await user.press(screen.getByRole('button', { name: 'Block' }));
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Block' });
+  await user.press(confirmButton);
   await advanceTime();
 
   expect(queryBlockButton()).toBeNull();

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import {
   Button,
   DetailHeader,
-  EmptyState,
+  EmptyStateContent,
   IconButton,
   Notice,
   Row,
@@ -78,7 +78,7 @@ function OtherProfile({ navigation, route }: ScreenProps<'Profile'>): ReactNode 
       footer={canSwipe && <ProfileAnswerBar profile={profile} onAnswered={navigation.goBack} />}
     >
       {isUnavailable ? (
-        <EmptyState
+        <EmptyStateContent
           illustration={<SpilledTeaIllustration />}
           title="This profile isn’t available"
           message="There are plenty more people to meet."
