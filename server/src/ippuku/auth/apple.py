@@ -16,6 +16,7 @@ from pydantic_settings import BaseSettings
 
 from ippuku.auth.errors import InvalidAppleCredentialError
 from ippuku.core.errors import ServiceUnavailableError
+from ippuku.core.http_client import create_http_client
 from ippuku.core.settings import require_signing_key
 from ippuku.core.text import fold_text
 
@@ -86,8 +87,6 @@ class HttpAppleClient:
         self._private_key = jwt.Key.load(
             settings.apple_sign_in_private_key.get_secret_value(), "ES256"
         )
-        # Loading the CA certificates for each request would block the event loop for 25 ms.
-        self._ssl_context = httpx.create_ssl_context()
         self._key_client = jwt.PyJWKClient(f"{origin}/auth/keys", timeout=TIMEOUT_SECONDS)
 
     async def verify_identity_token(self, identity_token: str) -> AppleIdentity:
@@ -140,10 +139,8 @@ class HttpAppleClient:
             "client_secret": self._create_client_secret(),
         }
         try:
-            async with httpx.AsyncClient(
-                base_url=self._origin, verify=self._ssl_context, timeout=TIMEOUT_SECONDS
-            ) as client:
-                return await client.post(path, data=credentials | form)
+            async with create_http_client(timeout_seconds=TIMEOUT_SECONDS) as client:
+                return await client.post(f"{self._origin}{path}", data=credentials | form)
         except httpx.TransportError as error:
             raise ServiceUnavailableError(f"Apple did not answer at path={path}") from error
 

@@ -11,6 +11,7 @@ from pydantic import AfterValidator, BaseModel, SecretStr, ValidationError
 
 from ippuku.billing.errors import StoreUnavailableError
 from ippuku.billing.stores.settings import GooglePlaySettings
+from ippuku.core.http_client import create_http_client
 from ippuku.core.settings import require_signing_key
 
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -55,7 +56,6 @@ class GooglePlayApi:
         self._base_url = (
             f"{settings.api_url}/androidpublisher/v3/applications/{settings.package_name}/purchases"
         )
-        self._ssl_context = httpx.create_ssl_context()
         self._access_token = ""
         self._token_expires_at = 0.0
 
@@ -64,9 +64,7 @@ class GooglePlayApi:
     ) -> httpx.Response:
         """Return a success or one of `REFUSAL_STATUSES`, or raise `StoreUnavailableError`."""
         try:
-            async with httpx.AsyncClient(
-                verify=self._ssl_context, timeout=REQUEST_TIMEOUT_SECONDS
-            ) as client:
+            async with create_http_client(timeout_seconds=REQUEST_TIMEOUT_SECONDS) as client:
                 headers = {"Authorization": f"Bearer {await self._get_access_token(client)}"}
                 response = await client.request(
                     method, f"{self._base_url}/{path}", params=params, headers=headers
