@@ -1,5 +1,6 @@
 from sqlalchemy import func, select, update
 
+from ippuku.locations.distance import build_distance_km
 from ippuku.locations.loader import load_locations
 from ippuku.locations.models import Place, Station
 
@@ -15,6 +16,15 @@ def test_migration_loads_every_bundled_row(migrated_engine):
         row_counts = [connection.scalar(select(func.count(model.id))) for model in (Station, Place)]
 
     assert row_counts == [1265, 6803]
+
+
+def test_every_place_is_within_2_km_of_its_station(migrated_engine):
+    distance_km = build_distance_km(Station, Place.lat, Place.lng)
+
+    with migrated_engine.connect() as connection:
+        max_distance_km = connection.scalar(select(func.max(distance_km)).join_from(Place, Station))
+
+    assert round(max_distance_km, 1) <= 2
 
 
 def test_second_load_changes_nothing(migrated_engine):

@@ -8,10 +8,12 @@ from typing import Any
 from sqlalchemy import ColumnElement, Connection, true
 from sqlalchemy.dialects.postgresql import insert
 
-from ippuku.locations.distance import Point, compute_distance_km
+from ippuku.locations.distance import KM_PER_DEGREE, Point, compute_distance_km
 from ippuku.locations.models import Place, Station
 
 DATA_DIRECTORY = files("ippuku.locations") / "data"
+# Every bundled place is within 2 km of a station, and so within this many degrees of latitude.
+MAX_STATION_OFFSET_DEGREES = 2.1 / KM_PER_DEGREE
 
 Row = dict[str, Any]
 
@@ -66,7 +68,12 @@ def group_points_by_city(stations: Iterable[Row]) -> dict[str, dict[str, Point]]
 
 
 def find_nearest_id(origin: Point, points_by_id: dict[str, Point]) -> str:
-    return min(points_by_id, key=lambda key: compute_distance_km(origin, points_by_id[key]))
+    distances_by_id = {
+        point_id: compute_distance_km(origin, point)
+        for point_id, point in points_by_id.items()
+        if abs(point.lat - origin.lat) <= MAX_STATION_OFFSET_DEGREES
+    }
+    return min(distances_by_id, key=lambda point_id: distances_by_id[point_id])
 
 
 def upsert_rows(
