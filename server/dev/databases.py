@@ -5,15 +5,21 @@ import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import URL, Connection, NullPool, create_engine, delete, text
+from sqlalchemy import URL, Connection, NullPool, create_engine, delete, select, text
 
 from ippuku.core.database import parse_database_url
 from ippuku.locations.loader import load_locations
 from ippuku.locations.models import Place
 from ippuku.locations.place_editing import STAFF_SOURCE
 from ippuku.migrations.metadata import metadata
+from ippuku.moderation.models import AuditEntry
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/ippuku_dev"
+DELETE_STATEMENTS = "; ".join(
+    f"DELETE FROM {table.name}"
+    for table in reversed(metadata.sorted_tables)
+    if table.name not in {"audit_entries", "stations", "places"}
+)
 
 
 def get_development_database_url() -> URL:
@@ -57,13 +63,18 @@ def create_temporary_database() -> Iterator[URL]:
             connection.exec_driver_sql(f"DROP DATABASE {url.database}")
 
 
+def disable_synchronous_commit(url: URL) -> None:
+    """Let commits return before they reach the disk. For tests, but not for the benchmark."""
+    with connect_to_server(url) as connection:
+        connection.exec_driver_sql(f"ALTER DATABASE {url.database} SET synchronous_commit = off")
+
+
 def delete_member_data(connection: Connection) -> None:
     """Empty every table except `stations` and `places`, and undo staff's changes to places."""
-    # The audit log rejects DELETE. The other tables are tiny, where DELETE beats TRUNCATE.
-    connection.execute(text("TRUNCATE audit_entries"))
-    for table in reversed(metadata.sorted_tables):
-        if table.name not in {"audit_entries", "stations", "places"}:
-            connection.execute(table.delete())
+    # TRUNCATE writes new files and is much slower than DELETE, which the audit log rejects.
+    if connection.scalar(select(AuditEntry.id).limit(1)) is not None:
+        connection.execute(text("TRUNCATE audit_entries"))
+    connection.exec_driver_sql(DELETE_STATEMENTS)
     edited_sources = connection.scalars(
         delete(Place).where(Place.edited_at.is_not(None)).returning(Place.source)
     )

@@ -10,9 +10,10 @@ import pytest
 from sqlalchemy import create_engine, event
 
 from dev.clock import FakeClock
-from dev.databases import create_temporary_database, delete_member_data
+from dev.databases import create_temporary_database, delete_member_data, disable_synchronous_commit
 from dev.mocks.apple_sign_in import APPLE_SETTINGS, MockAppleSignIn
 from dev.push import FakePushSender
+from dev.serving import create_listener, get_origin, serve_app
 from dev.smtp_sink import SmtpSink
 from ippuku.adapters import Adapters
 from ippuku.app import create_app
@@ -40,6 +41,7 @@ async def empty_process_pool():
 @pytest.fixture(scope="session")
 def migrated_engine():
     with create_temporary_database() as url:
+        disable_synchronous_commit(url)
         migrate_database(url)
         engine = create_engine(url, pool_pre_ping=True)
         yield engine
@@ -50,7 +52,13 @@ def migrated_engine():
 async def app_engine(migrated_engine):
     """Shared by every test's app, which then reuses its connections and compiled statements."""
     database_url = migrated_engine.url.render_as_string(hide_password=False)
-    engine = create_database_engine(DatabaseSettings(database_url=database_url))
+    # Production's timeouts can expire when other tests occupy every core.
+    settings = DatabaseSettings(
+        database_url=database_url,
+        database_pool_timeout_seconds=60,
+        database_statement_timeout_seconds=60,
+    )
+    engine = create_database_engine(settings)
     yield engine
     await engine.dispose()
 
@@ -112,6 +120,14 @@ async def app(settings, adapters, app_engine, monkeypatch):
     app = create_app(settings, adapters)
     yield app
     await app.state.notification_channels.task_runner.wait_for_tasks()
+
+
+@pytest.fixture
+async def server_url(app):
+    """Serve `app` on a free loopback port."""
+    with create_listener() as listener:
+        async with serve_app(app, listener):
+            yield get_origin(listener)
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 import signal
 import subprocess
+import sys
 import venv
 from pathlib import Path
 
@@ -18,9 +19,9 @@ STARTUP_RETRY_COUNT = 8
 @pytest.fixture(scope="module")
 def install_directory(tmp_path_factory):
     directory = tmp_path_factory.mktemp("installed")
-    venv.create(directory, with_pip=True)
-    command = [directory / "bin/pip", "install", "--quiet", "--no-compile", SERVER_DIRECTORY]
-    subprocess.run(command, check=True)
+    venv.create(directory)
+    pip = [sys.executable, "-m", "pip", "--python", directory]
+    subprocess.run([*pip, "install", "--quiet", "--no-compile", SERVER_DIRECTORY], check=True)
     return directory
 
 

@@ -2,12 +2,10 @@
 
 import asyncio
 import json
-import socket
 import sys
 from dataclasses import replace
 
 import pytest
-import uvicorn
 
 from dev.seed.activity import seed_plan
 from dev.seed.context import SeedContext
@@ -16,7 +14,6 @@ from dev.stores import create_fake_stores
 from ippuku.app import create_http_app
 from ippuku.core.database import open_transaction
 from ippuku.core.openapi import build_openapi_document
-from ippuku.core.uvicorn_options import UVICORN_OPTIONS
 from ippuku.notifications.notifier import Notifier
 
 # After one of these, every other operation would answer only 401 or 404.
@@ -50,16 +47,6 @@ def adapters(adapters):
 
 
 @pytest.fixture
-async def origin(app):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        server = uvicorn.Server(uvicorn.Config(app, **UVICORN_OPTIONS))
-        serving = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await serving
-
-
-@pytest.fixture
 async def working_directory(app, factory, member, settings, photo_storage, clock, tmp_path):
     """Holds the OpenAPI document, and a configuration with the ids of a real match and plan."""
     other_member = await factory.create_member()
@@ -79,14 +66,14 @@ async def working_directory(app, factory, member, settings, photo_storage, clock
 
 
 @pytest.mark.parametrize("selection", ["exclude", "include"], ids=["harmless", "destructive"])
-async def test_responses_conform_to_openapi_document(origin, working_directory, selection):
+async def test_responses_conform_to_openapi_document(server_url, working_directory, selection):
     process = await asyncio.create_subprocess_exec(
         sys.executable,
         "-m",
         "schemathesis.cli",
         "run",
         "openapi.json",
-        f"--url={origin}",
+        f"--url={server_url}",
         "--phases=coverage,fuzzing",
         "--suppress-health-check=all",
         f"--{selection}-operation-id-regex={DESTRUCTIVE_OPERATIONS}",

@@ -25,24 +25,18 @@ def app_store(root_certificate, clock, anonymous_client):
 
 
 @pytest.fixture
-async def google_play(clock):
+async def google_play(app, clock, tmp_path):
     mock = MockGooglePlay(clock)
     async with mock.run_server():
+        verifier = GooglePlay(mock.create_settings(tmp_path))
+        app.state.stores.verifiers[StoreName.GOOGLE_PLAY] = verifier
         yield mock
 
 
 @pytest.fixture
-def google_play_settings(google_play, tmp_path):
-    return google_play.create_settings(tmp_path)
-
-
-@pytest.fixture
-def adapters(adapters, root_certificate, google_play_settings):
-    verifiers = {
-        StoreName.APP_STORE: AppStore(APP_STORE_SETTINGS, root_certificate.der),
-        StoreName.GOOGLE_PLAY: GooglePlay(google_play_settings),
-    }
-    return replace(adapters, stores=Stores(verifiers))
+def adapters(adapters, root_certificate):
+    verifier = AppStore(APP_STORE_SETTINGS, root_certificate.der)
+    return replace(adapters, stores=Stores({StoreName.APP_STORE: verifier}))
 
 
 @pytest.fixture

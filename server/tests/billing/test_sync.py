@@ -5,7 +5,7 @@ import pytest
 from typer.testing import CliRunner
 
 from dev.processes import format_settings
-from ippuku.billing.stores.google_play import GooglePlay
+from ippuku.billing.models import StoreName
 from ippuku.billing.sync import sync_google_play
 from ippuku.cli import cli
 from tests.billing.api import fetch_access, fetch_access_end, fetch_bonus_balance, submit_receipt
@@ -15,16 +15,17 @@ PERIOD_END = START_TIME + timedelta(days=31)
 
 
 @pytest.fixture
-def run_sync(app, clock, google_play_settings):
+def run_sync(app, clock, google_play):
     return lambda: sync_google_play(
         app.state.session_factory,
-        google_play=GooglePlay(google_play_settings),
+        google_play=app.state.stores.get_verifier(StoreName.GOOGLE_PLAY),
         now=clock.get_time(),
     )
 
 
 @pytest.fixture
-def run_command(settings, google_play_settings):
+def run_command(settings, google_play, tmp_path):
+    google_play_settings = google_play.create_settings(tmp_path)
     environment = format_settings(settings) | format_settings(
         google_play_settings, prefix="GOOGLE_PLAY__"
     )

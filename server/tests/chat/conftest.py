@@ -1,9 +1,6 @@
-import asyncio
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 
 from tests.chat.socket_client import SocketClient
 
@@ -16,18 +13,6 @@ async def partner(factory):
 @pytest.fixture
 async def match(factory, member, partner):
     return await factory.create_match(member, partner)
-
-
-@pytest.fixture
-async def server_url(app):
-    """Serve `app` on a free loopback port."""
-    server = uvicorn.Server(uvicorn.Config(app, ws="websockets-sansio", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
-        task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await task
 
 
 @pytest.fixture
