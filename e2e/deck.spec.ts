@@ -150,7 +150,7 @@ test('deck: the text of a card opens a profile that can be answered', async ({
   await pressSwipeButton(page, 'Matcha');
 
   await expect(page.getByText(EMPTY_DECK_TEXT)).toBeVisible();
-  await expect(page.getByTestId('leaving-card')).toHaveCount(0);
+  await expect(page.getByTestId('exiting-card')).toHaveCount(0);
 });
 
 test('accessibility: with reduced motion, a swipe leads to a match without animations', async ({
@@ -168,5 +168,5 @@ test('accessibility: with reduced motion, a swipe leads to a match without anima
     () => document.getAnimations().filter((animation) => animation instanceof CSSAnimation).length,
   );
   expect(animationCount).toBe(0);
-  await expect(page.getByTestId('leaving-card')).toHaveCount(0);
+  await expect(page.getByTestId('exiting-card')).toHaveCount(0);
 });

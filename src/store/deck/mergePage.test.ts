@@ -2,8 +2,8 @@ import { buildDeckCard, buildDeckPage } from '@test/factories/deck';
 
 import { mergePage, type PageRequest } from './mergePage';
 
-function mergeNames(heldNames: string[], page, request: Partial<PageRequest>) {
-  const cards = mergePage(buildDeckPage(heldNames).cards, page, {
+function mergeNames(cachedNames: string[], page, request: Partial<PageRequest>) {
+  const cards = mergePage(buildDeckPage(cachedNames).cards, page, {
     id: 'request-1',
     mode: 'refresh',
     changedIds: [],
@@ -12,7 +12,7 @@ function mergeNames(heldNames: string[], page, request: Partial<PageRequest>) {
   return cards.map((card) => card.profile.firstName);
 }
 
-test('an appended page follows the held cards', () => {
+test('an appended page follows the cached cards', () => {
   expect(mergeNames(['A', 'B'], buildDeckPage(['C']), { mode: 'append' })).toEqual(['A', 'B', 'C']);
 });
 

@@ -2,7 +2,7 @@ import type { DeckCard, DeckPage } from '../api/generatedApi';
 
 export interface PageRequest {
   id: string;
-  /** `append` asks for the cards after the held ones, and `refresh` asks again from the start. */
+  /** `append` asks for the cards after the cached ones, and `refresh` asks again from the start. */
   mode: 'append' | 'refresh';
   /** Members who were swiped, returned or blocked meanwhile, about whom the page is outdated. */
   changedIds: string[];
@@ -13,13 +13,17 @@ export function findCard(cards: DeckCard[], userId: string): DeckCard | undefine
 }
 
 /** Returns the deck after `page` arrives. The top card stays on top, and treats follow it. */
-export function mergePage(heldCards: DeckCard[], page: DeckPage, request: PageRequest): DeckCard[] {
+export function mergePage(
+  cachedCards: DeckCard[],
+  page: DeckPage,
+  request: PageRequest,
+): DeckCard[] {
   const isChanged = (card: DeckCard): boolean => request.changedIds.includes(card.profile.id);
   // A last page that lacks the top card proves that its member is now hidden.
   const isTopCardValid = (card: DeckCard): boolean =>
     page.hasMore || findCard(page.cards, card.profile.id) !== undefined;
 
-  const keptCards = heldCards
+  const keptCards = cachedCards
     .filter(
       (card, index) =>
         request.mode === 'append' || isChanged(card) || (index === 0 && isTopCardValid(card)),

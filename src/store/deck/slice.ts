@@ -19,7 +19,7 @@ export interface CardMotion {
 }
 
 interface PendingSwipe extends SwipeRequest {
-  /** Missing if the member answered a profile that is not among the held cards. */
+  /** Missing if the member answered a profile that is not among the cached cards. */
   card?: DeckCard;
 }
 

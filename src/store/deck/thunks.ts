@@ -14,8 +14,8 @@ const { createSwipe, getDeckPage, undoPass } = deckApi.endpoints;
 export function loadDeckPage(mode: PageRequest['mode']): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { stored, pendingSwipes } = getState().deck;
-    const heldIds = mode === 'append' ? stored.cards.map((card) => card.profile.id) : [];
-    const excludedIds = [...heldIds, ...pendingSwipes.map((swipe) => swipe.targetId)];
+    const cachedIds = mode === 'append' ? stored.cards.map((card) => card.profile.id) : [];
+    const excludedIds = [...cachedIds, ...pendingSwipes.map((swipe) => swipe.targetId)];
     const id = nanoid();
     dispatch(deckActions.startPageRequest({ id, mode }));
     const request = dispatch(getDeckPage.initiate({ deckPageRequest: { excludedIds } }));

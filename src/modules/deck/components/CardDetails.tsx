@@ -64,7 +64,12 @@ export function CardDetails({
           <NameAndAge profile={profile} variant={isCompact ? 'heading' : 'title'} />
           <View style={styles.row}>
             <Icon name="train-outline" size={16} color="textSecondary" />
-            <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.location}>
+            <Text
+              variant="small"
+              color="textSecondary"
+              numberOfLines={isCompact ? 1 : 2}
+              style={styles.location}
+            >
               {formatLocation(profile, viewerCity)}
             </Text>
           </View>

@@ -49,7 +49,7 @@ export function CardPhotos({ card: { profile, isTreat } }: { card: DeckCard }): 
 }
 
 const styles = StyleSheet.create({
-  photos: { flex: 1, flexDirection: 'row' },
+  photos: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   half: { flex: 1 },
   segments: {
     position: 'absolute',

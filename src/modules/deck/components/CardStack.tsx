@@ -14,7 +14,7 @@ export function CardStack(): ReactNode {
   const topCard = useAppSelector(selectTopCard);
   const nextCard = useAppSelector((state) => state.deck.stored.cards.at(1));
   const motions = useAppSelector((state) => state.deck.motions);
-  const leavingCards = motions.filter(isExit).map(({ card }) => card);
+  const exitingCards = motions.filter(isExit).map(({ card }) => card);
 
   function renderCard(card: DeckCard | undefined, position: CardPosition): ReactNode {
     if (!card) return null;
@@ -33,6 +33,6 @@ export function CardStack(): ReactNode {
   return [
     renderCard(nextCard, 'next'),
     renderCard(topCard, 'top'),
-    ...leavingCards.reverse().map((card) => renderCard(card, 'leaving')),
+    ...exitingCards.reverse().map((card) => renderCard(card, 'exiting')),
   ];
 }

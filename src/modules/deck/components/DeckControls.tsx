@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import { selectTopCard } from '@/store/deck/slice';
 import { useAppSelector } from '@/store/hooks';
-import { SIZE, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { SwipeButtons } from './SwipeButtons';
 import { UndoButton } from './UndoButton';
 import { useSwipe } from '../hooks/useSwipe';
 
 export function DeckControls(): ReactNode {
-  const swipe = useSwipe();
+  const swipeProfile = useSwipe();
   const isOnline = useIsOnline();
   const topCard = useAppSelector(selectTopCard);
 
@@ -23,7 +23,7 @@ export function DeckControls(): ReactNode {
       <View aria-hidden={!topCard} style={!topCard && styles.hidden}>
         <SwipeButtons
           isDisabled={!topCard || !isOnline}
-          onSwipe={(kind) => topCard && void swipe(topCard.profile, kind)}
+          onSwipe={(kind) => topCard && void swipeProfile(topCard.profile, kind)}
         />
       </View>
       <View style={styles.side} />
@@ -34,15 +34,12 @@ export function DeckControls(): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
   // Hidden buttons keep their space, so that the last card keeps its size during its exit.
   hidden: { opacity: 0, pointerEvents: 'none' },
-  // The margin is the height of the other buttons' captions, which aligns the circles.
-  side: { width: SIZE.touchTarget, marginBottom: 20 },
+  // Equal sides keep the swipe buttons centred, with or without Undo.
+  side: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
 });

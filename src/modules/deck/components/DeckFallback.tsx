@@ -16,6 +16,7 @@ const EMPTY_TITLE = 'No one new near you — check back later.';
 
 /** What the deck shows without a card: the skeleton, or the empty, offline or error state. */
 export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): ReactNode {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const isFiltered = useMe()?.genderFilter === 'same';
   const { stored, pageRequest, pageError } = useAppSelector((state) => state.deck);
@@ -28,18 +29,20 @@ export function DeckFallback({ onOpenFilters }: { onOpenFilters: () => void }): 
     return <QueryFallback query={query} skeleton={<CardSkeleton />} />;
   }
   return (
-    <EmptyState
-      illustration={<EmptyBenchIllustration />}
-      title={EMPTY_TITLE}
-      message={
-        isFiltered ? 'You’re only seeing your own gender.' : 'People land in Japan every day.'
-      }
-      action={
-        isFiltered
-          ? { label: 'Change filter', onPress: onOpenFilters }
-          : { label: 'Check again', onPress: refetch }
-      }
-    />
+    <View style={styles.empty}>
+      <EmptyState
+        illustration={<EmptyBenchIllustration />}
+        title={EMPTY_TITLE}
+        message={
+          isFiltered ? 'You’re only seeing your own gender.' : 'People land in Japan every day.'
+        }
+        action={
+          isFiltered
+            ? { label: 'Change filter', onPress: onOpenFilters }
+            : { label: 'Check again', onPress: refetch }
+        }
+      />
+    </View>
   );
 }
 
@@ -64,6 +67,8 @@ function CardSkeleton(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // At this width, the title wraps after its dash.
+  empty: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 336 },
   // The padding is the height below the circles in `DeckControls`.
   skeleton: { flex: 1, gap: SPACING.lg, paddingBottom: 28 },
   card: {

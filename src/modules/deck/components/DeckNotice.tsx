@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Button, type IconName, Notice } from '@/components';
+import { Button, type IconName, MaxFontScaleContext, Notice } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { useNow } from '@/modules/shared/hooks/useNow';
 import { usePreferences } from '@/modules/shared/hooks/usePreferences';
 import { getJapanDate } from '@/services/japanTime';
+
+import { MAX_CARD_FONT_SCALE } from '../cardText';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
@@ -58,7 +61,11 @@ interface ActionNoticeProps {
 }
 
 function ActionNotice({ action, ...props }: ActionNoticeProps): ReactNode {
+  // In a short window, a larger notice would leave the card no height for its photo.
+  const maxFontScale = useIsShortWindow() ? 1 : MAX_CARD_FONT_SCALE;
   return (
-    <Notice tone="treat" action={<Button variant="plain" isCompact {...action} />} {...props} />
+    <MaxFontScaleContext value={maxFontScale}>
+      <Notice tone="treat" action={<Button variant="plain" isCompact {...action} />} {...props} />
+    </MaxFontScaleContext>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, Skeleton, SkeletonBlock, Text, useBottomInset } from '@/components';
+import { Skeleton, SkeletonBlock, Text, useBottomInset } from '@/components';
+import { PageStatus } from '@/modules/shared/components/PageStatus';
 import type { DeckCard } from '@/store/api/generatedApi';
-import { SPACING, useColors } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { IncomingSwipeTile, IncomingSwipeTileSkeleton } from './IncomingSwipeTile';
 
@@ -22,14 +23,7 @@ interface IncomingSwipeGridProps {
 }
 
 export function IncomingSwipeGrid({ cards, query }: IncomingSwipeGridProps): ReactNode {
-  const colors = useColors();
   const bottomInset = useBottomInset();
-
-  const footer = query.isFetchingNextPage ? (
-    <ActivityIndicator aria-label="Loading more" color={colors.primary} />
-  ) : query.isFetchNextPageError ? (
-    <Button label="Load more" variant="secondary" onPress={() => query.fetchNextPage()} />
-  ) : null;
 
   return (
     <FlatList
@@ -42,7 +36,14 @@ export function IncomingSwipeGrid({ cards, query }: IncomingSwipeGridProps): Rea
         if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
       }}
       ListHeaderComponent={<Text color="textSecondary">Send one back to start chatting.</Text>}
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        <PageStatus
+          isLoading={query.isFetchingNextPage}
+          hasFailed={query.isFetchNextPageError}
+          retryLabel="Load more"
+          onRetry={() => query.fetchNextPage()}
+        />
+      }
       columnWrapperStyle={styles.row}
       contentContainerStyle={[styles.grid, { paddingBottom: bottomInset + SPACING.lg }]}
     />

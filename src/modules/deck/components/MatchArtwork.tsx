@@ -35,8 +35,10 @@ interface MatchArtworkProps {
 /** Two faces over whisked tea. With reduced motion, it shows the last frame of the animation. */
 export function MatchArtwork({ photos }: MatchArtworkProps): ReactNode {
   const isAnimated = !useReducedMotion();
-  const { width, height } = useWindowDimensions();
-  const faceSize = Math.min(MAX_FACE_SIZE, width * 0.35, height * 0.17);
+  const { width, height, fontScale } = useWindowDimensions();
+  // With large text, the artwork shrinks so that the message stays in view.
+  const availableHeight = height / Math.min(fontScale, 1.4);
+  const faceSize = Math.min(MAX_FACE_SIZE, width * 0.35, availableHeight * 0.17);
   const getSize = (diameter: number) => ({
     width: faceSize * diameter,
     height: faceSize * diameter,

@@ -14,7 +14,7 @@ interface ProfileAnswerBarProps {
 
 /** The deck's three buttons, for the footer of a profile. */
 export function ProfileAnswerBar({ profile, onAnswered }: ProfileAnswerBarProps): ReactNode {
-  const swipe = useSwipe();
+  const swipeProfile = useSwipe();
   const isOnline = useIsOnline();
   // The buttons can still be pressed while the screen slides away.
   const isAnsweredRef = useRef(false);
@@ -23,7 +23,7 @@ export function ProfileAnswerBar({ profile, onAnswered }: ProfileAnswerBarProps)
     if (isAnsweredRef.current) return;
     isAnsweredRef.current = true;
     onAnswered();
-    void swipe(profile, kind);
+    void swipeProfile(profile, kind);
   }
 
   return <SwipeButtons isDisabled={!isOnline} onSwipe={handleSwipe} />;

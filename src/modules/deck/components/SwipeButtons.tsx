@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, SkeletonBlock, TeaBowl, Text, Touchable } from '@/components';
+import { Icon, SkeletonBlock, TeaBowl } from '@/components';
 import type { SwipeKind } from '@/store/api/generatedApi';
-import { CARD_SHADOW, createThemedStyles, FIXED_COLORS, RADIUS, SPACING, useColors } from '@/theme';
+import { FIXED_COLORS, RADIUS, SPACING, useColors } from '@/theme';
 
-import { MAX_CARD_FONT_SCALE } from '../cardText';
 import { SWIPE_KINDS, SWIPE_LABELS } from '../swipeKinds';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { DeckButton, useDeckButtonSize } from './DeckButton';
 
 interface SwipeButtonsProps {
   isDisabled: boolean;
@@ -16,10 +14,14 @@ interface SwipeButtonsProps {
 }
 
 export function SwipeButtons({ isDisabled, onSwipe }: SwipeButtonsProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
-  const size = useSwipeButtonSize();
-  const icons: Record<SwipeKind, ReactNode> = {
+  const size = useDeckButtonSize();
+  const backgroundColors = {
+    pass: colors.surface,
+    treat: FIXED_COLORS.gold,
+    matcha: colors.matcha,
+  };
+  const icons = {
     pass: <Icon name="close" size={size * 0.52} />,
     treat: <Icon name="gift" size={size * 0.45} fixedColor={FIXED_COLORS.ink} />,
     matcha: <TeaBowl size={size * 0.66} bowlColor={colors.surface} />,
@@ -28,28 +30,22 @@ export function SwipeButtons({ isDisabled, onSwipe }: SwipeButtonsProps): ReactN
   return (
     <View style={styles.row}>
       {SWIPE_KINDS.map((kind) => (
-        <Touchable
+        <DeckButton
           key={kind}
-          aria-label={SWIPE_LABELS[kind]}
-          disabled={isDisabled}
+          caption={SWIPE_LABELS[kind]}
+          backgroundColor={backgroundColors[kind]}
+          isDisabled={isDisabled}
           onPress={() => onSwipe(kind)}
-          style={styles.button}
         >
-          <View style={[styles.circle, styles[kind], { width: size, height: size }]}>
-            {icons[kind]}
-          </View>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
-            {SWIPE_LABELS[kind]}
-          </Text>
-        </Touchable>
+          {icons[kind]}
+        </DeckButton>
       ))}
     </View>
   );
 }
 
 export function SwipeButtonsSkeleton(): ReactNode {
-  const styles = useStyles();
-  const size = useSwipeButtonSize();
+  const size = useDeckButtonSize();
   return (
     <View style={styles.row}>
       {SWIPE_KINDS.map((kind) => (
@@ -59,20 +55,6 @@ export function SwipeButtonsSkeleton(): ReactNode {
   );
 }
 
-function useSwipeButtonSize(): number {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 48 : 60;
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.lg },
-  button: { alignItems: 'center', gap: SPACING.xs },
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    ...CARD_SHADOW,
-  },
-  pass: { backgroundColor: colors.surface },
-  treat: { backgroundColor: FIXED_COLORS.gold },
-  matcha: { backgroundColor: colors.matcha },
-}));
+});

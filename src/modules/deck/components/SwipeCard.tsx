@@ -34,11 +34,11 @@ export function SwipeCard({ card, position, motion, dragProgress }: SwipeCardPro
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const swipe = useSwipe();
+  const swipeProfile = useSwipe();
   const isOnline = useIsOnline();
   const { profile } = card;
   const isTop = position === 'top';
-  const handleSwipe = (kind: SwipeKind): void => void swipe(profile, kind);
+  const handleSwipe = (kind: SwipeKind): void => void swipeProfile(profile, kind);
 
   const { gesture, offset } = useCardGesture({
     userId: profile.id,

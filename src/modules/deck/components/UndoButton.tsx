@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import { IconButton, useShowToast } from '@/components';
+import { Icon, useShowToast } from '@/components';
 import { getErrorText } from '@/modules/shared/errorText';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import { selectUndoableCard } from '@/store/deck/slice';
 import { undoLastPass } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { SIZE, useColors } from '@/theme';
+
+import { DeckButton } from './DeckButton';
 
 const ERROR_TEXTS = {
   not_found: 'That profile is no longer available.',
@@ -14,6 +17,7 @@ const ERROR_TEXTS = {
 
 /** Returns the last passed card to the deck. It renders nothing until there is one. */
 export function UndoButton(): ReactNode {
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
@@ -30,13 +34,15 @@ export function UndoButton(): ReactNode {
   }
 
   return (
-    <IconButton
-      icon="arrow-undo"
-      label="Undo last pass"
-      variant="raised"
-      color="primary"
+    <DeckButton
+      caption="Undo"
+      accessibilityLabel="Undo last pass"
+      backgroundColor={colors.surface}
+      size={SIZE.touchTarget}
       isDisabled={!isUndoable || !isOnline || isUndoing}
       onPress={handlePress}
-    />
+    >
+      <Icon name="arrow-undo" />
+    </DeckButton>
   );
 }

@@ -11,7 +11,7 @@ import { getDragProgress, type Vector } from '../swipeGeometry';
 
 const RISE_SPRING = { mass: 1, stiffness: 260, damping: 26 };
 
-export type CardPosition = 'top' | 'next' | 'leaving';
+export type CardPosition = 'top' | 'next' | 'exiting';
 
 interface CardDepthOptions {
   position: CardPosition;

@@ -131,14 +131,14 @@ test('two fast taps swipe the two cards that were visible, without waiting for t
 
 test('a treat that arrives during a drag goes next, and the swipe keeps its card', async () => {
   const { getSwipes, server } = await renderDeck();
-  const release = await startDrag('user-amara', DRAGS.left);
+  const releaseCard = await startDrag('user-amara', DRAGS.left);
   server.setHandler('getDeckPage', () => ({
     cards: [buildDeckCard({ firstName: 'Dev' }, true), ...buildDeckPage(['Amara', 'Ben']).cards],
     hasMore: false,
   }));
 
   await runExternalEvent(() => server.socket.emitEvent('deck:update'));
-  await release();
+  await releaseCard();
 
   expect(getSwipes()).toEqual([{ targetId: 'user-amara', kind: 'pass' }]);
   expect(getTopCard().getByText('Dev')).toBeOnTheScreen();

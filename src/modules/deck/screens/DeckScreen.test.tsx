@@ -12,6 +12,8 @@ import { advanceTime, renderApp, runExternalEvent } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 import { type Handlers, ScriptedError } from '@test/server/types';
 
+jest.mock('expo-haptics');
+
 const EMPTY_TEXT = 'No one new near you — check back later.';
 
 function renderDeck(handlers: Handlers = {}) {
@@ -121,7 +123,7 @@ describe('loading', () => {
     expect(getTopCard().getByText('my treat')).toBeOnTheScreen();
   });
 
-  test('requests the next page early, excluding held cards and swipes in flight', async () => {
+  test('requests the next page early, excluding cached cards and swipes in flight', async () => {
     const names = [...'ABCDEFGHI'];
     const { server } = await renderDeck({ getDeckPage: () => buildDeckPage(names, true) });
     server.setUnresponsive('createSwipe');

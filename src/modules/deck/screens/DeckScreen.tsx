@@ -37,9 +37,7 @@ export function DeckScreen(): ReactNode {
   return (
     <Screen header={header}>
       <View style={styles.content}>
-        <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
-          <DeckNotice />
-        </MaxFontScaleContext>
+        <DeckNotice />
         <View style={styles.deck}>
           {!topCard && (
             <View style={StyleSheet.absoluteFill}>

@@ -82,6 +82,23 @@ test('the grid loads the page after its last item', async () => {
   });
 });
 
+test('a later page that failed can be retried', async () => {
+  const { server } = await renderGrid({
+    listIncomingSwipes: () => ({ items: [buildIncomingSwipe('Amara')], hasMore: true }),
+  });
+  server.setError('listIncomingSwipes', 503, 'service_unavailable');
+  fireEvent(screen.getByTestId('incoming-swipes'), 'endReached');
+  await advanceTime();
+  server.setHandler('listIncomingSwipes', () => ({
+    items: [buildIncomingSwipe('Ben')],
+    hasMore: false,
+  }));
+
+  await pressControl('Load more');
+
+  expect(screen.getByText('Ben')).toBeOnTheScreen();
+});
+
 test('a matcha from the profile shows the match and removes the tile', async () => {
   const { server } = await renderGrid({
     createSwipe: () => buildSwipeResult({ matchId: 'match-1' }),

@@ -71,6 +71,14 @@ test('Keep swiping returns to the deck', async () => {
   expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
 });
 
+test('Android’s back button returns to the deck', async () => {
+  const { pressAndroidBack } = await renderMatch();
+
+  await pressAndroidBack();
+
+  expect(getTopCard().getByText('Ben')).toBeOnTheScreen();
+});
+
 describe('the status bar', () => {
   const getStatusBarStyles = () =>
     screen.UNSAFE_getAllByType(StatusBar).map((bar) => bar.props.style);

@@ -38,62 +38,69 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>): ReactN
   }, [isAnimated]);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: insets.bottom + SPACING.lg }]}>
       {isBehindStatusBar && <StatusBar style="light" />}
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingTop: insets.top + SPACING.xl, paddingBottom: insets.bottom + SPACING.lg },
-        ]}
+        contentContainerStyle={[styles.content, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <View style={styles.summary}>
-          <MatchArtwork photos={[myPhoto, profile.photos[0]]} />
-          <Animated.View style={[styles.title, isAnimated && TITLE_ANIMATION]}>
-            <Text role="heading" variant="display" align="center" style={styles.lightText}>
-              {TITLE}
-            </Text>
-          </Animated.View>
-          <Animated.View style={isAnimated && MESSAGE_ANIMATION}>
-            <Text align="center" style={styles.lightText}>
-              {message}
-            </Text>
-            {profile.daysLeft !== null && (
-              <Text align="center" style={styles.lightText}>
-                {profile.firstName} has {formatDaysLeft(profile.daysLeft)} in Japan.
-              </Text>
-            )}
-          </Animated.View>
-        </View>
-        <Animated.View style={[styles.buttons, isAnimated && BUTTONS_ANIMATION]}>
-          <Touchable
-            onPress={() => navigation.replace('Chat', { matchId })}
-            style={[styles.button, styles.filledButton]}
+        <MatchArtwork photos={[myPhoto, profile.photos[0]]} />
+        <Animated.View style={[styles.title, isAnimated && TITLE_ANIMATION]}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1}
+            align="center"
+            style={styles.lightText}
           >
-            <Text variant="bodyStrong" style={styles.darkText}>
-              Chat
+            {TITLE}
+          </Text>
+        </Animated.View>
+        <Animated.View style={isAnimated && MESSAGE_ANIMATION}>
+          <Text align="center" style={styles.lightText}>
+            {message}
+          </Text>
+          {profile.daysLeft !== null && (
+            <Text align="center" style={styles.lightText}>
+              {profile.firstName} has {formatDaysLeft(profile.daysLeft)} in Japan.
             </Text>
-          </Touchable>
-          <Touchable onPress={navigation.goBack} style={styles.button}>
-            <Text variant="bodyStrong" style={styles.lightText}>
-              Keep swiping
-            </Text>
-          </Touchable>
+          )}
         </Animated.View>
       </ScrollView>
+      <Animated.View style={[styles.buttons, isAnimated && BUTTONS_ANIMATION]}>
+        <Touchable
+          onPress={() => navigation.replace('Chat', { matchId })}
+          style={[styles.button, styles.filledButton]}
+        >
+          <Text variant="bodyStrong" style={styles.darkText}>
+            Chat
+          </Text>
+        </Touchable>
+        <Touchable onPress={navigation.goBack} style={styles.button}>
+          <Text variant="bodyStrong" style={styles.lightText}>
+            Keep swiping
+          </Text>
+        </Touchable>
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: FIXED_COLORS.forest },
-  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, overflow: 'hidden' },
-  summary: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  screen: { flex: 1, backgroundColor: FIXED_COLORS.forest, overflow: 'hidden' },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    overflow: 'hidden',
+  },
   title: { marginTop: SPACING.sm },
   lightText: { color: FIXED_COLORS.paper },
   darkText: { color: FIXED_COLORS.forest },
-  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
   button: {
     minHeight: SIZE.control,
     alignItems: 'center',
