@@ -4,14 +4,14 @@ import { buyProduct, openPaywall, openSubscription } from '../pages/billing';
 import { openIncomingSwipes, pressSwipeButton } from '../pages/deck';
 import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
 
-/** Returns the steps that open a free member's Paywall, run `act`, and wait for `text`. */
-function reachPaywallState(act: (page: Page) => Promise<unknown>, text: string) {
+/** Returns the steps that open a free member's Paywall, run `runAction`, and wait for `text`. */
+function reachPaywallState(runAction: (page: Page) => Promise<unknown>, text: string) {
   return async ({ server, openApp }: Fixtures): Promise<Page> => {
     const member = await server.createMember();
     await server.setAllowance(member, { used: 3, bonusBalance: 5 });
     const page = await openApp(member);
     await openPaywall(page);
-    await act(page);
+    await runAction(page);
     await page.getByText(text).waitFor();
     return page;
   };

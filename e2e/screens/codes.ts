@@ -20,8 +20,8 @@ async function openScreen(
   return page;
 }
 
-/** Returns the steps that open an unclaimed coupon and run `act`. */
-function reachCouponState(act?: (page: Page) => Promise<unknown>) {
+/** Returns the steps that open an unclaimed coupon and run `runAction`. */
+function reachCouponState(runAction?: (page: Page) => Promise<unknown>) {
   return async ({ server, openApp }: Fixtures): Promise<Page> => {
     const tom = await server.createMember();
     await server.createCode({ code: 'MATCHA5', matchas: 5 });
@@ -29,7 +29,7 @@ function reachCouponState(act?: (page: Page) => Promise<unknown>) {
     const page = await openApp(tom);
     await openFromYou(page, /Coupons/);
     await page.getByRole('button', { name: 'Claim', exact: true }).waitFor();
-    await act?.(page);
+    await runAction?.(page);
     return page;
   };
 }

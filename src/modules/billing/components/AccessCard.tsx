@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Chip, Notice, Section, TeaBowl, Text } from '@/components';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
@@ -8,8 +8,12 @@ import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { describeAccess, ENTITLEMENT_NAMES } from '../accessText';
 import { BenefitList } from './BenefitList';
 
+/** At the default text size. The texts wrap below the logo if they would be narrower. */
+const MIN_TEXT_WIDTH = 130;
+
 export function AccessCard({ allowance }: { allowance: AllowanceStatus }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { access, dailyLimit } = allowance;
   const subscription = access?.subscription;
   const textColor = access ? 'surface' : 'text';
@@ -20,7 +24,7 @@ export function AccessCard({ allowance }: { allowance: AllowanceStatus }): React
         <View style={[styles.logo, access && styles.unlimitedLogo]}>
           <TeaBowl size={40} />
         </View>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text role="heading" variant="heading" color={textColor}>
             {access ? ENTITLEMENT_NAMES[access.kind] : 'Free'}
           </Text>
@@ -54,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0 },
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.lg,
@@ -65,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
   unlimitedSummary: { borderBottomWidth: 0, backgroundColor: colors.matcha },
   logo: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.matchaSurface },
   unlimitedLogo: { backgroundColor: colors.surface },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   details: { gap: SPACING.lg, padding: SPACING.lg },
 }));

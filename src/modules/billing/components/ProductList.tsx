@@ -40,7 +40,7 @@ export function ProductList({
 
 interface ProductListFallbackProps {
   hasFailed: boolean;
-  onRetry: () => void;
+  onRetry: () => Promise<void>;
 }
 
 /** The skeleton or the error state of the list, until the store has returned its prices. */

@@ -29,7 +29,7 @@ export function StorePaywall({ billing, trigger, allowance }: StorePaywallProps)
   const isOnline = useIsOnline();
   const isTall = useIsTallScreen();
   const flow = usePurchaseFlow(billing);
-  const { products, hasFailed, retry } = useStoreProducts(billing);
+  const { products, hasFailed, loadProducts } = useStoreProducts(billing);
   const [selectedId, setSelectedId] = useState<ProductId | null>(null);
 
   if (flow.status === 'purchased' || flow.status === 'restored') {
@@ -69,7 +69,7 @@ export function StorePaywall({ billing, trigger, allowance }: StorePaywallProps)
         allowance={allowance}
         isPackSelected={selectedProduct?.id === 'matcha_pack'}
       />
-      {!products && <ProductListFallback hasFailed={hasFailed} onRetry={retry} />}
+      {!products && <ProductListFallback hasFailed={hasFailed} onRetry={loadProducts} />}
       {selectedProduct && (
         <ProductList
           products={offers}

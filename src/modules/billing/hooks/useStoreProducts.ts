@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { Billing, StoreProduct } from '@/services/billing';
@@ -6,26 +6,25 @@ import type { Billing, StoreProduct } from '@/services/billing';
 interface StoreProducts {
   products: StoreProduct[] | null;
   hasFailed: boolean;
-  retry: () => void;
+  loadProducts: () => Promise<void>;
 }
 
-/** Loads the store's prices, and loads them again when the connection returns. */
+/** Loads the store's prices, and loads them again when the connection changes. */
 export function useStoreProducts(billing: Billing): StoreProducts {
   const isOnline = useIsOnline();
   const [products, setProducts] = useState<StoreProduct[] | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
-  const [failedRetryCount, setFailedRetryCount] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
-    const handleFailure = (): void => setFailedRetryCount(retryCount);
-    billing
-      .getProducts()
-      .then((result) => (result.length > 0 ? setProducts(result) : handleFailure()), handleFailure);
-  }, [billing, isOnline, retryCount]);
+  const loadProducts = useCallback(
+    () =>
+      billing.getProducts().then(
+        // A store that does not know the product ids returns an empty list instead of an error.
+        (result) => (result.length > 0 ? setProducts(result) : setHasFailed(true)),
+        () => setHasFailed(true),
+      ),
+    [billing],
+  );
+  useEffect(() => void loadProducts(), [isOnline, loadProducts]);
 
-  return {
-    products,
-    hasFailed: failedRetryCount === retryCount,
-    retry: () => setRetryCount(retryCount + 1),
-  };
+  return { products, hasFailed, loadProducts };
 }

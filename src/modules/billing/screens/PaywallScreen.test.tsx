@@ -98,6 +98,27 @@ describe('offer', () => {
     expect(screen.getByRole('button', { name: BUY_WEEK })).toBeOnTheScreen();
   });
 
+  test('an empty product list counts as a failure', async () => {
+    const billing = createFakeBilling();
+    jest.spyOn(billing, 'getProducts').mockResolvedValue([]);
+
+    await renderPaywall({ billing });
+
+    expect(screen.getByText(/couldn’t get the prices/)).toBeOnTheScreen();
+  });
+
+  test('prices that failed offline load when the connection returns', async () => {
+    const billing = createFakeBilling();
+    const getProducts = jest.spyOn(billing, 'getProducts').mockRejectedValue(new Error('Offline'));
+    const { setOnline } = await renderPaywall({ billing });
+    await setOnline(false);
+    getProducts.mockRestore();
+
+    await setOnline(true);
+
+    expect(screen.getByRole('button', { name: BUY_WEEK })).toBeEnabled();
+  });
+
   test('buying is disabled offline', async () => {
     const { setOnline } = await renderPaywall();
 

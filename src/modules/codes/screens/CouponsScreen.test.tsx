@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { SIZE } from '@/theme';
 import { buildCoupon } from '@test/factories/profile';
 import { pressControl } from '@test/pressControl';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -39,6 +41,13 @@ test('another code is refused beside the field, which keeps it', async () => {
 
   expect(screen.getByText('Codes can only be added when you join.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('OTHER')).toBeOnTheScreen();
+});
+
+test('the keyboard does not cover the button below the field', async () => {
+  await renderCoupons([]);
+
+  const scrollView = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1);
+  expect(scrollView.props.bottomOffset).toBeGreaterThan(2 * SIZE.control);
 });
 
 test('the keyboard’s return key sends nothing for an empty field', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   DetailHeader,
-  EmptyState,
+  EmptyStateContent,
   Screen,
   ScrollScreen,
   Section,
@@ -48,7 +48,7 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactNode
         ))}
         {coupons.length === 0 && (
           <Card style={styles.emptyCard}>
-            <EmptyState
+            <EmptyStateContent
               illustration={<TicketIllustration />}
               title="No coupons here"
               message="You joined without a code, but an invite earns you free days."
@@ -79,6 +79,6 @@ function CouponsSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl },
-  emptyCard: { padding: 0 },
+  emptyCard: { padding: SPACING.xl },
   skeleton: { gap: SPACING.xl, padding: SPACING.lg },
 });
