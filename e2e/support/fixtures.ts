@@ -4,7 +4,7 @@ import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/te
 
 import { storeSession } from './appStorage';
 import { LAPTOP } from './devices';
-import { installSocketProxy } from './network';
+import { discardRoutes, installSocketProxy } from './network';
 import { installPageClock } from './pageClock';
 import { collectPageErrors } from './pageErrors';
 import { type Account, type Staff, TestServer } from './server';
@@ -129,7 +129,7 @@ export const test = baseTest.extend<Fixtures & InternalFixtures, { serverProcess
 });
 
 async function closeContext(context: BrowserContext): Promise<void> {
-  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  await Promise.all(context.pages().map(discardRoutes));
   await context.close();
 }
 

@@ -9,6 +9,7 @@ interface SocketProxy {
 }
 
 const API_PATTERN = '**/api/**';
+const stalledRoutes = new WeakMap<Page, Route[]>();
 const socketProxies = new WeakMap<Page, SocketProxy>();
 
 /** Passes the page's sockets through Playwright, which can then close and refuse them. */
@@ -71,7 +72,16 @@ export async function goOffline(page: Page): Promise<void> {
 
 /** Leaves matching requests unanswered until `restoreNetwork`, which shows a loading state. */
 export async function stallRequests(page: Page, url: UrlPattern = API_PATTERN): Promise<void> {
-  await page.route(url, () => undefined);
+  await page.route(url, (route) => {
+    stalledRoutes.set(page, [...(stalledRoutes.get(page) ?? []), route]);
+  });
+}
+
+/** Removing a route sends its stalled requests, which would reach the server during the next test. */
+export async function discardRoutes(page: Page): Promise<void> {
+  // `abort` rejects for a request that `restoreNetwork` has already sent.
+  await Promise.allSettled((stalledRoutes.get(page) ?? []).map((route) => route.abort()));
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
 /** Answers matching requests with the 503 of a database outage, which shows an error state. */

@@ -12,6 +12,8 @@ type SceneSteps = (fixtures: Fixtures) => Promise<Page>;
 
 export const SCREENSHOT_DIRECTORY = 'screenshots';
 const SCHEME_TIMEOUT_MS = 15_000;
+// One frame delivers the media query's event, one renders the screen, and one renders its sheet.
+const SCHEME_FRAME_COUNT = 3;
 // Longer than the app's transitions and springs, which no browser event reports.
 const ANIMATION_DURATION_MS = 600;
 
@@ -100,11 +102,27 @@ async function switchToDarkScheme(page: Page): Promise<void> {
   const lightColor = await getBackgroundColor(page);
   await expect(async () => {
     await page.emulateMedia({ colorScheme: 'light' });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await waitForFrames(page);
     await page.emulateMedia({ colorScheme: 'dark' });
-    await waitForRendering(page);
+    await waitForFrames(page);
     expect(await getBackgroundColor(page)).not.toBe(lightColor);
   }).toPass({ timeout: SCHEME_TIMEOUT_MS });
+  await waitForTransitions(page);
+}
+
+async function waitForFrames(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
+  }, SCHEME_FRAME_COUNT);
+}
+
+async function waitForTransitions(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const transitions = document
+      .getAnimations()
+      .filter((animation) => animation instanceof CSSTransition);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
+  });
 }
 
 /** Returns the outermost background colour of the app, or that of a web page's body. */
