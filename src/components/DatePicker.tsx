@@ -38,7 +38,7 @@ export function DatePicker({ value, minDate, maxDate, onChange }: DatePickerProp
           isDisabled={month <= minDate}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
-        <Text aria-live="polite" variant="subheading">
+        <Text aria-live="polite" variant="subheading" maxFontSizeMultiplier={1.4}>
           {formatDate(month, 'MMMM yyyy')}
         </Text>
         <IconButton

@@ -8,6 +8,9 @@ import { createThemedStyles, SIZE, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** A detail title has one line, which the longest must fit on a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.25;
+
 interface HeaderProps {
   title?: string;
   /** Follows the title: controls at the end, or the whole content if there is no title. */
@@ -61,7 +64,13 @@ export function DetailHeader({
         <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={onBack ?? navigation.goBack} />
       )}
       {title ? (
-        <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, type Tone, TONES, useColors } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, useFontScale } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 /** At the default text size. `action` wraps below a message that would be narrower. */
@@ -22,7 +22,7 @@ interface NoticeProps {
 export function Notice({ icon, text, tone = 'neutral', action }: NoticeProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>

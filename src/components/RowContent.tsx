@@ -4,10 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, type Tone } from '@/theme';
 
 import { type IconName, IconTile } from './Icon';
-import { Text } from './Text';
+import { Text, useFontScale } from './Text';
 
-/** At the default text size. `value` wraps below a label that would be narrower. */
-const MIN_LABEL_WIDTH = 104;
+// Both widths are at the default text size, and grow with it.
+/** `value` wraps below a description that would be narrower. */
+const MIN_DESCRIPTION_WIDTH = 112;
+/** In a narrower window the icon is left out, so that words are not broken. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 200;
 
 interface RowContentProps {
   icon?: IconName;
@@ -27,12 +30,15 @@ export function RowContent({
   description,
   value,
 }: RowContentProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isIconVisible = width >= MIN_WINDOW_WIDTH_FOR_ICON * fontScale;
+  const flexBasis = description ? MIN_DESCRIPTION_WIDTH * fontScale : 'auto';
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && isIconVisible && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+        <View style={[styles.label, { flexBasis }]}>
           <View style={styles.labelLine}>
             <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
               {label}

@@ -49,6 +49,9 @@ export function ScrollScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = viewportHeight > 0 && Math.floor(contentHeight) > Math.ceil(viewportHeight);
 
   return (
     <Screen header={header}>
@@ -56,6 +59,8 @@ export function ScrollScreen({
         tabIndex={0}
         bottomOffset={footerHeight + keyboardClearance + SPACING.xl}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[
           styles.content,
           !footer && { paddingBottom: bottomInset + SPACING.xl },
@@ -68,7 +73,11 @@ export function ScrollScreen({
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
-            style={[styles.footer, { paddingBottom: bottomInset + SPACING.lg }]}
+            style={[
+              styles.footer,
+              isScrollable && styles.dividedFooter,
+              { paddingBottom: bottomInset + SPACING.lg },
+            ]}
           >
             {footer}
           </View>
@@ -85,6 +94,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderTopColor: colors.border },
 }));

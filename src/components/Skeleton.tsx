@@ -11,7 +11,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATION_MS, RADIUS, SPACING, useColors } from '@/theme';
 
 const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.6 } },
   animationDuration: DURATION_MS.pulse,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -49,7 +49,7 @@ export function SkeletonBlock({
   radius = RADIUS.small,
 }: SkeletonBlockProps): ReactNode {
   const colors = useColors();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }} />;
 }
 
 /** The skeleton of a list whose rows have a round picture and two lines. */

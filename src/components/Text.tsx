@@ -1,5 +1,9 @@
 import { createContext, type ReactNode, use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import { type ColorName, TEXT_STYLES, type TextVariant, useColors } from '@/theme';
 
@@ -8,10 +12,19 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
   heading: 1.6,
+  subheading: 1.8,
 };
+
+/** The limit for banners and toasts, which take space from every screen. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 /** How far the system's text size can enlarge text. A layout that cannot scroll lowers it. */
 export const MaxFontScaleContext = createContext(2);
+
+/** Returns the factor by which body text is enlarged here. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, DURATION_MS, RADIUS, SPACING } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const TAB_BAR_CLEARANCE = 76;
@@ -45,7 +45,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         >
           <Animated.View entering={FadeInDown.duration(DURATION_MS.fast)} style={styles.toast}>
             <Icon name={toast.icon} size={20} color="background" />
-            <Text variant="smallStrong" color="background" style={styles.text}>
+            <Text
+              variant="smallStrong"
+              color="background"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.text}
+            >
               {toast.text}
             </Text>
           </Animated.View>

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, useAnnouncement } from '@/components';
+import { Icon, MAX_BAR_FONT_SCALE, Text, useAnnouncement } from '@/components';
 import { DURATION_MS, SPACING, TONES, useColors } from '@/theme';
 
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -33,7 +33,11 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
         <View style={{ paddingTop: insets.top, backgroundColor: colors[background] }}>
           <View style={styles.banner}>
             <Icon name={icon} size={16} color={foreground} />
-            <Text variant="smallStrong" color={foreground}>
+            <Text
+              variant="smallStrong"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              color={foreground}
+            >
               {text}
             </Text>
           </View>
