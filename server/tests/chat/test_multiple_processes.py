@@ -81,8 +81,16 @@ async def test_presence_ends_with_a_crashed_process(
     assert not await socket_hub.is_user_connected(partner.id)
 
 
+async def wait_for_heartbeat(redis):
+    async with redis.pubsub(ignore_subscribe_messages=True) as subscription:
+        await subscription.subscribe("socketio")
+        await anext(subscription.listen())
+
+
 async def test_lost_events_make_clients_reconnect(member_socket, redis_url, socket_hub, partner):
     async with Redis.from_url(redis_url) as redis:
+        # A gap is measured from a publisher's first received message.
+        await wait_for_heartbeat(redis)
         await redis.execute_command("ACL", "SETUSER", "default", "-publish")
         await socket_hub.disconnect_room(get_user_room(partner.id))
         await redis.execute_command("ACL", "SETUSER", "default", "+publish")
