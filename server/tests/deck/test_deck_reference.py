@@ -50,8 +50,8 @@ def generate_population(random, all_stations, now):
     """Only `users[0]`, the viewer, and one other member take part in swipes and blocks."""
     stations = random.sample(all_stations, random.choice([1, 4, 40]))
     users = [generate_user(random, stations, now) for _ in range(random.randint(2, 90))]
-    active_ids = {users[0].id, users[1].id}
-    pairs = [pair for pair in permutations([user.id for user in users], 2) if active_ids & {*pair}]
+    swiping_ids = {users[0].id, users[1].id}
+    pairs = [pair for pair in permutations([user.id for user in users], 2) if swiping_ids & {*pair}]
     swipe_probability = random.choice([0.05, 0.3, 0.8])
     swipes = {
         (from_id, to_id): Swipe(

@@ -80,6 +80,12 @@ async def test_ban_closes_match_of_swipe_in_progress(interrupt_swipe, ban_member
     assert await factory.fetch_all(select(Match.state)) == [MatchState.CLOSED]
 
 
+async def test_deletion_removes_swipe_in_progress(interrupt_swipe, delete_member, factory):
+    await interrupt_swipe(delete_member)
+
+    assert await factory.fetch_all(select(Swipe)) == []
+
+
 async def test_waiting_swipe_makes_no_match_after_ban(delay_swipe, ban_member, factory):
     await delay_swipe(ban_member)
 
