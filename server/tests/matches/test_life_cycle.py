@@ -11,7 +11,7 @@ from ippuku.notifications.notifier import Notifier
 from ippuku.notifications.sockets import get_user_room
 from ippuku.plans.models import Plan, PlanState
 from ippuku.users.models import UserStatus
-from tests.matches.test_list import propose_plan
+from tests.plans.factories import create_plan
 
 
 @asynccontextmanager
@@ -53,8 +53,8 @@ async def test_unmatch_tells_both_members(client, match, member, partner, emitte
         assert get_events(emitted_events, user) == [MatchClosedEvent(match_id=match.id)]
 
 
-async def test_unmatch_cancels_a_future_plan(client, factory, match, clock):
-    await propose_plan(client, match, clock)
+async def test_unmatch_cancels_a_future_plan(client, factory, match, member):
+    await create_plan(factory, match, member)
 
     await client.post(f"/api/matches/{match.id}/close")
 

@@ -8,10 +8,10 @@ from tests.plans.factories import REMOTE_STATION_ID, create_place
 
 @pytest.fixture
 def get_suggestions(client, match):
-    async def get():
+    async def fetch_suggestions():
         return (await client.get(f"/api/matches/{match.id}/place-suggestions")).json()
 
-    return get
+    return fetch_suggestions
 
 
 async def test_each_area_has_three_places_near_its_station(get_suggestions):

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query
 
 from ippuku.auth.dependencies import CurrentMember
 from ippuku.billing.allowance import get_allowance
@@ -55,7 +55,7 @@ async def create_swipe(
     )
 
 
-@router.delete("/swipes/{target_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/swipes/{target_id}", status_code=204)
 async def undo_pass(
     target_id: UUID, member: CurrentMember, session: SessionDep, rate_limiter: RateLimiterDep
 ) -> None:

@@ -1,4 +1,4 @@
-"""The life cycle of a match."""
+"""Creates and closes matches, and tells their members."""
 
 from collections.abc import Sequence
 from datetime import datetime

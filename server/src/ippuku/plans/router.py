@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from ippuku.auth.dependencies import CurrentMember
 from ippuku.core.clock import NowDep
@@ -39,7 +39,7 @@ async def list_plans(
     )
 
 
-@router.post("/matches/{match_id}/plans", status_code=status.HTTP_201_CREATED)
+@router.post("/matches/{match_id}/plans", status_code=201)
 async def propose_plan(
     match_id: UUID,
     proposal: PlanProposal,
@@ -94,6 +94,6 @@ async def get_plan_agenda(user: CurrentMember, session: SessionDep, now: NowDep)
     )
 
 
-@router.delete("/plan-notices/{plan_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/plan-notices/{plan_id}", status_code=204)
 async def dismiss_plan_notice(plan_id: UUID, user: CurrentMember, session: SessionDep) -> None:
     await service.dismiss_plan_notice(session, plan_id=plan_id, user_id=user.id)
