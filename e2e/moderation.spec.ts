@@ -73,7 +73,7 @@ test('moderation: a suspension signs the member out, and reinstatement restores 
 
   await consolePage.getByRole('link', { name: 'Members' }).click();
   await consolePage.getByRole('link', { name: 'Noah' }).click();
-  await consolePage.getByRole('textbox', { name: 'Why reinstate them?' }).fill('He apologised.');
+  await consolePage.getByRole('textbox', { name: 'Note' }).fill('He apologised.');
   await consolePage.getByRole('button', { name: 'Reinstate' }).click();
   await expect(consolePage.getByText('The member is reinstated.')).toBeVisible();
   await expectRestoredChat(await openApp(noah));
@@ -105,6 +105,21 @@ test('moderation: an underage report suspends at once, and dismissing it reinsta
 
   await expect(consolePage.getByText('All caught up')).toBeVisible();
   await expectRestoredChat(await openApp(noah));
+});
+
+test('moderation: a ban without a report signs the member out', async ({
+  server,
+  openApp,
+  openWebPage,
+}) => {
+  const noah = await server.createMember({ firstName: 'Noah' });
+  const noahPage = await openApp(noah);
+  await noahPage.getByRole('tab', { name: /Chats/ }).waitFor();
+  const consolePage = await openWebPage(`/console/members/${noah.id}`, await server.createStaff());
+
+  await decideReport(consolePage, 'Ban');
+
+  await expect(noahPage.getByText('Your account is banned')).toBeVisible();
 });
 
 test('moderation: a removed photo leaves the member’s profile', async ({

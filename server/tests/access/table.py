@@ -119,6 +119,7 @@ STAFF_ROWS = [
         "POST /console/reports/{report_id}",
         "GET /console/members",
         "GET /console/members/{user_id}",
+        "POST /console/members/{user_id}/sanction",
         "POST /console/members/{user_id}/reinstate",
         "POST /console/members/{user_id}/remove-photo",
         "GET /console/photos/{photo_id}/{size}",

@@ -88,7 +88,7 @@ async def test_repeated_reports_do_not_displace_pinned_member(staff_client, fact
 @pytest.mark.usefixtures("report")
 async def test_detail_links_back_to_filtered_queue(staff_client):
     queue = await staff_client.get("/console/reports?state=open&reason=spam")
-    report_url = re.search(r'class="member-link" href="([^"]+)"', queue.text).group(1)
+    report_url = re.search(r'class="member-link row-link" href="([^"]+)"', queue.text).group(1)
 
     response = await staff_client.get(html.unescape(report_url))
 

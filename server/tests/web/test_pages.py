@@ -20,6 +20,12 @@ async def test_browser_gets_error_page_outside_api(anonymous_client, path, expec
     assert response.headers["Content-Type"].startswith(expected_type)
 
 
+async def test_truncated_link_gets_not_found_page(anonymous_client):
+    response = await anonymous_client.get("/invite/K7", headers=BROWSER_HEADERS)
+
+    assert "We can’t find that page" in response.text
+
+
 async def test_browser_follows_redirect_to_sign_in(anonymous_client):
     response = await anonymous_client.get("/console", headers=BROWSER_HEADERS)
 

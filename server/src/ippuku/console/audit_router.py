@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from ippuku.console.dependencies import CurrentStaff
 from ippuku.console.forms import EmptyAsNone
+from ippuku.console.paging import split_page_by_key
 from ippuku.console.rendering import render_console_page
 from ippuku.core.cursors import PAGE_SIZE
 from ippuku.core.database import SessionDep
@@ -35,11 +36,12 @@ async def show_audit_log(
         conditions.append(AuditEntry.staff_id == staff_id)
     if subject_id:
         conditions.append(await build_subject_condition(session, subject_id=subject_id))
-    entries = await get_audit_entries(session, *conditions, limit=PAGE_SIZE + 1)
+    rows = await get_audit_entries(session, *conditions, limit=PAGE_SIZE + 1)
+    entries, next_cursor = split_page_by_key(rows, lambda entry: entry.id, PAGE_SIZE)
     staff_members = await list_staff_members(session)
     context = {
-        "entries": entries[:PAGE_SIZE],
-        "next_cursor": entries[PAGE_SIZE - 1].id if len(entries) > PAGE_SIZE else None,
+        "entries": entries,
+        "next_cursor": next_cursor,
         "member_names": await get_member_names(session, entries=entries),
         "actions": AuditAction,
         "staff_options": [("", "Everyone"), *((staff.id, staff.email) for staff in staff_members)],

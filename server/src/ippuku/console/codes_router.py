@@ -12,6 +12,8 @@ from ippuku.codes.schemas import WellFormedCode
 from ippuku.codes.staff_codes import create_staff_code, disable_staff_code, list_staff_codes
 from ippuku.console.codes_form import ERROR_TEXTS, CodeForm
 from ippuku.console.dependencies import CurrentStaff
+from ippuku.console.forms import get_field_errors
+from ippuku.console.paging import split_page_by_key
 from ippuku.console.rendering import redirect_with_notice, render_console_page
 from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.database import SessionDep
@@ -28,21 +30,22 @@ router = APIRouter(prefix=CODES_PATH)
 @router.get("")
 async def show_codes(
     request: Request,
-    _staff: CurrentStaff,
+    _: CurrentStaff,
     session: SessionDep,
     now: NowDep,
     after: WellFormedCode | None = None,
 ) -> Response:
-    codes = await list_staff_codes(session, after_code=after, limit=PAGE_SIZE + 1)
+    rows = await list_staff_codes(session, after_code=after, limit=PAGE_SIZE + 1)
+    codes, next_cursor = split_page_by_key(rows, lambda code: code.code, PAGE_SIZE)
     context = {
-        "rows": [(code, find_closure_reason(code, now=now)) for code in codes[:PAGE_SIZE]],
-        "next_cursor": codes[PAGE_SIZE - 1].code if len(codes) > PAGE_SIZE else None,
+        "rows": [(code, find_closure_reason(code, now=now)) for code in codes],
+        "next_cursor": next_cursor,
     }
-    return render_console_page(request, "codes.html", context)
+    return render_console_page(request, "codes/list.html", context)
 
 
 @router.get("/new")
-async def show_code_form(request: Request, _staff: CurrentStaff) -> Response:
+async def show_code_form(request: Request, _: CurrentStaff) -> Response:
     return render_code_form(request, values={"kind": CodeKind.COUPON, "matchas": 10}, errors={})
 
 
@@ -64,8 +67,7 @@ async def create_code(
             now=now,
         )
     except ValidationError as error:
-        fields = [str(detail["loc"][0]) for detail in error.errors()]
-        errors = {field: ERROR_TEXTS[field] for field in fields}
+        errors = get_field_errors(error, ERROR_TEXTS)
         return render_code_form(request, values=values, errors=errors)
     except CodeTakenError:
         return render_code_form(request, values=values, errors={"code": "That code is taken."})
@@ -104,7 +106,7 @@ def render_code_form(
 ) -> Response:
     return render_console_page(
         request,
-        "code_form.html",
+        "codes/form.html",
         {"values": values, "errors": errors},
         status_code=HTTPStatus.UNPROCESSABLE_ENTITY if errors else HTTPStatus.OK,
     )

@@ -12,7 +12,7 @@ from ippuku.core.database import SessionDep
 from ippuku.core.errors import BadRequestError
 from ippuku.core.hashing import compute_keyed_hash
 from ippuku.core.settings import SettingsDep
-from ippuku.moderation.actions import ModerationContext
+from ippuku.moderation.context import ModerationContext
 from ippuku.moderation.models import StaffMember
 from ippuku.moderation.staff import find_staff_by_token
 from ippuku.notifications.notifier import NotifierDep

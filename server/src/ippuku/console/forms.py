@@ -1,9 +1,10 @@
 """Form and query fields that several console pages share."""
 
+from collections.abc import Mapping
 from typing import Annotated
 
 from fastapi import Form
-from pydantic import AfterValidator, BeforeValidator
+from pydantic import AfterValidator, BeforeValidator, ValidationError
 
 from ippuku.core.text import NormalizedText
 
@@ -25,3 +26,8 @@ def get_note_error(note: str) -> str | None:
     if len(note) > MAX_NOTE_LENGTH:
         return f"Keep the note to {MAX_NOTE_LENGTH:,} characters. It has {len(note):,}."
     return None
+
+
+def get_field_errors(error: ValidationError, texts_by_field: Mapping[str, str]) -> dict[str, str]:
+    fields = [str(details["loc"][0]) for details in error.errors()]
+    return {field: texts_by_field[field] for field in fields}

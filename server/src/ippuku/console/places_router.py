@@ -10,14 +10,15 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.console.dependencies import CurrentStaff
+from ippuku.console.paging import split_page_by_key
+from ippuku.console.places_form import PlaceFormValues, get_place_errors
 from ippuku.console.rendering import redirect_with_notice, render_console_page
 from ippuku.core.clock import NowDep
 from ippuku.core.database import SessionDep
 from ippuku.core.errors import InvalidFieldError
 from ippuku.locations import place_editing
 from ippuku.locations.models import City, Place, PlaceKind
-from ippuku.locations.place_queries import SUGGESTION_RADIUS_KM
-from ippuku.locations.place_schemas import MAX_NAME_LENGTH, LocationId, PlaceForm
+from ippuku.locations.place_schemas import LocationId, PlaceForm
 from ippuku.locations.place_search import PlaceQuery
 from ippuku.moderation.audit import record_audit_entry
 from ippuku.moderation.models import AuditAction, StaffMember
@@ -25,13 +26,6 @@ from ippuku.moderation.models import AuditAction, StaffMember
 PLACES_PATH = "/console/places"
 PAGE_SIZE = 50
 KIND_LABELS = {PlaceKind.CAFE: "Café", PlaceKind.TEA_HOUSE: "Tea house", PlaceKind.OTHER: "Other"}
-ERROR_TEXTS_BY_FIELD = {
-    "name": f"Enter a name of up to {MAX_NAME_LENGTH} characters.",
-    "name_ja": f"Use up to {MAX_NAME_LENGTH} characters.",
-    "kind": "Choose a kind.",
-    "coordinates": "Enter the latitude, then the longitude, such as 35.6595, 139.7005.",
-}
-NO_STATION_TEXT = f"No station that Ippuku covers is within {SUGGESTION_RADIUS_KM} km of there."
 NOTICES_BY_ACTION = {
     AuditAction.ADD_PLACE: "Place added. Members can choose it now.",
     AuditAction.EDIT_PLACE: "Changes saved.",
@@ -49,15 +43,6 @@ class PlaceFilters(BaseModel):
     after: LocationId | None = None
 
 
-class PlaceFormValues(BaseModel):
-    """The fields as typed, so that a refused form can be shown again."""
-
-    name: str = ""
-    name_ja: str = ""
-    kind: str = PlaceKind.CAFE
-    coordinates: str = ""
-
-
 @router.get("")
 async def show_places(
     request: Request,
@@ -65,7 +50,7 @@ async def show_places(
     _: CurrentStaff,
     session: SessionDep,
 ) -> Response:
-    places = await place_editing.list_places(
+    rows = await place_editing.list_places(
         session,
         query=filters.query,
         city=filters.city or None,
@@ -73,13 +58,14 @@ async def show_places(
         after_place_id=filters.after,
         limit=PAGE_SIZE + 1,
     )
+    places, next_cursor = split_page_by_key(rows, lambda place: place.id, PAGE_SIZE)
     context = {
         "filters": filters,
         "kind_labels": KIND_LABELS,
-        "places": places[:PAGE_SIZE],
-        "next_cursor": places[PAGE_SIZE - 1].id if len(places) > PAGE_SIZE else None,
+        "places": places,
+        "next_cursor": next_cursor,
     }
-    return render_console_page(request, "places.html", context)
+    return render_console_page(request, "places/list.html", context)
 
 
 @router.get("/new")
@@ -99,7 +85,7 @@ async def add_place(
         form = PlaceForm.model_validate(values.model_dump())
         place = await place_editing.add_place(session, form=form, now=now)
     except (ValidationError, InvalidFieldError) as error:
-        return render_place_form(request, place=None, values=values, errors=describe_error(error))
+        return render_place_form(request, place=None, values=values, errors=get_place_errors(error))
     return await record_change(session, staff, AuditAction.ADD_PLACE, place, now)
 
 
@@ -131,7 +117,9 @@ async def edit_place(
         form = PlaceForm.model_validate(values.model_dump())
         await place_editing.update_place(session, place=place, form=form, now=now)
     except (ValidationError, InvalidFieldError) as error:
-        return render_place_form(request, place=place, values=values, errors=describe_error(error))
+        return render_place_form(
+            request, place=place, values=values, errors=get_place_errors(error)
+        )
     return await record_change(session, staff, AuditAction.EDIT_PLACE, place, now)
 
 
@@ -163,16 +151,9 @@ async def record_change(
     return redirect_with_notice(f"{PLACES_PATH}/{place.id}", NOTICES_BY_ACTION[action])
 
 
-def describe_error(error: ValidationError | InvalidFieldError) -> dict[str, str]:
-    if isinstance(error, InvalidFieldError):
-        return {"coordinates": NO_STATION_TEXT}
-    fields = [str(details["loc"][0]) for details in error.errors()]
-    return {field: ERROR_TEXTS_BY_FIELD[field] for field in fields}
-
-
 def render_place_form(
     request: Request, *, place: Place | None, values: PlaceFormValues, errors: Mapping[str, str]
 ) -> Response:
     context = {"place": place, "values": values, "errors": errors, "kind_labels": KIND_LABELS}
-    status_code = InvalidFieldError.status_code if errors else HTTPStatus.OK
-    return render_console_page(request, "places_form.html", context, status_code=status_code)
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY if errors else HTTPStatus.OK
+    return render_console_page(request, "places/form.html", context, status_code=status_code)

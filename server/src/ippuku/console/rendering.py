@@ -1,7 +1,7 @@
 """Console pages, and the notice that one shows after a form was submitted."""
 
 from collections.abc import Mapping
-from datetime import timedelta
+from datetime import datetime, timedelta
 from http import HTTPStatus
 from urllib.parse import quote, unquote
 
@@ -10,7 +10,7 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 
 from ippuku.moderation.report_queries import MAX_RELATED_REPORTS
 from ippuku.safety.sanctions import get_effective_status
-from ippuku.web.rendering import PageRenderer
+from ippuku.web.rendering import PageRenderer, format_japan_date
 
 CONSOLE_PATH = "/console"
 NOTICE_COOKIE = "console_notice"
@@ -23,8 +23,15 @@ def format_duration(duration: timedelta) -> str:
     return " ".join(f"{count} {unit}" for count, unit in parts if count) or "under 1 min"
 
 
+def format_last_day(expires_at: datetime) -> str:
+    """`expires_at` is exclusive, so a midnight belongs to the day before it."""
+    return format_japan_date(expires_at - timedelta(seconds=1))
+
+
 renderer = PageRenderer("ippuku.console")
-renderer.environment.filters.update(duration=format_duration, effective_status=get_effective_status)
+renderer.environment.filters.update(
+    duration=format_duration, effective_status=get_effective_status, last_day=format_last_day
+)
 renderer.environment.globals.update(max_related_reports=MAX_RELATED_REPORTS)
 
 

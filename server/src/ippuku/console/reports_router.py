@@ -12,7 +12,6 @@ from ippuku.console.rendering import redirect_with_notice, render_console_page
 from ippuku.core.clock import NowDep, get_japan_date
 from ippuku.core.cursors import CursorDep
 from ippuku.core.database import SessionDep
-from ippuku.moderation.actions import Decision, review_report
 from ippuku.moderation.audit import get_audit_entries
 from ippuku.moderation.errors import ReportAlreadyReviewedError
 from ippuku.moderation.models import AuditEntry
@@ -26,6 +25,7 @@ from ippuku.moderation.report_queries import (
     get_recent_reports,
     get_report,
 )
+from ippuku.moderation.reviews import Decision, review_report
 from ippuku.moderation.transcripts import TRANSCRIPT_PAGE_SIZE, get_transcript_page
 from ippuku.photos.models import Photo
 from ippuku.safety.models import Report, ReportReason, ReportState

@@ -31,7 +31,7 @@ router = APIRouter(prefix=CONSOLE_PATH)
 
 @router.get("/sign-in")
 async def show_staff_sign_in(request: Request) -> Response:
-    return render_console_page(request, "sign_in.html", {"email": "", "error": None})
+    return render_console_page(request, "sign_in/email.html", {"email": "", "error": None})
 
 
 @router.post("/sign-in", dependencies=[Depends(reject_cross_site_request)])
@@ -45,9 +45,9 @@ async def send_staff_code(
         email = email_adapter.validate_python(email)
     except ValidationError:
         context = {"email": email, "error": "Enter an email address, like name@example.com."}
-        return render_console_page(request, "sign_in.html", context, status_code=422)
+        return render_console_page(request, "sign_in/email.html", context, status_code=422)
     await code_sender.send_code(email=email, purpose=EmailCodePurpose.STAFF_SIGN_IN)
-    return render_console_page(request, "sign_in_code.html", {"email": email, "error": None})
+    return render_console_page(request, "sign_in/code.html", {"email": email, "error": None})
 
 
 @router.post("/sign-in/code", dependencies=[Depends(reject_cross_site_request)])
@@ -68,11 +68,11 @@ async def sign_in_staff(
         now=now,
     ):
         context = {"email": email, "error": "That code is wrong or has expired."}
-        return render_console_page(request, "sign_in_code.html", context, status_code=400)
+        return render_console_page(request, "sign_in/code.html", context, status_code=400)
     staff = await find_staff_by_email(session, email=email)
     if staff is None:
         context = {"email": email, "error": "This address isn’t on the staff list."}
-        return render_console_page(request, "sign_in.html", context, status_code=400)
+        return render_console_page(request, "sign_in/email.html", context, status_code=400)
 
     response = RedirectResponse(f"{CONSOLE_PATH}/reports", HTTPStatus.SEE_OTHER)
     response.set_cookie(

@@ -5,6 +5,10 @@ class ReportAlreadyReviewedError(ConflictError):
     code = "report_already_reviewed"
 
 
+class MemberAlreadySanctionedError(ConflictError):
+    code = "member_already_sanctioned"
+
+
 class MemberNotSanctionedError(ConflictError):
     code = "member_not_sanctioned"
 

@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from ippuku.core.cursors import PAGE_SIZE
 from ippuku.core.errors import NotFoundError
 from ippuku.core.text import fold_text
 from ippuku.users.models import User
@@ -28,19 +27,18 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
 
 
 async def search_members(
-    session: AsyncSession, *, query: str, after_id: UUID | None
-) -> tuple[Sequence[User], UUID | None]:
+    session: AsyncSession, *, query: str, after_id: UUID | None, limit: int
+) -> Sequence[User]:
     statement = (
         select(User)
         .options(joinedload(User.station))
         .where(build_search_condition(query))
         .order_by(User.id)
-        .limit(PAGE_SIZE + 1)
+        .limit(limit)
     )
     if after_id:
         statement = statement.where(User.id > after_id)
-    users = (await session.scalars(statement)).all()
-    return users[:PAGE_SIZE], users[PAGE_SIZE - 1].id if len(users) > PAGE_SIZE else None
+    return (await session.scalars(statement)).all()
 
 
 async def get_member(session: AsyncSession, *, user_id: UUID) -> User:

@@ -120,3 +120,12 @@ async def find_next_report_id(
     )
     is_later = tuple_(*OLDEST_FIRST) > Cursor(report.created_at, report.id)
     return await session.scalar(statement.where(is_later)) or await session.scalar(statement)
+
+
+async def has_open_underage_report(session: AsyncSession, *, user_id: UUID) -> bool:
+    condition = exists().where(
+        Report.target_id == user_id,
+        Report.state == ReportState.OPEN,
+        Report.reason == ReportReason.UNDERAGE,
+    )
+    return bool(await session.scalar(select(condition)))

@@ -15,13 +15,18 @@ class MailText(NamedTuple):
 
 SUSPENSION_TEXT = MailText(
     "Your Ippuku account is suspended",
+    "A moderator has suspended your account. Your profile and chats are hidden, and any upcoming"
+    " plans are cancelled. We’ll email you if the suspension is lifted.",
+)
+AUTOMATIC_SUSPENSION_TEXT = MailText(
+    "Your Ippuku account is suspended",
     "Your account is suspended following a report. Your profile and chats are hidden, and any"
-    " upcoming plans are cancelled. A person reviews every report, and we'll email you if the"
+    " upcoming plans are cancelled. A person reviews every report, and we’ll email you if the"
     " suspension is lifted.",
 )
 BAN_TEXT = MailText(
     "Your Ippuku account is banned",
-    "A moderator reviewed a report and found that your account broke our community standards."
+    "A moderator found that your account broke our community standards."
     " You can no longer use Ippuku. If you have a subscription, cancel it in your app store.",
 )
 REINSTATEMENT_TEXT = MailText(
@@ -30,13 +35,13 @@ REINSTATEMENT_TEXT = MailText(
 )
 PHOTO_REMOVAL_TEXT = MailText(
     "We removed one of your Ippuku photos",
-    "A moderator removed a photo from your profile because it didn't meet our community"
+    "A moderator removed a photo from your profile because it didn’t meet our community"
     " standards. You can add another under You > Edit profile.",
 )
 LAST_PHOTO_REMOVAL_TEXT = MailText(
     "Add a photo to appear on Ippuku again",
-    "A moderator removed your only photo because it didn't meet our community standards. New"
-    " people won't see you until you add another under You > Edit profile. Your chats and plans"
+    "A moderator removed your only photo because it didn’t meet our community standards. New"
+    " people won’t see you until you add another under You > Edit profile. Your chats and plans"
     " carry on as usual.",
 )
 WARNING_REMINDERS = {

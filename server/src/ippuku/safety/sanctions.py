@@ -8,7 +8,13 @@ from ippuku.matches.service import close_user_matches, get_active_matches, notif
 from ippuku.notifications.events import AccountUpdateEvent
 from ippuku.notifications.notifier import Notifier
 from ippuku.plans.cancellation import cancel_future_plans
-from ippuku.safety.mails import BAN_TEXT, REINSTATEMENT_TEXT, SUSPENSION_TEXT, send_moderation_mail
+from ippuku.safety.mails import (
+    AUTOMATIC_SUSPENSION_TEXT,
+    BAN_TEXT,
+    REINSTATEMENT_TEXT,
+    SUSPENSION_TEXT,
+    send_moderation_mail,
+)
 from ippuku.users.locks import lock_member
 from ippuku.users.models import User, UserStatus
 
@@ -36,13 +42,14 @@ async def suspend_user(
     if get_effective_status(user) != UserStatus.ACTIVE:
         return
     set_effective_status(user, UserStatus.SUSPENDED)
-    end_connections(notifier, user)
+    disconnect_user_sockets(notifier, user)
     matches = await get_active_matches(session, user_id=user.id)
     await cancel_future_plans(
         session, notifier=notifier, match_ids=[match.id for match in matches], now=now
     )
     await notify_match_partners(session, notifier=notifier, user_id=user.id)
-    send_moderation_mail(notifier, user=user, text=SUSPENSION_TEXT, support_email=support_email)
+    text = SUSPENSION_TEXT if user.is_suspended_by_moderator else AUTOMATIC_SUSPENSION_TEXT
+    send_moderation_mail(notifier, user=user, text=text, support_email=support_email)
 
 
 async def ban_user(
@@ -52,7 +59,7 @@ async def ban_user(
     if get_effective_status(user) in (UserStatus.BANNED, UserStatus.UNDERAGE):
         return
     set_effective_status(user, UserStatus.BANNED)
-    end_connections(notifier, user)
+    disconnect_user_sockets(notifier, user)
     await lock_member(session, user_id=user.id)
     await close_user_matches(session, notifier=notifier, user_id=user.id, now=now)
     send_moderation_mail(notifier, user=user, text=BAN_TEXT, support_email=support_email)
@@ -68,7 +75,7 @@ async def reinstate_user(
     send_moderation_mail(notifier, user=user, text=REINSTATEMENT_TEXT, support_email=support_email)
 
 
-def end_connections(notifier: Notifier, user: User) -> None:
+def disconnect_user_sockets(notifier: Notifier, user: User) -> None:
     # The sessions stay valid, so that the app's next request gets a 403 that names the sanction.
     notifier.emit_to_user(user.id, AccountUpdateEvent())
     notifier.disconnect_user(user.id)

@@ -1,8 +1,10 @@
 {% extends "web/base.html" %}
-{% from "web/macros.html" import icon %}
+{% from "web/macros.html" import banner, icon %}
 {% from "macros.html" import csrf_field with context %}
 {% block head %}
 <link rel="stylesheet" href="/static/console.css">
+<link rel="stylesheet" href="/static/tables.css">
+<link rel="stylesheet" href="/static/moderation.css">
 {% endblock %}
 {% block body %}
 <div class="console">
@@ -33,7 +35,7 @@
   </header>
   <main id="content" class="stack" tabindex="-1">
     {% if notice %}
-    <p class="banner matcha" role="status">{{ icon("checkmark-circle") }} {{ notice }}</p>
+    {{ banner("matcha", "checkmark-circle", notice, role="status") }}
     {% endif %}
     {% block content %}{% endblock %}
   </main>

@@ -5,6 +5,36 @@
 <input type="hidden" name="csrf_token" value="{{ request.state.csrf_token }}">
 {%- endmacro %}
 
+{% macro back_link(text, url) %}
+<a class="back-link" href="{{ url }}">{{ icon("chevron-back") }} {{ text }}</a>
+{% endmacro %}
+
+{# The caller renders the cells of one row. `empty` is shown in place of a table with no rows. #}
+{% macro paged_table(caption, headings, rows, next_cursor, empty) %}
+<div class="card table-card">
+  {% if rows %}
+  <table>
+    <caption class="visually-hidden">{{ caption }}</caption>
+    <thead>
+      <tr>
+        {% for heading in headings %}
+        <th scope="col">{{ heading }}</th>
+        {% endfor %}
+      </tr>
+    </thead>
+    <tbody>
+      {% for row in rows %}
+      <tr>{{ caller(row) }}</tr>
+      {% endfor %}
+    </tbody>
+  </table>
+  {% else %}
+  {{ empty }}
+  {% endif %}
+</div>
+{{ pagination(next_cursor) }}
+{% endmacro %}
+
 {# Keyset paging through the query parameter `after`. `next_cursor` is none on the last page. #}
 {% macro pagination(next_cursor) %}
 {% if next_cursor is not none or "after" in request.query_params %}

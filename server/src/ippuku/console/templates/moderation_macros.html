@@ -2,6 +2,10 @@
 
 {% macro member_name(first_name) %}{{ first_name or "Deleted member" }}{% endmacro %}
 
+{% macro account_name(user) -%}
+{{ user.first_name or ("Deleted member" if user.status == "deleted" else "No profile") }}
+{%- endmacro %}
+
 {% macro photo_url(photo, size) %}/console/photos/{{ photo.id }}/{{ size }}{% endmacro %}
 
 {% macro avatar(photos) %}
@@ -32,7 +36,9 @@
 <span class="chip">Deleted</span>
 {% endif %}
 {% if status == "suspended" and not user.is_suspended_by_moderator %}
-<span class="chip treat">Suspended until review</span>
+<span class="chip treat">Auto-suspended</span>
+{% elif status == "underage" %}
+<span class="chip danger">Under 18</span>
 {% elif status != "active" %}
 <span class="chip danger">{{ status | label }}</span>
 {% elif user.status == "active" %}
@@ -71,6 +77,19 @@
 {% endif %}
 {% endmacro %}
 
+{# Place it in `.decisions`. Further keyword arguments become attributes of the button. #}
+{% macro decision_button(decision) %}
+{% set icon_name, style, effect = {
+  "dismiss": ("checkmark-circle", "secondary", "No rule was broken."),
+  "warn": ("warning", "treat", "A notice and an email."),
+  "reinstate": ("refresh", "matcha", "They can sign in again."),
+  "suspend": ("pause-circle", "danger secondary", "Locked out until reinstated."),
+  "ban": ("ban", "danger", "Closes their chats for good."),
+}[decision] %}
+<button class="button {{ style }}" name="decision" value="{{ decision }}" aria-describedby="{{ decision }}-effect"{{ kwargs | xmlattr }}>{{ icon(icon_name) }} {{ decision | label }}</button>
+<p id="{{ decision }}-effect" class="small muted">{{ effect }}</p>
+{% endmacro %}
+
 {% macro report_list(heading, reports, shows_target=false) %}
 <section class="card stack">
   <h2>{{ heading }}</h2>
@@ -93,7 +112,7 @@
   <p class="small muted">These are the latest {{ max_related_reports }}. There may be more.</p>
   {% endif %}
   {% else %}
-  <p class="muted">None.</p>
+  <p class="muted">None so far.</p>
   {% endif %}
 </section>
 {% endmacro %}

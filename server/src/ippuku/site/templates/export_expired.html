@@ -5,6 +5,6 @@
 <section class="card empty-state">
   <span class="icon-circle">{{ icon("time") }}</span>
   <h1>That link has expired</h1>
-  <p class="muted">Open Ippuku and tap <strong>You › Download my data</strong> for a new one.</p>
+  <p class="muted">Open Ippuku and tap <strong class="nowrap">You › Download my data</strong> for a new one.</p>
 </section>
 {% endblock %}

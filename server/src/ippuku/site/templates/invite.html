@@ -1,4 +1,4 @@
-{% extends "web/base.html" %}
+{% extends "web/card_page.html" %}
 {% block title %}You’re invited{% endblock %}
 {% block head %}
 <meta name="robots" content="noindex">
@@ -6,18 +6,13 @@
 <meta property="og:description" content="Meet other newcomers in Tokyo, Osaka and Kyoto over a matcha.">
 <link rel="stylesheet" href="/static/invite.css">
 {% endblock %}
-{% block body %}
-<main class="centred-page">
-  <div class="card stack">
-    <img src="/static/logo.svg" alt="" width="88" height="88">
-    <h1>A friend has saved you a seat</h1>
-    <p class="muted">Ippuku is where newcomers to Tokyo, Osaka and Kyoto meet over a matcha. Join with this code and you both get {{ trial_days }} days free.</p>
-    <p class="invite-ticket">
-      <span class="small">Your invite code</span>
-      <strong>{{ code }}</strong>
-    </p>
-    <a class="button matcha" href="ippuku://invite/{{ code }}">Open Ippuku</a>
-    <p class="muted small">No app yet? Install Ippuku from your phone’s app store, then come back here or type the code when you set up your profile. For adults 18+.</p>
-  </div>
-</main>
+{% block content %}
+<h1>A friend has saved you a seat</h1>
+<p class="muted">Ippuku is where newcomers to Tokyo, Osaka and Kyoto meet over a matcha. Join with this code and you both get {{ trial_days }} days free.</p>
+<p class="invite-ticket">
+  <span class="small">Your invite code</span>
+  <strong>{{ code }}</strong>
+</p>
+<a class="button matcha" href="ippuku://invite/{{ code }}">Open Ippuku</a>
+<p class="muted small">No app yet? Install Ippuku from your phone’s app store, then come back here or type the code when you set up your profile. For adults 18+.</p>
 {% endblock %}

@@ -13,8 +13,8 @@
   <footer class="small muted">
     <nav aria-label="Legal">
       <a href="/terms">Terms</a>
-      <a href="/privacy">Privacy</a>
       <a href="/community">Community standards</a>
+      <a href="/privacy">Privacy</a>
       <a href="/delete-account">Delete account</a>
     </nav>
     <p>Run by {{ settings.operator_name }} · {% include "support_link.html" %}</p>

@@ -76,6 +76,8 @@ h1 {
   font-size: 1.75rem;
   font-weight: 800;
   line-height: 1.2;
+  overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 h2 {
@@ -85,6 +87,10 @@ h2 {
 
 h3 {
   font-size: 1rem;
+}
+
+p {
+  text-wrap: pretty;
 }
 
 a {
@@ -112,6 +118,10 @@ a {
   font-weight: 700;
   letter-spacing: 0.04em;
   text-transform: uppercase;
+}
+
+.nowrap {
+  white-space: nowrap;
 }
 
 .user-text {
@@ -144,16 +154,4 @@ a {
 
 .row.spread {
   justify-content: space-between;
-}
-
-.centred-page {
-  display: grid;
-  place-items: center;
-  min-height: 100vh;
-  padding: 16px;
-}
-
-.centred-page > .card {
-  width: min(100%, 420px);
-  padding: 32px;
 }

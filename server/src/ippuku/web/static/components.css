@@ -8,6 +8,52 @@
   box-shadow: var(--shadow);
 }
 
+.card-page {
+  display: grid;
+  grid-template-columns: minmax(0, 420px);
+  place-content: center;
+  min-height: 100vh;
+  padding: 16px;
+}
+
+.card-page > .card {
+  padding: clamp(20px, 7vw, 32px);
+  border-radius: 24px;
+}
+
+.card-page > .card > :is(h1, p) {
+  text-align: center;
+}
+
+.card-page h1 + p {
+  margin-top: -8px;
+}
+
+.dialog {
+  width: min(100% - 32px, 340px);
+  margin: auto;
+  padding: 24px;
+  border: 0;
+  color: inherit;
+  text-align: center;
+}
+
+.dialog:popover-open {
+  display: grid;
+  gap: 12px;
+}
+
+.dialog::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+
+.logo-disc {
+  align-self: center;
+  padding: 18px;
+  border-radius: 50%;
+  background: var(--matcha-surface);
+}
+
 .icon {
   flex: none;
   width: 1.25em;
@@ -18,6 +64,7 @@
 .icon-circle {
   display: grid;
   place-items: center;
+  justify-self: center;
   width: 72px;
   height: 72px;
   border-radius: 50%;
@@ -61,6 +108,15 @@
   color: var(--primary);
 }
 
+.stack > .button.plain {
+  margin-top: -8px;
+}
+
+.button.plain {
+  background: none;
+  color: var(--primary);
+}
+
 .button.treat {
   background: var(--treat-surface);
   color: var(--treat);
@@ -77,7 +133,6 @@
 }
 
 .button.compact {
-  min-height: 36px;
   padding: 4px 14px;
   border-radius: 12px;
   font-size: 0.875rem;
@@ -118,7 +173,7 @@
   color: var(--treat);
 }
 
-:is(.chip, .banner).danger {
+:is(.chip, .banner, .icon-circle).danger {
   background: var(--danger-surface);
   color: var(--danger);
 }
@@ -138,7 +193,7 @@
 .field :is(input, select, textarea) {
   width: 100%;
   min-height: 44px;
-  padding: 9px 14px;
+  padding: 8px 14px;
   border: 1px solid color-mix(in srgb, var(--text-secondary) 50%, var(--border));
   border-radius: 16px;
   background: var(--surface);
@@ -149,6 +204,10 @@
 .field :focus-visible {
   outline-width: 2px;
   outline-offset: -1px;
+}
+
+.field [aria-invalid]:focus-visible {
+  outline-color: var(--danger);
 }
 
 .field select {
@@ -186,4 +245,12 @@
   gap: 8px;
   padding: 48px 16px;
   text-align: center;
+}
+
+.empty-state .icon-circle {
+  margin-bottom: 8px;
+}
+
+.empty-state .button {
+  margin-top: 12px;
 }

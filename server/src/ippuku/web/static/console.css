@@ -1,4 +1,4 @@
-/* The console's frame, tables and forms. */
+/* The console's frame, page headers and forms. */
 
 .console {
   display: grid;
@@ -93,6 +93,16 @@
   outline: none;
 }
 
+.back-link {
+  display: inline-flex;
+  align-items: center;
+  gap: 2px;
+  min-height: 44px;
+  margin: -16px 0 -4px -4px;
+  font-size: 0.875rem;
+  text-decoration: none;
+}
+
 .page-header {
   display: flex;
   flex-wrap: wrap;
@@ -112,61 +122,18 @@
   min-width: 160px;
 }
 
+.form-card {
+  max-width: 760px;
+}
+
+.card.page-header {
+  align-items: center;
+}
+
 .form-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
-  gap: 16px;
-}
-
-.table-card {
-  position: relative;
-  padding: 0;
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  padding: 12px 16px;
-  text-align: left;
-}
-
-:is(th, td):first-child {
-  padding-left: 20px;
-}
-
-thead th {
-  color: var(--text-secondary);
-  font-size: 0.75rem;
-  letter-spacing: 0.04em;
-  text-transform: uppercase;
-  white-space: nowrap;
-}
-
-tbody tr {
-  border-top: 1px solid var(--border);
-}
-
-tbody tr:is(:hover, :focus-within) {
-  background: color-mix(in srgb, var(--highlight) 45%, transparent);
-}
-
-td a:not(.button, :hover) {
-  text-decoration: none;
-}
-
-.nowrap {
-  white-space: nowrap;
-}
-
-.pagination {
-  display: flex;
-  justify-content: end;
-  gap: 8px;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 260px), 1fr));
+  gap: 16px 20px;
 }
 
 @media (width < 860px) {
@@ -203,8 +170,17 @@ td a:not(.button, :hover) {
   }
 
   .filters .field {
-    flex: 1;
+    flex: 100 1 0;
     min-width: 130px;
+  }
+
+  /* The button fills a line of its own, and takes little from the fields of a shared one. */
+  .filters .button {
+    flex-grow: 1;
+  }
+
+  .page-header .button {
+    padding-inline: 16px;
   }
 
   .console > main {

@@ -1,4 +1,4 @@
-/* The console's report, member and audit pages. */
+/* The console's report and member pages. */
 
 .columns {
   display: grid;
@@ -11,6 +11,10 @@
 .columns > :last-child {
   position: sticky;
   top: 16px;
+}
+
+.columns h2 {
+  overflow-wrap: anywhere;
 }
 
 .columns .card {
@@ -73,25 +77,6 @@
   font-weight: 500;
 }
 
-/* The whole row opens the report. */
-.queue tr {
-  position: relative;
-}
-
-.queue .member-link::after {
-  position: absolute;
-  inset: 0;
-  content: '';
-}
-
-.note-cell {
-  width: 40%;
-  max-width: 0;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
 .note-excerpt {
   display: -webkit-box;
   overflow: hidden;
@@ -99,12 +84,10 @@
   -webkit-line-clamp: 2;
 }
 
-.audit-note {
-  min-width: 200px;
-}
-
 .member-search .field {
-  flex: 0 1 420px;
+  flex-basis: 180px;
+  flex-grow: 100;
+  max-width: 420px;
 }
 
 blockquote {
@@ -116,6 +99,7 @@ blockquote {
 .profile-name {
   font-size: 1.375rem;
   font-weight: 800;
+  line-height: 1.25;
   overflow-wrap: anywhere;
 }
 
@@ -123,6 +107,7 @@ blockquote {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(120px, 45%), 1fr));
   gap: 12px;
+  min-width: 0;
   padding: 0;
   border: 0;
 }
@@ -185,7 +170,7 @@ blockquote {
 .transcript {
   display: grid;
   gap: 12px;
-  padding: 16px;
+  padding: clamp(10px, 3vw, 16px);
   border-radius: 16px;
   background: var(--background);
   list-style: none;
@@ -206,7 +191,7 @@ blockquote {
 }
 
 .bubble {
-  max-width: 80%;
+  max-width: 90%;
   padding: 8px 14px;
   border-radius: 18px 18px 18px 6px;
   background: var(--surface);
@@ -224,6 +209,8 @@ blockquote {
 }
 
 .plan .caption {
+  display: flex;
+  align-items: center;
   gap: 6px;
   color: var(--matcha);
 }
@@ -231,40 +218,5 @@ blockquote {
 @media (width < 1080px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
-  }
-}
-
-/* A row wraps onto several lines, because scrolling sideways would hide its last columns. */
-@media (width < 720px) {
-  .table-card :is(table, tbody) {
-    display: block;
-  }
-
-  .table-card thead {
-    display: none;
-  }
-
-  .table-card tr {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    justify-content: space-between;
-    gap: 4px 12px;
-    padding: 12px 16px;
-  }
-
-  .table-card tr:first-child {
-    border-top: 0;
-  }
-
-  .table-card tr > td {
-    padding: 0;
-    overflow-wrap: anywhere;
-  }
-
-  .note-cell,
-  .audit-note {
-    width: 100%;
-    max-width: none;
   }
 }

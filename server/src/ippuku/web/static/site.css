@@ -27,54 +27,22 @@
 }
 
 .site footer nav {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0 20px;
+  display: grid;
+  grid-template-columns: repeat(4, auto);
+  justify-content: start;
+  gap: 0 24px;
 }
 
 .site footer nav a {
   padding: 12px 0;
 }
 
+.site main > .muted {
+  margin-top: -8px;
+}
+
 .site .banner a {
   color: inherit;
-}
-
-.site-hero {
-  display: grid;
-  justify-items: center;
-  gap: 16px;
-  padding-bottom: 24px;
-  text-align: center;
-}
-
-.site-hero img {
-  padding: 32px;
-  border-radius: 50%;
-  background: var(--matcha-surface);
-}
-
-.site-hero h1 {
-  font-size: clamp(1.75rem, 7vw, 2.5rem);
-  text-wrap: balance;
-}
-
-.site-hero p {
-  max-width: 32em;
-  font-size: 1.125rem;
-}
-
-.site-features {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
-  gap: 16px;
-}
-
-.site-features .icon-circle {
-  width: 48px;
-  height: 48px;
-  margin-bottom: 12px;
-  font-size: 1.125rem;
 }
 
 .site-article {
@@ -101,4 +69,10 @@
 
 .site-article dt {
   font-weight: 700;
+}
+
+@media (width < 520px) {
+  .site footer nav {
+    grid-template-columns: repeat(2, auto);
+  }
 }

@@ -1,29 +1,25 @@
-{% extends "moderation_base.html" %}
-{% from "web/macros.html" import icon, textarea_field %}
-{% from "macros.html" import csrf_field with context %}
-{% from "moderation_macros.html" import action_chip, photo_url, profile_text, report_list, status_chips %}
-{% set name = member.first_name or ("Deleted member" if member.status == "deleted" else "Member without a profile") %}
-{% block title %}{{ name }}{% endblock %}
+{% extends "base.html" %}
+{% from "web/macros.html" import banner, icon, textarea_field %}
+{% from "macros.html" import back_link, csrf_field with context %}
+{% from "moderation_macros.html" import account_name, action_chip, photo_url, profile_text, report_list, status_chips %}
+{% block title %}{{ account_name(member) }}{% endblock %}
 {% block content %}
 {% if form.error_code is defined %}
-<p class="banner danger" role="alert">
-  {{ icon("alert-circle") }}
-  {{ {
-    "underage_report_open": "An underage report about this member is still open. Review it first.",
-    "photo_not_in_profile": "That photo has already left the profile.",
-    "member_not_sanctioned": "This member is no longer suspended or banned.",
-  }[form.error_code] }}
-</p>
+{% set error_text = {
+  "member_already_sanctioned": "This member is already locked out, so nothing has changed.",
+  "member_not_sanctioned": "This member is no longer suspended or banned.",
+  "photo_not_in_profile": "That photo has already left the profile.",
+  "underage_report_open": "An underage report about this member is still open. Review it first.",
+}[form.error_code] %}
+{{ banner("danger", "alert-circle", error_text, role="alert") }}
 {% endif %}
-<header class="page-header">
-  <div>
-    <div class="row"><h1>{{ name }}</h1> {{ status_chips(member) }}</div>
-    <p class="muted">{% if member.email %}{{ member.email }} · {% endif %}Joined {{ member.created_at | japan_date }}</p>
-  </div>
-  <a class="button secondary" href="/console/members">{{ icon("chevron-back") }} Members</a>
+<header>
+  {{ back_link("Members", "/console/members") }}
+  <div class="row"><h1>{{ account_name(member) }}</h1> {{ status_chips(member) }}</div>
+  <p class="muted">{% if member.email %}{{ member.email }} · {% endif %}<span class="nowrap">Joined {{ member.created_at | japan_date }}</span></p>
 </header>
 {% if member.successor_id %}
-<p class="banner">This person joined again. <a href="/console/members/{{ member.successor_id }}">Open their current account</a></p>
+<p class="banner"><span>This person joined again. <a href="/console/members/{{ member.successor_id }}">Open their current account</a></span></p>
 {% endif %}
 
 <div class="columns">
@@ -31,6 +27,9 @@
     <section class="card stack">
       <h2>Profile</h2>
       {{ profile_text(profile) }}
+      {% if member.profile_complete and not member.photos %}
+      {{ banner("treat", "warning", "They have no photo, so they’re hidden from the deck until they add one.") }}
+      {% endif %}
       <p class="small muted">Member id {{ member.id }}</p>
     </section>
 
@@ -47,7 +46,7 @@
         </label>
         {% endfor %}
       </fieldset>
-      {{ textarea_field("note", "Why remove it?", form.get("photo_note", ""), form.get("photo_error"), "Choose a photo above. The member is emailed, without this note.", id="photo-note", rows=2, required="") }}
+      {{ textarea_field("note", "Why remove it?", form.get("photo_note", ""), form.get("photo_error"), "Choose a photo above. The member is emailed, without this note, and is hidden from the deck if no photo is left.", id="photo-note", rows=2, required="") }}
       <div><button class="button danger secondary">{{ icon("trash") }} Remove photo</button></div>
     </form>
     {% endif %}
@@ -61,7 +60,7 @@
       <ul class="divided-list">
         {% for entry in history %}
         <li>
-          <div class="row">{{ action_chip(entry.action) }} <span class="small muted">{{ entry.staff.email }} · {{ entry.created_at | japan_time }}</span></div>
+          <div class="row">{{ action_chip(entry.action) }} <span class="small muted">{{ entry.staff.email }} · <span class="nowrap">{{ entry.created_at | japan_time }}</span></span></div>
           <p class="user-text">{{ entry.note }}</p>
         </li>
         {% endfor %}
@@ -73,13 +72,8 @@
   </div>
 
   <div class="stack">
-    {% if not member.successor_id and (member | effective_status) in ("suspended", "banned") %}
-    <form class="card stack" method="post" action="/console/members/{{ member.id }}/reinstate">
-      <h2>Reinstate</h2>
-      {{ csrf_field() }}
-      {{ textarea_field("note", "Why reinstate them?", form.get("reinstate_note", ""), form.get("reinstate_error"), "They can sign in again. Chats that a ban closed stay closed.", id="reinstate-note", rows=3, required="") }}
-      <button class="button matcha">{{ icon("refresh") }} Reinstate</button>
-    </form>
+    {% if not member.successor_id %}
+    {% include "members/status.html" %}
     {% endif %}
     {{ report_list("Reports about them", reports_about_member) }}
     {{ report_list("Reports by them", reports_by_member, shows_target=true) }}

@@ -1,5 +1,6 @@
-{% extends "moderation_base.html" %}
-{% from "web/macros.html" import icon %}
+{% extends "base.html" %}
+{% from "web/macros.html" import banner %}
+{% from "macros.html" import back_link with context %}
 {% from "moderation_macros.html" import member_name, photo_grid, profile_text, reason_chip, report_list, status_chips %}
 {% set target_name = member_name(report.profile_snapshot.first_name) %}
 {% set reporter_name = member_name(report.reporter.first_name) %}
@@ -7,21 +8,16 @@
 {% block title %}Report about {{ target_name }}{% endblock %}
 {% block content %}
 {% if has_conflict is defined %}
-<p class="banner danger" role="alert">
-  {{ icon("alert-circle") }}
-  {{ "You’ve already reviewed this report." if report.reviewer_id == request.state.staff.id else "Another moderator reviewed this report first." }}
-  This decision wasn’t applied.
-</p>
+{% set cause = "You’ve already reviewed this report." if report.reviewer_id == request.state.staff.id else "Another moderator reviewed this report first." %}
+{{ banner("danger", "alert-circle", cause ~ " This decision wasn’t applied.", role="alert") }}
 {% endif %}
-<header class="page-header">
-  <div>
-    <h1>Report about {{ target_name }}</h1>
-    <p class="muted">
-      Filed by <a href="/console/members/{{ report.reporter_id }}">{{ reporter_name }}</a> on {{ report.created_at | japan_time }}
-      {% if report.state == "open" %} · <span class="nowrap">waiting {{ (now - report.created_at) | duration }}</span>{% endif %}
-    </p>
-  </div>
-  <a class="button secondary" href="/console/reports?{{ request.url.remove_query_params('through').query }}">{{ icon("chevron-back") }} Queue</a>
+<header>
+  {{ back_link("Queue", "/console/reports?" ~ request.url.remove_query_params("through").query) }}
+  <h1>Report about {{ target_name }}</h1>
+  <p class="muted">
+    Filed by <a href="/console/members/{{ report.reporter_id }}">{{ reporter_name }}</a> on {{ report.created_at | japan_time }}
+    {% if report.state == "open" %} · <span class="nowrap">waiting {{ (now - report.created_at) | duration }}</span>{% endif %}
+  </p>
 </header>
 
 <div class="columns">

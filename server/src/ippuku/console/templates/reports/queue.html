@@ -1,6 +1,6 @@
-{% extends "moderation_base.html" %}
+{% extends "base.html" %}
 {% from "web/macros.html" import empty_state, icon %}
-{% from "macros.html" import enum_filter, pagination with context %}
+{% from "macros.html" import enum_filter, paged_table with context %}
 {% from "moderation_macros.html" import avatar, member_name, outcome_chip, reason_chip %}
 {% set is_open_queue = queue_filter.state == "open" %}
 {# A report's page uses the query to lead back to this page, and on within the same filter. #}
@@ -10,7 +10,11 @@
 <header class="page-header">
   <div>
     <h1>Reports</h1>
-    <p class="muted">{{ open_count or "None" }}{{ "+" if open_count == max_open_count else "" }} waiting. Oldest first, in Japan time.</p>
+    {% if open_count %}
+    <p class="muted">{{ open_count }}{{ "+" if open_count == max_open_count else "" }} waiting. Oldest first, in Japan time.</p>
+    {% else %}
+    <p class="muted">No report is waiting.</p>
+    {% endif %}
   </div>
   {% if is_open_queue and reports %}
   <a class="button matcha" href="/console/reports/{{ reports[0].id }}{{ report_query }}">Start reviewing {{ icon("chevron-forward") }}</a>
@@ -48,42 +52,29 @@
   <button class="button secondary">Filter</button>
 </form>
 
-<div class="card table-card">
-  {% if reports %}
-  <table class="queue">
-    <caption class="visually-hidden">Reports, oldest first</caption>
-    <thead>
-      <tr><th>Reported member</th><th>Reason</th><th>Note</th><th>Filed</th><th>{{ "Waiting" if is_open_queue else "Outcome" }}</th></tr>
-    </thead>
-    <tbody>
-      {% for report in reports %}
-      <tr>
-        <td>
-          <a class="member-link" href="/console/reports/{{ report.id }}{{ report_query }}">
-            {{ avatar(report.profile_snapshot.photos if is_open_queue else []) }}
-            {{ member_name(report.profile_snapshot.first_name) }}
-          </a>
-        </td>
-        <td>{{ reason_chip(report.reason) }}</td>
-        <td class="note-cell muted">{{ report.note or "No note" }}</td>
-        <td class="nowrap small muted">{{ report.created_at | japan_time }}</td>
-        <td class="nowrap">
-          {% if is_open_queue %}
-          {% set waiting_time = now - report.created_at %}
-          <span class="chip {{ 'danger' if waiting_time.days >= 1 else '' }}">{{ icon("time") }} {{ waiting_time | duration }}</span>
-          {% else %}
-          {{ outcome_chip(report) }}
-          {% endif %}
-        </td>
-      </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-  {% elif is_open_queue and not open_count %}
-  {{ empty_state("shield-checkmark", "All caught up", "No report is waiting. Time for a bowl of tea.") }}
+{% if is_open_queue and not open_count %}
+{% set empty = empty_state("shield-checkmark", "All caught up", "Time for a bowl of tea.") %}
+{% else %}
+{% set empty = empty_state("search", "No reports match", "Try another state or reason.") %}
+{% endif %}
+{% set headings = ["Reported member", "Reason", "Note", "Filed", "Waiting" if is_open_queue else "Outcome"] %}
+{% call(report) paged_table("Reports, oldest first", headings, reports, next_cursor, empty) %}
+<td>
+  <a class="member-link row-link" href="/console/reports/{{ report.id }}{{ report_query }}">
+    {{ avatar(report.profile_snapshot.photos if is_open_queue else []) }}
+    {{ member_name(report.profile_snapshot.first_name) }}
+  </a>
+</td>
+<td class="chip-cell">{{ reason_chip(report.reason) }}</td>
+<td class="note-cell"><p class="note-excerpt {{ '' if report.note else 'muted' }}">{{ report.note or "No note" }}</p></td>
+<td class="nowrap small muted" data-label="Filed">{{ report.created_at | japan_time }}</td>
+<td data-label="{{ headings | last }}">
+  {% if is_open_queue %}
+  {% set waiting_time = now - report.created_at %}
+  <span class="chip {{ 'danger' if waiting_time.days >= 1 else '' }}">{{ icon("time") }} {{ waiting_time | duration }}</span>
   {% else %}
-  {{ empty_state("search", "No reports match", "Try another state or reason.") }}
+  {{ outcome_chip(report) }}
   {% endif %}
-</div>
-{{ pagination(next_cursor) }}
+</td>
+{% endcall %}
 {% endblock %}

@@ -10,7 +10,7 @@
     <p class="small muted">
       Matched {{ report.match.created_at | japan_date }}
       {% if report.match.closed_at %} · closed {{ report.match.closed_at | japan_date }}{% endif %}
-      {% if message_count %} · messages {{ transcript.first_sequence }}–{{ transcript.last_sequence }} of {{ message_count }}{% endif %}
+      {% if message_count %} · <span class="nowrap">messages {{ transcript.first_sequence }}–{{ transcript.last_sequence }} of {{ message_count }}</span>{% endif %}
     </p>
   </div>
   {% if message_count > transcript_page_size %}
@@ -40,7 +40,7 @@
       <p class="bubble user-text">{{ entry.body }}</p>
       {% else %}
       <div class="bubble plan">
-        <p class="caption row">{{ icon("calendar") }} Plan · {{ entry.get_state(now) | label }}</p>
+        <p class="caption">{{ icon("calendar") }} Plan · {{ entry.get_state(now) | label }}</p>
         <strong class="user-text">{{ entry.place_name }}</strong>
         <p class="small">{{ entry.starts_at | japan_time }} · {{ entry.drink | label }} · {{ entry.place_station_name or "A place they typed in" }}</p>
       </div>

@@ -7,7 +7,7 @@
 {% macro input_field(name, label, value="", error=none, hint=none, type="text") %}
 <div class="field">
   <label for="{{ name }}">{{ label }}</label>
-  <input id="{{ name }}" name="{{ name }}" type="{{ type }}" value="{{ '' if value is none else value }}"{{ kwargs | xmlattr }}{{ describe_field(name, error, hint) }}>
+  <input id="{{ name }}" name="{{ name }}" type="{{ type }}" value="{{ '' if value is none else value }}"{{ field_attributes(name, error, hint, kwargs) }}>
   {{ field_message(name, error, hint) }}
 </div>
 {% endmacro %}
@@ -16,7 +16,7 @@
 {% macro textarea_field(name, label, value="", error=none, hint=none, id=name) %}
 <div class="field">
   <label for="{{ id }}">{{ label }}</label>
-  <textarea id="{{ id }}" name="{{ name }}"{{ kwargs | xmlattr }}{{ describe_field(id, error, hint) }}>{{ value }}</textarea>
+  <textarea id="{{ id }}" name="{{ name }}"{{ field_attributes(id, error, hint, kwargs) }}>{{ value }}</textarea>
   {{ field_message(id, error, hint) }}
 </div>
 {% endmacro %}
@@ -25,7 +25,7 @@
 {% macro select_field(name, label, options, value="", error=none, hint=none) %}
 <div class="field">
   <label for="{{ name }}">{{ label }}</label>
-  <select id="{{ name }}" name="{{ name }}"{{ describe_field(name, error, hint) }}>
+  <select id="{{ name }}" name="{{ name }}"{{ field_attributes(name, error, hint, kwargs) }}>
     {% for option_value, text in options %}
     <option value="{{ option_value }}"{{ " selected" if option_value == value else "" }}>{{ text }}</option>
     {% endfor %}
@@ -34,8 +34,10 @@
 </div>
 {% endmacro %}
 
-{% macro describe_field(name, error, hint) -%}
-{{ {"aria-invalid": "true" if error else none, "aria-describedby": name ~ "-message" if error or hint else none} | xmlattr }}
+{# An invalid field takes the focus, so that a long page opens at its error. #}
+{% macro field_attributes(id, error, hint, attributes) -%}
+{% set error_attributes = {"aria-invalid": "true", "autofocus": ""} if error else {} %}
+{{ dict(attributes, **error_attributes) | xmlattr }}{{ {"aria-describedby": id ~ "-message" if error or hint else none} | xmlattr }}
 {%- endmacro %}
 
 {% macro field_message(name, error, hint) %}
@@ -44,6 +46,11 @@
 {% elif hint %}
 <p id="{{ name }}-message" class="field-hint">{{ hint }}</p>
 {% endif %}
+{% endmacro %}
+
+{# `tone` is "matcha", "treat" or "danger". Further keyword arguments become attributes. #}
+{% macro banner(tone, icon_name, text) %}
+<p class="banner {{ tone }}"{{ kwargs | xmlattr }}>{{ icon(icon_name) }} {{ text }}</p>
 {% endmacro %}
 
 {% macro empty_state(icon_name, heading, text) %}

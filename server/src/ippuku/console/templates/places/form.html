@@ -1,32 +1,30 @@
 {% extends "base.html" %}
-{% from "web/macros.html" import input_field, select_field %}
-{% from "macros.html" import csrf_field with context %}
+{% from "web/macros.html" import icon, input_field, select_field %}
+{% from "macros.html" import back_link, csrf_field with context %}
 {% block title %}{{ place.name if place else "Add a place" }}{% endblock %}
 {% block content %}
-<header class="page-header">
+<header class="page-header form-card">
   <div>
-    <a class="small" href="/console/places">All places</a>
+    {{ back_link("Places", "/console/places") }}
     <h1 class="user-text">{{ place.name if place else "Add a place" }}</h1>
     <p class="muted">{{ "Near %s, %s" | format(place.station.name, place.city | label) if place else "Its station and city follow from the coordinates." }}</p>
   </div>
   {% if place %}
-  <a class="button secondary" href="https://www.openstreetmap.org/?mlat={{ place.lat }}&amp;mlon={{ place.lng }}&amp;zoom=19" rel="noreferrer">View on a map</a>
+  <a class="button secondary" href="https://www.openstreetmap.org/?mlat={{ place.lat }}&amp;mlon={{ place.lng }}&amp;zoom=19" rel="noreferrer">View on a map {{ icon("open") }}</a>
   {% endif %}
 </header>
-<form class="card stack" method="post">
+<form class="card stack form-card" method="post">
   {{ csrf_field() }}
   <div class="form-grid">
-    {{ input_field("name", "Name", values.name, errors.get("name"), "In Latin letters, if it has such a name.", required="required") }}
+    {{ input_field("name", "Name", values.name, errors.get("name"), "In Latin letters, if it has such a name.", required="") }}
     {{ input_field("name_ja", "Japanese name", values.name_ja, errors.get("name_ja"), "Optional. As written on the sign.", lang="ja") }}
-  </div>
-  <div class="form-grid">
     {{ select_field("kind", "Kind", kind_labels.items(), values.kind, errors.get("kind")) }}
-    {{ input_field("coordinates", "Coordinates", values.coordinates, errors.get("coordinates"), "Latitude, then longitude: 35.6595, 139.7005", required="required") }}
+    {{ input_field("coordinates", "Coordinates", values.coordinates, errors.get("coordinates"), "Latitude, then longitude: 35.6595, 139.7005", required="") }}
   </div>
   <div><button class="button">{{ "Save changes" if place else "Add place" }}</button></div>
 </form>
 {% if place %}
-<form class="card page-header" method="post" action="/console/places/{{ place.id }}/{{ 'show' if place.is_hidden else 'hide' }}">
+<form class="card page-header form-card" method="post" action="/console/places/{{ place.id }}/{{ 'show' if place.is_hidden else 'hide' }}">
   {{ csrf_field() }}
   {% if place.is_hidden %}
   <div>

@@ -1,5 +1,6 @@
-{% extends "sign_in_base.html" %}
+{% extends "web/card_page.html" %}
 {% from "web/macros.html" import input_field %}
+{% block title %}Check your email{% endblock %}
 {% block content %}
 <h1>Check your email</h1>
 <p class="muted">We sent a 6-digit code to <strong class="user-text">{{ email }}</strong>.</p>
@@ -9,5 +10,5 @@
   <button class="button">Sign in</button>
   <button class="button secondary" formaction="/console/sign-in" formnovalidate>Send a new code</button>
 </form>
-<a href="/console/sign-in">Use another address</a>
+<a class="button plain" href="/console/sign-in">Use another address</a>
 {% endblock %}
