@@ -8,7 +8,7 @@ from ippuku.matches.models import MatchState
 from ippuku.moderation.models import AuditEntry
 from ippuku.safety.models import Report, ReportReason
 from ippuku.users.models import UserStatus
-from tests.chat.conftest import connect_socket, server_url  # noqa: F401
+from tests.chat.conftest import connect_socket  # noqa: F401
 from tests.console.staff import decide_report
 from tests.safety.factories import create_report, get_status, post_report, reload_row
 
