@@ -159,6 +159,16 @@ test('moderation: a chat that the other person unmatched can still be reported a
   await expect(consolePage.getByText(REPORTED_MESSAGE)).toBeVisible();
 });
 
+test('moderation: a code is disabled after a confirmation', async ({ server, openWebPage }) => {
+  await server.createCode({ code: 'UPLIGHT10' });
+  const page = await openWebPage('/console/codes', await server.createStaff());
+
+  await page.getByRole('button', { name: 'Disable UPLIGHT10' }).click();
+  await page.getByRole('button', { name: 'Disable code' }).click();
+
+  await expect(page.getByRole('cell', { name: 'Disabled' })).toBeVisible();
+});
+
 test('moderation: staff sign in and review a report by keyboard alone', async ({
   server,
   openWebPage,

@@ -8,7 +8,7 @@
 {% endblock %}
 {% block content %}
 <h1>A friend has saved you a seat</h1>
-<p class="muted">Ippuku is where newcomers to Tokyo, Osaka and Kyoto meet over a matcha. Join with this code and you both get {{ trial_days }} days free.</p>
+<p class="muted">Ippuku is where newcomers to Tokyo, Osaka and Kyoto meet over a matcha. Join with this code and you both get <strong class="nowrap">{{ trial_days }} days free</strong>.</p>
 <p class="invite-ticket">
   <span class="small">Your invite code</span>
   <strong>{{ code }}</strong>

@@ -33,7 +33,7 @@
   width: min(100% - 32px, 340px);
   margin: auto;
   padding: 24px;
-  border: 0;
+  border: 1px solid var(--border);
   color: inherit;
   text-align: center;
 }

@@ -37,6 +37,10 @@
   padding: 12px 0;
 }
 
+.site footer p {
+  margin-top: 8px;
+}
+
 .site main > .muted {
   margin-top: -8px;
 }

@@ -26,7 +26,7 @@
 {% set empty = empty_state("ticket", "No codes yet", "Create one for a café or a creator to hand out.") %}
 {% call(row) paged_table("Codes, newest first", headings, rows, next_cursor, empty) %}
 {% set code, closure_reason = row %}
-<td class="nowrap"><strong>{{ code.code }}</strong><br><span class="muted small">{{ code.kind | label }}</span></td>
+<td class="nowrap"><strong>{{ code.code }}</strong><br><span class="muted small">{{ code.kind | label }} code</span></td>
 <td class="user-text" data-label="Given to">{{ code.issuer_name }}</td>
 <td data-label="Matchas">{{ code.matchas }}</td>
 <td class="nowrap" data-label="Entered">{{ code.entered_count }}{{ " of %d" % code.max_uses if code.max_uses else "" }}</td>
