@@ -1,16 +1,26 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Adapters } from '@/services/adapters';
+import type { Calendar } from '@/services/calendar';
 import { nativePhotoLibrary, type PhotoLibrary } from '@/services/photoLibrary';
+import type { Reminders } from '@/services/reminders';
 import type { KeyValueStorage } from '@/services/storage';
-
-import { previewCalendar, previewReminders } from './previewPlanAdapters';
 
 /** Session storage belongs to one tab, so two tabs are two members. */
 const tabStorage: KeyValueStorage = {
   getItem: async (key) => window.sessionStorage.getItem(key),
   setItem: async (key, value) => window.sessionStorage.setItem(key, value),
   removeItem: async (key) => window.sessionStorage.removeItem(key),
+};
+
+/** A browser has no event form and no local notifications, so these log what a phone would do. */
+const previewCalendar: Calendar = {
+  openEventForm: async (event) => console.info('Calendar event', event),
+};
+
+const previewReminders: Reminders = {
+  replaceReminders: async (reminders) => console.info('Reminders', reminders),
+  subscribeToPresses: () => () => undefined,
 };
 
 /** A browser cannot deny access to photos, so `?photos=denied` imitates a phone that does. */

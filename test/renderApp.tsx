@@ -3,54 +3,11 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
 import { App } from '@/App';
-import type { Adapters } from '@/services/adapters';
-import { STORAGE_KEYS } from '@/services/storage';
 
-import { MY_USER_ID } from './factories';
-import { createFakeBilling } from './fakes/billing';
-import { createFakePhotoLibrary } from './fakes/photoLibrary';
-import { createFakeCalendar, createFakeReminders } from './fakes/planAdapters';
-import { InMemoryStorage } from './fakes/storage';
+import { type AdapterOptions, createTestAdapters } from './adapters';
 import { InMemoryServer } from './server/InMemoryServer';
 
 const SETTLE_TIME_MS = 400;
-
-interface AppOptions {
-  server?: InMemoryServer;
-  session?: keyof typeof STORED_SESSIONS;
-  adapters?: Partial<Adapters>;
-}
-
-const STORED_SESSIONS = {
-  firstOpen: { values: {}, secureValues: {} },
-  signedOut: { values: { [STORAGE_KEYS.tutorialSeen]: 'true' }, secureValues: {} },
-  signedIn: {
-    values: { [STORAGE_KEYS.tutorialSeen]: 'true', [STORAGE_KEYS.userId]: MY_USER_ID },
-    secureValues: { [STORAGE_KEYS.sessionToken]: 'token-tom' },
-  },
-};
-
-export function createTestAdapters({
-  server = new InMemoryServer(),
-  session = 'signedIn',
-  adapters,
-}: AppOptions = {}) {
-  return {
-    apiUrl: 'https://ippuku.test',
-    httpClient: server.httpClient,
-    socketClient: server.socket,
-    storage: new InMemoryStorage(STORED_SESSIONS[session].values),
-    secureStorage: new InMemoryStorage(STORED_SESSIONS[session].secureValues),
-    photoLibrary: createFakePhotoLibrary(),
-    calendar: createFakeCalendar(),
-    reminders: createFakeReminders(),
-    shareText: jest.fn(async () => undefined),
-    appleSignIn: null,
-    billing: createFakeBilling(),
-    crashReporter: null,
-    ...adapters,
-  };
-}
 
 /** Runs the timers and promises that are due within `durationMs`. */
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
@@ -66,7 +23,10 @@ export async function runExternalEvent(event: () => unknown) {
 }
 
 /** Starts the whole app against an in-memory server, signed in as Tom unless `session` differs. */
-export async function renderApp({ server = new InMemoryServer(), ...options }: AppOptions = {}) {
+export async function renderApp({
+  server = new InMemoryServer(),
+  ...options
+}: AdapterOptions = {}) {
   const adapters = createTestAdapters({ server, ...options });
   const backHandlers = new Set<() => boolean | null | undefined>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {

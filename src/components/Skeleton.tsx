@@ -10,6 +10,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION_MS, RADIUS, SPACING, useColors } from '@/theme';
 
+const LIST_ROW_COUNT = 4;
 const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.6 } },
   animationDuration: DURATION_MS.pulse,
@@ -53,10 +54,10 @@ export function SkeletonBlock({
 }
 
 /** The skeleton of a list whose rows have a round picture and two lines. */
-export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+export function ListSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.list}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: LIST_ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock width={52} height={52} radius={RADIUS.full} />
           <View style={styles.lines}>

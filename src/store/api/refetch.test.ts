@@ -1,4 +1,4 @@
-import { createTestAdapters } from '@test/renderApp';
+import { createTestAdapters } from '@test/adapters';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 import { codesApi } from '../codes/api';

@@ -1,6 +1,6 @@
+import { createTestAdapters } from '@test/adapters';
 import { delay } from '@test/delay';
 import { buildDeckPage, buildSwipeResult } from '@test/factories/deck';
-import { createTestAdapters } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 import { createStore } from '../createStore';

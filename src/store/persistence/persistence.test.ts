@@ -1,5 +1,5 @@
+import { createTestAdapters } from '@test/adapters';
 import { buildMe, MY_USER_ID } from '@test/factories';
-import { createTestAdapters } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 import { accountApi } from '../account/api';

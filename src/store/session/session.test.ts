@@ -1,7 +1,8 @@
 import { STORAGE_KEYS } from '@/services/storage';
+import { createTestAdapters } from '@test/adapters';
 import { buildMe } from '@test/factories';
 import { InMemoryStorage } from '@test/fakes/storage';
-import { advanceTime, createTestAdapters } from '@test/renderApp';
+import { advanceTime } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 import { restoreSession, signOut, startSession } from './thunks';
