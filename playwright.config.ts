@@ -6,8 +6,8 @@ import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
 import { PHONE } from './e2e/support/devices';
 
 const SCREENSHOT_TITLE = /screenshot: /;
-// Each worker's server can open 20 of PostgreSQL's default 100 connections.
-const MAX_WORKER_COUNT = 4;
+// Each worker's server keeps up to 10 of PostgreSQL's default 100 connections open.
+const MAX_WORKER_COUNT = 5;
 
 export default defineConfig({
   testDir: 'e2e',
