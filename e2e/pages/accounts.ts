@@ -12,7 +12,13 @@ export function expectHeading(page: Page, name: string): Promise<void> {
 
 export async function showNextSlide(page: Page, title: string): Promise<void> {
   await pressButton(page, 'Next');
-  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
+  await expectHeading(page, title);
+  // A screenshot would interrupt the smooth scroll and leave the pager between two slides.
+  await expect
+    .poll(() =>
+      page.getByTestId('tutorial-pager').evaluate((pager) => pager.scrollLeft % pager.clientWidth),
+    )
+    .toBe(0);
 }
 
 /** Opens a fresh install and skips the tutorial. */

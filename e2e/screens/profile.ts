@@ -153,6 +153,12 @@ defineScenes('profile', {
     await page.getByText('This profile isn’t available').waitFor();
     return page;
   },
+  own: async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember({ firstName: 'Tom' }));
+    await openFromYou(page, 'View my profile');
+    await page.getByRole('heading', { name: 'Your profile' }).waitFor();
+    return page;
+  },
   'own, without a photo': async ({ server, openApp }) => {
     const tom = await server.createMember({ firstName: 'Tom' });
     const me = await server.callApi<Me>(tom, 'GET', '/api/me');

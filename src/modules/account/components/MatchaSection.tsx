@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Icon, type IconName, Row, RowGroup, Text } from '@/components';
+import { Card, Icon, Row, RowGroup, Text } from '@/components';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import { useGetInviteQuery, useListCouponsQuery } from '@/store/codes/api';
 import { SPACING } from '@/theme';
@@ -22,7 +22,7 @@ export function MatchaSection(): ReactNode {
     <>
       <View style={styles.statistics}>
         {allowance?.access ? (
-          <Statistic icon="infinite" label="unlimited" />
+          <Statistic value={<Icon name="infinite" size={26} color="matcha" />} label="unlimited" />
         ) : (
           <Statistic value={allowance?.remainingToday} label="left today" />
         )}
@@ -56,23 +56,11 @@ export function MatchaSection(): ReactNode {
   );
 }
 
-interface StatisticProps {
-  /** Undefined until it has loaded. */
-  value?: number;
-  /** Replaces `value`. */
-  icon?: IconName;
-  label: string;
-}
-
-function Statistic({ value, icon, label }: StatisticProps): ReactNode {
+function Statistic({ value = '–', label }: { value: ReactNode; label: string }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Card accessible style={[styles.statistic, { flexBasis: MIN_STATISTIC_WIDTH * fontScale }]}>
-      {icon ? (
-        <Icon name={icon} size={28} color="matcha" />
-      ) : (
-        <Text variant="heading">{value ?? '–'}</Text>
-      )}
+      <Text variant="heading">{value}</Text>
       <Text variant="small" color="textSecondary">
         {label}
       </Text>

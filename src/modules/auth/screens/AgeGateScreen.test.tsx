@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { buildMe } from '@test/factories';
 import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
-async function submitDate(day, month, year) {
+function renderAgeGate() {
   const server = new InMemoryServer({ getMe: () => buildMe({ birthDate: null, profile: null }) });
-  const app = await renderApp({ server });
+  return renderApp({ server });
+}
+
+async function submitDate(day, month, year) {
+  const app = await renderAgeGate();
   fireEvent.changeText(screen.getByLabelText('Day'), day);
   fireEvent.changeText(screen.getByLabelText('Month'), month);
   fireEvent.changeText(screen.getByLabelText('Year'), year);
@@ -56,4 +61,24 @@ test('a lost connection keeps the date', async () => {
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Year')).toHaveDisplayValue('1999');
+});
+
+describe('focus', () => {
+  const getFocusedLabel = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
+
+  test('moves forward from a full field', async () => {
+    await renderAgeGate();
+
+    fireEvent.changeText(screen.getByLabelText('Day'), '15');
+
+    expect(getFocusedLabel()).toBe('Month');
+  });
+
+  test('moves back on Backspace in an empty field', async () => {
+    await renderAgeGate();
+
+    fireEvent(screen.getByLabelText('Year'), 'keyPress', { nativeEvent: { key: 'Backspace' } });
+
+    expect(getFocusedLabel()).toBe('Month');
+  });
 });

@@ -12,6 +12,7 @@ import { signOut } from '@/store/session/thunks';
 import { type BirthDate, findBirthDateError, parseBirthDate } from '../birthDate';
 import { BirthDateField } from '../components/BirthDateField';
 import { StepHeading } from '../components/StepHeading';
+import { ERROR_NOTICE_CLEARANCE } from '../keyboardClearance';
 
 const ERROR_TEXTS = {
   birth_date_out_of_range: 'That year doesn’t look right. Please check it.',
@@ -46,6 +47,7 @@ export function AgeGateScreen(): ReactNode {
 
   return (
     <ScrollScreen
+      keyboardClearance={ERROR_NOTICE_CLEARANCE}
       header={
         <DetailHeader variant="plain" leadingButton="none">
           <Button label="Sign out" variant="plain" isCompact onPress={() => dispatch(signOut())} />

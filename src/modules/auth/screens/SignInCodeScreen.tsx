@@ -11,6 +11,7 @@ import { EmailCodeField } from '../components/EmailCodeField';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { StepHeading } from '../components/StepHeading';
 import { CODE_LENGTH } from '../emailCode';
+import { ERROR_NOTICE_CLEARANCE } from '../keyboardClearance';
 
 const ERROR_TEXTS = {
   invalid_email_code:
@@ -61,6 +62,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
 
   return (
     <ScrollScreen
+      keyboardClearance={ERROR_NOTICE_CLEARANCE}
       header={<DetailHeader variant="plain" />}
       footer={
         <Button

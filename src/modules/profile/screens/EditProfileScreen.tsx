@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -62,6 +62,8 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
   }, [isSaved, navigation, showToast]);
 
   async function saveProfile(): Promise<void> {
+    // On a short phone, the keyboard and an error in the footer would cover the whole form.
+    Keyboard.dismiss();
     if (!(await form.validateFields(FIELDS.map(({ name }) => name)))) return;
     const { error } = await updateProfile({ profileInput: buildProfileInput(form.values) });
     if (error) form.showRequestError(error);
