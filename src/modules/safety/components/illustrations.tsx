@@ -45,26 +45,39 @@ export function AmuletIllustration(): ReactNode {
   );
 }
 
-/** A byōbu, the folding screen that gives privacy, painted with hills and a sun. */
-export function FoldingScreenIllustration(): ReactNode {
+/** The closed gate of a tea garden, between two bamboo fences. */
+export function GardenGateIllustration(): ReactNode {
   const colors = useColors();
   return (
     <Illustration tone="matcha">
-      <Path d="m28 44 26 8 26-8 26 8 26-8v68l-26 8-26-8-26 8-26-8z" fill={FIXED_COLORS.paper} />
-      <Circle cx={93} cy={68} r={9} fill={FIXED_COLORS.coral} />
-      <Path d="M80 100q30-30 52-16v28l-26 8-26-8z" fill={FIXED_COLORS.gold} />
-      <Path d="M28 90q24-24 52 2 14 12 26 16v12l-26-8-26 8-26-8z" fill={FIXED_COLORS.tea} />
       <Path
-        d="m54 52 26-8v68l-26 8zm52 0 26-8v68l-26 8z"
-        fill={FIXED_COLORS.ink}
-        fillOpacity={0.1}
+        d="M26 84v36M35 80v40M44 84v36M116 84v36M125 80v40M134 84v36"
+        stroke={FIXED_COLORS.tea}
+        strokeWidth={7}
+        strokeLinecap="round"
       />
+      <Path d="M22 94h116M22 110h116" stroke={FIXED_COLORS.forest} strokeWidth={2.5} />
+      <Rect x={54} y={60} width={52} height={62} fill={FIXED_COLORS.gold} />
       <Path
-        d="m28 44 26 8 26-8 26 8 26-8v68l-26 8-26-8-26 8-26-8zm26 8v68m26-76v68m26-60v68"
-        fill="none"
+        d="M63 60v62M71 60v62M89 60v62M97 60v62"
+        stroke={FIXED_COLORS.clay}
+        strokeOpacity={0.3}
+        strokeWidth={1.5}
+      />
+      <Path d="M80 60v62" stroke={FIXED_COLORS.clay} strokeWidth={2} />
+      <Rect x={67} y={88} width={26} height={7} rx={3.5} fill={FIXED_COLORS.clay} />
+      <Path
+        d="M54 58v64M106 58v64M22 123h116M56 36h48"
         stroke={colors.primary}
-        strokeWidth={3}
-        strokeLinejoin="round"
+        strokeWidth={5}
+        strokeLinecap="round"
+      />
+      <Path d="M56 38h48q6 14 22 16-2 8-12 8H46q-10 0-12-8 16-2 22-16z" fill={FIXED_COLORS.coral} />
+      <Path
+        d="m64 43-6 14M75 43l-2 14M85 43l2 14M96 43l6 14"
+        stroke={FIXED_COLORS.paper}
+        strokeWidth={1.5}
+        strokeLinecap="round"
       />
     </Illustration>
   );

@@ -8,7 +8,7 @@ import { useListBlockedUserPagesInfiniteQuery } from '@/store/safety/api';
 import { DATE_PATTERN, getPersonName, PersonList } from '../components/PersonList';
 import { ReportSheet } from '../components/ReportSheet';
 import { UnblockDialog } from '../components/UnblockDialog';
-import { FoldingScreenIllustration } from '../components/illustrations';
+import { GardenGateIllustration } from '../components/illustrations';
 import { useSelection } from '../hooks/useSelection';
 
 export function BlockedUsersScreen(): ReactNode {
@@ -41,7 +41,7 @@ export function BlockedUsersScreen(): ReactNode {
         )}
         emptyState={
           <EmptyState
-            illustration={<FoldingScreenIllustration />}
+            illustration={<GardenGateIllustration />}
             title="You haven’t blocked anyone"
             message="You can block someone from their profile or your chat. They won’t be told."
           />
