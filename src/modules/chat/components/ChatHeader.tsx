@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, DetailHeader, Text, Touchable } from '@/components';
+import { Avatar, DetailHeader, MaxFontScaleContext, Text, Touchable } from '@/components';
 import { formatDaysLeft } from '@/modules/shared/profileText';
 import type { MatchDetails, Profile } from '@/store/api/generatedApi';
 import { SIZE, SPACING } from '@/theme';
 
 import { ChatMenu } from './ChatMenu';
 import { getOtherName } from '../chatText';
+
+/** The header does not scroll, and must leave room for messages above the keyboard. */
+const MAX_FONT_SCALE = 1.3;
 
 interface ChatHeaderProps {
   match: MatchDetails;
@@ -24,7 +27,7 @@ export function ChatHeader({ match, isClosed }: ChatHeaderProps): ReactNode {
     : undefined;
 
   const summary = (
-    <>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <Avatar photo={profile?.photos[0]} size={40} />
       <View style={styles.texts}>
         <Text role="heading" variant="subheading" numberOfLines={1}>
@@ -32,7 +35,7 @@ export function ChatHeader({ match, isClosed }: ChatHeaderProps): ReactNode {
         </Text>
         {profile && <Subtitle profile={profile} />}
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, useAnnouncement, useBottomInset } from '@/components';
+import { EmptyState, useAnnouncement } from '@/components';
 import { SPACING } from '@/theme';
 
 import { FailedMessage } from './FailedMessage';
@@ -14,27 +14,24 @@ const TITLE = 'This chat has ended';
 /** The same for an unmatch, a block and a sanction, so that it reveals none of them. */
 export function ClosedChat({ matchId }: { matchId: string }): ReactNode {
   const returnToChats = useReturnToChats();
-  const bottomInset = useBottomInset();
   const failedMessages = useUnsentMessages(matchId).filter(({ failureCode }) => failureCode);
   useAnnouncement(TITLE);
 
   return (
-    <ScrollView
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
-    >
+    <ScrollView contentContainerStyle={styles.content}>
+      {failedMessages.map((message) => (
+        <FailedMessage key={message.clientId} message={message} />
+      ))}
       <EmptyState
         illustration={<EmptyBowlIllustration />}
         title={TITLE}
         message="You can’t send messages here any more."
         action={{ label: 'Back to Chats', onPress: returnToChats }}
       />
-      {failedMessages.map((message) => (
-        <FailedMessage key={message.clientId} message={message} />
-      ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 });

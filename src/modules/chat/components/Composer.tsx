@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 
 import { Icon, Text, Touchable, useAnnouncement } from '@/components';
+import { useScaledWidth } from '@/modules/shared/hooks/useScaledWidth';
 import { countCodePoints, normalizeText } from '@/services/text';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import { selectDraft, setDraft } from '@/store/chat/slice';
@@ -11,6 +12,7 @@ import { createThemedStyles, RADIUS, SIZE, SPACING, TEXT_STYLES, useColors } fro
 
 const MAX_LENGTH = MAX_LENGTHS.MessageSendRequest.body;
 const COUNTER_THRESHOLD = 0.8;
+const MIN_WIDTH_FOR_PLAN_LABEL = 260;
 const TOO_LONG_TEXT = 'Too long to send. Try two messages.';
 
 interface ComposerProps {
@@ -31,6 +33,7 @@ export function Composer({
   const colors = useColors();
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, matchId));
+  const hasPlanLabel = useScaledWidth() >= MIN_WIDTH_FOR_PLAN_LABEL && draft === '';
   const length = countCodePoints(draft);
   const isTooLong = length > MAX_LENGTH;
   useAnnouncement(isTooLong ? TOO_LONG_TEXT : null);
@@ -43,7 +46,12 @@ export function Composer({
   return (
     <View style={styles.composer}>
       {length >= MAX_LENGTH * COUNTER_THRESHOLD && (
-        <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="right">
+        <Text
+          variant="caption"
+          color={isTooLong ? 'danger' : 'textSecondary'}
+          align="right"
+          maxFontSizeMultiplier={1.3}
+        >
           {`${isTooLong ? `${TOO_LONG_TEXT} ` : ''}${length} / ${MAX_LENGTH}`}
         </Text>
       )}
@@ -54,7 +62,7 @@ export function Composer({
           style={[styles.button, styles.planButton]}
         >
           <Icon name="calendar" size={18} color="matcha" />
-          {draft === '' && (
+          {hasPlanLabel && (
             <Text variant="smallStrong" color="matcha" maxFontSizeMultiplier={1.2}>
               Make plan
             </Text>

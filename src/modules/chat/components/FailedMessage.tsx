@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.dangerSurface,
   },
-  reason: { flexDirection: 'row', gap: 6 },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   reasonText: { flex: 1 },
   actions: {
     flexDirection: 'row',

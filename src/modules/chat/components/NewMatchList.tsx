@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Section, Text, Touchable } from '@/components';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
@@ -8,6 +8,7 @@ import { getOtherName } from '../chatText';
 import type { MatchList } from '../hooks/useMatchList';
 
 const AVATAR_SIZE = 64;
+const ITEM_WIDTH = AVATAR_SIZE + SPACING.sm;
 
 interface NewMatchListProps {
   list: MatchList;
@@ -16,6 +17,7 @@ interface NewMatchListProps {
 
 export function NewMatchList({ list, onOpenChat }: NewMatchListProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   if (!list.matches?.length) return null;
 
   return (
@@ -28,7 +30,7 @@ export function NewMatchList({ list, onOpenChat }: NewMatchListProps): ReactNode
           <Touchable
             aria-label={`${getOtherName(match)}, new match`}
             onPress={() => onOpenChat(match.id)}
-            style={styles.item}
+            style={[styles.item, { maxWidth: ITEM_WIDTH * Math.max(1, fontScale) }]}
           >
             <View style={styles.ring}>
               <Avatar photo={match.otherProfile?.photos[0]} size={AVATAR_SIZE} />
@@ -50,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   // The avatars scroll to the edges of the screen, past its padding.
   list: { marginHorizontal: -SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  item: { width: AVATAR_SIZE + SPACING.sm, gap: SPACING.xs },
+  item: { alignItems: 'center', gap: SPACING.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.matcha, borderRadius: RADIUS.full },
   name: { alignSelf: 'stretch' },
 }));

@@ -34,7 +34,13 @@ export function FormSection({ title, action, error, children }: FormSectionProps
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   title: { flexShrink: 1 },
   action: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { type IconName, OptionRow } from '@/components';
+import type { IconName } from '@/components';
 import type { MeetingPlace, PlaceKind } from '@/store/api/generatedApi';
 
 import { MapButton } from './MapButton';
+import { PlaceRow } from './PlaceRow';
 import { buildMapUrl } from '../mapUrls';
 import { describePlaceOption } from '../planText';
 
@@ -21,7 +22,7 @@ interface PlaceOptionsProps {
 
 export function PlaceOptions({ places, selectedPlace, onSelect }: PlaceOptionsProps): ReactNode {
   return places.map((place) => (
-    <OptionRow
+    <PlaceRow
       key={place.id}
       icon={KIND_ICONS[place.kind]}
       title={place.name}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { OptionRow, TextField } from '@/components';
+import { TextField } from '@/components';
 import { normalizeText } from '@/services/text';
 import type { MeetingPlace } from '@/store/api/generatedApi';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 
 import { MapButton } from './MapButton';
 import { PlaceOptions } from './PlaceOptions';
+import { PlaceRow } from './PlaceRow';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { buildMapSearchUrl } from '../mapUrls';
 
@@ -38,7 +39,7 @@ export function PlaceSearch({ text, error, onChangeText, onSelect }: PlaceSearch
         onChangeText={onChangeText}
       />
       {typedPlace !== '' && (
-        <OptionRow
+        <PlaceRow
           icon="create"
           title={typedPlace}
           description="Use what I typed"

@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { IconButton, OptionRow } from '@/components';
+import { IconButton } from '@/components';
 import { normalizeText } from '@/services/text';
 
 import { FormSection } from './FormSection';
+import { PlaceRow } from './PlaceRow';
 import { PlaceSearch } from './PlaceSearch';
 import { SuggestedPlaces, type SuggestionsQuery } from './SuggestedPlaces';
 import type { PlanForm } from '../hooks/usePlanForm';
@@ -56,7 +57,7 @@ export function PlaceSection({
         selectedPlace={values.place}
         onSelect={(place) => setFieldValue('place', place)}
       />
-      <OptionRow
+      <PlaceRow
         icon="search"
         title={typedPlace || 'Somewhere else'}
         description={typedPlace ? 'Somewhere else' : undefined}

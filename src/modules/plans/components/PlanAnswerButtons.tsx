@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ErrorNotice, Notice } from '@/components';
 import { getErrorText } from '@/modules/shared/errorText';
@@ -10,8 +10,13 @@ import { SPACING } from '@/theme';
 
 import { PLAN_ERROR_TEXTS } from '../planText';
 
+/** At the default text size. Narrower buttons are stacked. */
+const MIN_BUTTON_WIDTH = 100;
+
 export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   const [acceptPlan, acceptResult] = useAcceptPlanMutation();
   const [declinePlan, declineResult] = useDeclinePlanMutation();
   const error = acceptResult.error ?? declineResult.error;
@@ -40,14 +45,14 @@ export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
           variant="secondary"
           isDisabled={!isOnline || acceptResult.isLoading}
           onPress={handleDecline}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           label="I’m in"
           variant="matcha"
           isDisabled={!isOnline || declineResult.isLoading}
           onPress={handleAccept}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </>
@@ -55,6 +60,6 @@ export function PlanAnswerButtons({ planId }: { planId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

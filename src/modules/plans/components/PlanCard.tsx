@@ -1,5 +1,5 @@
 import { type ComponentProps, memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, Chip, Notice, Text } from '@/components';
 import { formatJapanTime } from '@/services/japanTime';
@@ -21,6 +21,9 @@ import {
   type PlanStatus,
 } from '../planStatus';
 import { describeWalk, DRINK_LABELS } from '../planText';
+
+/** At the default text size. Narrower details wrap below the date. */
+const MIN_DETAILS_WIDTH = 110;
 
 const STATUS_CHIPS: Record<PlanStatus, ComponentProps<typeof Chip>> = {
   awaiting_me: { icon: 'time-outline', label: 'Waiting for you' },
@@ -89,14 +92,15 @@ export const PlanCard = memo(function PlanCard({
 });
 
 function PlanSummary({ plan, status }: { plan: PlanDetails; status: PlanStatus }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { place } = plan;
   const isInactive = isAborted(status) || status === 'past';
   return (
     <View style={styles.summary}>
       <DateTile startsAt={plan.startsAt} isMuted={isInactive} />
-      <View style={styles.details}>
+      <View style={{ flexGrow: 1, flexBasis: MIN_DETAILS_WIDTH * fontScale }}>
         <View style={styles.titleRow}>
-          <View style={styles.details}>
+          <View style={styles.title}>
             <Text variant="subheading" color={isInactive ? 'textSecondary' : 'text'}>
               {plan.placeName}
             </Text>
@@ -135,8 +139,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   owner: { flexShrink: 1 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  details: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   mapButton: { marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
 });

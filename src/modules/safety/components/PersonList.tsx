@@ -11,6 +11,7 @@ export const DATE_PATTERN = 'd\u00A0MMM\u00A0yyyy';
 
 /** In a narrower window, the icon would push the actions onto a second line. */
 const MIN_WIDTH_FOR_ICON = 375;
+const MIN_TEXT_WIDTH = 110;
 
 interface Person {
   userId: string;
@@ -76,7 +77,7 @@ export function PersonList<Item extends Person>({
       renderItem={({ item }) => (
         <Card style={styles.row}>
           {hasIcon && <Avatar photo={null} size={44} />}
-          <View style={styles.texts}>
+          <View style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {getPersonName(item)}
             </Text>
@@ -101,8 +102,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
+    rowGap: SPACING.sm,
     padding: SPACING.md,
   },
-  texts: { flexGrow: 1, flexBasis: 110 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });
