@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 
 import { Icon, Text, Touchable, useAnnouncement } from '@/components';
-import { useScaledWidth } from '@/modules/shared/hooks/useScaledWidth';
+import { useScaledWindow } from '@/modules/shared/hooks/useScaledWindow';
 import { countCodePoints, normalizeText } from '@/services/text';
 import { MAX_LENGTHS } from '@/store/api/generatedLimits';
 import { selectDraft, setDraft } from '@/store/chat/slice';
@@ -33,7 +33,7 @@ export function Composer({
   const colors = useColors();
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, matchId));
-  const hasPlanLabel = useScaledWidth() >= MIN_WIDTH_FOR_PLAN_LABEL && draft === '';
+  const hasPlanLabel = useScaledWindow().width >= MIN_WIDTH_FOR_PLAN_LABEL && draft === '';
   const length = countCodePoints(draft);
   const isTooLong = length > MAX_LENGTH;
   useAnnouncement(isTooLong ? TOO_LONG_TEXT : null);

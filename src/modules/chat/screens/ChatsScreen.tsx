@@ -8,6 +8,7 @@ import { UpcomingPlans } from '@/modules/plans';
 import { PageStatus } from '@/modules/shared/components/PageStatus';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useNow } from '@/modules/shared/hooks/useNow';
+import { useScaledWindow } from '@/modules/shared/hooks/useScaledWindow';
 import { useAppSelector } from '@/store/hooks';
 import { selectOutboxMessages } from '@/store/outbox/slice';
 import { SPACING } from '@/theme';
@@ -18,6 +19,9 @@ import { FailedMessage } from '../components/FailedMessage';
 import { NewMatchList } from '../components/NewMatchList';
 import { ChatIllustration } from '../components/illustrations';
 import { type MatchList, useMatchList } from '../hooks/useMatchList';
+
+/** Below the new matches on a shorter screen, the illustration would push its text out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 export function ChatsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -85,6 +89,7 @@ interface NoConversationsProps {
 
 function NoConversations({ newMatchList, conversationList }: NoConversationsProps): ReactNode {
   const navigation = useNavigation();
+  const { height } = useScaledWindow();
   const lists = [conversationList, newMatchList];
   const unloadedList = lists.find(({ matches }) => !matches);
 
@@ -95,7 +100,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
   if (newMatchList.matches?.length) {
     return (
       <EmptyState
-        illustration={<ChatIllustration />}
+        illustration={height >= MIN_HEIGHT_FOR_ILLUSTRATION && <ChatIllustration />}
         title="Say hello"
         message="Tap a new match to start chatting."
       />

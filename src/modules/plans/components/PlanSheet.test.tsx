@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { buildProfile } from '@test/factories';
 import { buildMatch } from '@test/factories/chat';
@@ -202,6 +202,16 @@ describe('the place', () => {
 });
 
 describe('the time', () => {
+  test('is repeated beside the button on a short screen', async () => {
+    const window = { ...Dimensions.get('window'), height: 568, fontScale: 1 };
+    const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+    await renderSheet();
+
+    expect(screen.getByText('Tomorrow 15:00 · Matcha')).toBeVisible();
+    getDimensions.mockRestore();
+  });
+
   test('the calendar and a typed time reach any start', async () => {
     const { user, selectOption, sendPlan } = await renderSheet();
     await selectOption(/Hoshino Coffee/);

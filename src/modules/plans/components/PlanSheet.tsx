@@ -5,6 +5,7 @@ import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
 import type { Drink, PlanDetails, Profile } from '@/store/api/generatedApi';
 import { useGetPlaceSuggestionsQuery } from '@/store/plans/api';
 
+import { DraftSummary } from './DraftSummary';
 import { LastDayWarning } from './LastDayWarning';
 import { PlaceSection } from './PlaceSection';
 import { TimeSection } from './TimeSection';
@@ -52,7 +53,12 @@ export function PlanSheet({
     }
     const errorText = form.status ?? describeInvalidField(form);
     if (errorText) return <ErrorNotice text={errorText} />;
-    return <LastDayWarning date={form.values.date} otherProfile={otherProfile} now={context.now} />;
+    return (
+      <>
+        <LastDayWarning date={form.values.date} otherProfile={otherProfile} now={context.now} />
+        <DraftSummary values={form.values} now={context.now} />
+      </>
+    );
   }
 
   return (

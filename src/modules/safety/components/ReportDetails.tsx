@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, OptionRow, Text, TextField } from '@/components';
+import { Button, IconTile, OptionRow, Text, TextField, useAnnouncement } from '@/components';
 import { SPACING } from '@/theme';
 
 import { MAX_NOTE_LENGTH, type ReportValues } from '../hooks/useReportForm';
@@ -17,6 +17,8 @@ interface ReportDetailsProps {
 
 export function ReportDetails({ form, option, name, canBlock }: ReportDetailsProps): ReactNode {
   const { note, shouldBlock } = form.values;
+  // This step replaces the row that had the screen reader's focus.
+  useAnnouncement(`${option.label} selected. Add a note, or send the report.`);
 
   function clearReason(): void {
     form.setStatus(undefined);
@@ -61,6 +63,6 @@ export function ReportDetails({ form, option, name, canBlock }: ReportDetailsPro
 }
 
 const styles = StyleSheet.create({
-  reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  reasonLabel: { flex: 1 },
+  reason: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  reasonLabel: { flexGrow: 1, flexShrink: 1 },
 });

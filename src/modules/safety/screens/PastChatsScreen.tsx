@@ -15,7 +15,7 @@ export function PastChatsScreen(): ReactNode {
   const reportSelection = useSelection<PastChat>();
 
   return (
-    <Screen header={<DetailHeader title="Report a past chat" />}>
+    <Screen header={<DetailHeader title="Past chats" />}>
       <PersonList
         query={query}
         introduction="You can report someone even after your chat has gone. A moderator can still read it."

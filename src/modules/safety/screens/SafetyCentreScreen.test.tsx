@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPastChat } from '@test/factories/safety';
 import { pressControl } from '@test/pressControl';
@@ -64,6 +65,14 @@ describe('past chats', () => {
 });
 
 describe('report sheet', () => {
+  test('the step after the reason is announced', async () => {
+    await startReport();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Spam selected. Add a note, or send the report.',
+    );
+  });
+
   test('a report carries the reason, the note and the choice to block', async () => {
     const { user, server } = await startReport();
     await user.press(screen.getByRole('checkbox', { name: /Also block Noah/ }));
