@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, ChoiceChips, ErrorNotice, Notice, Section, Sheet } from '@/components';
 import { useIsOnline } from '@/modules/shared/hooks/useIsOnline';
+import { useScaledWindow } from '@/modules/shared/hooks/useScaledWindow';
 import type { Drink, PlanDetails, Profile } from '@/store/api/generatedApi';
 import { useGetPlaceSuggestionsQuery } from '@/store/plans/api';
 
@@ -15,6 +16,8 @@ import { usePlans } from '../hooks/usePlans';
 import { getPlanStatus, isAwaitingAnswer } from '../planStatus';
 import { DRINK_LABELS, PLAN_ERROR_TEXTS } from '../planText';
 
+/** In a narrower window the title would wrap, and push the time section out of view. */
+const MIN_WIDTH_FOR_NAME = 360;
 const DRINKS: Drink[] = ['matcha', 'coffee', 'anything'];
 const DRINK_CHOICES = DRINKS.map((drink) => ({ value: drink, label: DRINK_LABELS[drink] }));
 
@@ -42,6 +45,7 @@ export function PlanSheet({
   const context = usePlanContext();
   const hasOpenProposal = plans.some((plan) => isAwaitingAnswer(getPlanStatus(plan, context)));
   const isOnline = useIsOnline();
+  const hasNameInTitle = useScaledWindow().width >= MIN_WIDTH_FOR_NAME;
 
   /** The footer does not scroll, so it holds only the highest-priority notice. */
   function renderNotice(): ReactNode {
@@ -64,7 +68,7 @@ export function PlanSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      title={`Make a plan with ${otherProfile.firstName}`}
+      title={hasNameInTitle ? `Make a plan with ${otherProfile.firstName}` : 'Make a plan'}
       onClose={onClose}
       footer={
         <>
