@@ -141,6 +141,10 @@
     grid-template: auto 1fr / minmax(0, 1fr);
   }
 
+  .sidebar {
+    border-width: 0;
+  }
+
   .sidebar-content {
     flex-flow: row wrap;
     justify-content: space-between;
