@@ -2,16 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, MaxFontScaleContext, SkeletonBlock, Text, Touchable } from '@/components';
+import {
+  Icon,
+  type IconName,
+  MaxFontScaleContext,
+  SkeletonBlock,
+  Text,
+  Touchable,
+} from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import {
   formatDaysLeft,
-  formatLocation,
+  formatStationName,
   REASON_ICONS,
   REASON_LABELS,
 } from '@/modules/shared/profileText';
 import type { DeckCard } from '@/store/api/generatedApi';
-import { CARD_SHADOW, createThemedStyles, RADIUS, SPACING } from '@/theme';
+import { CARD_SHADOW, type ColorName, createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { formatCardLabel, MAX_CARD_FONT_SCALE } from '../cardText';
 import { CoverPhoto } from './CoverPhoto';
@@ -22,11 +29,7 @@ export function IncomingSwipeTile({ card }: { card: DeckCard }): ReactNode {
   const navigation = useNavigation();
   const viewerCity = useMe()?.profile?.station.city;
   const { profile, isTreat } = card;
-  const { reason, daysLeft } = profile;
-  const stay =
-    daysLeft === null
-      ? ({ icon: REASON_ICONS[reason], color: 'primary', text: REASON_LABELS[reason] } as const)
-      : ({ icon: 'hourglass-outline', color: 'treat', text: formatDaysLeft(daysLeft) } as const);
+  const { station, reason, daysLeft } = profile;
 
   return (
     <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
@@ -44,18 +47,33 @@ export function IncomingSwipeTile({ card }: { card: DeckCard }): ReactNode {
         </View>
         <View style={styles.texts}>
           <NameAndAge profile={profile} variant="subheading" />
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {formatLocation(profile, viewerCity)}
-          </Text>
-          <View style={styles.stay}>
-            <Icon name={stay.icon} size={12} color={stay.color} />
-            <Text variant="caption" color={stay.color} style={styles.stayText}>
-              {stay.text}
-            </Text>
-          </View>
+          <DetailLine icon="train-outline" text={formatStationName(station, viewerCity)} />
+          {daysLeft === null ? (
+            <DetailLine icon={REASON_ICONS[reason]} text={REASON_LABELS[reason]} />
+          ) : (
+            <DetailLine icon="hourglass-outline" color="treat" text={formatDaysLeft(daysLeft)} />
+          )}
         </View>
       </Touchable>
     </MaxFontScaleContext>
+  );
+}
+
+interface DetailLineProps {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+}
+
+function DetailLine({ icon, text, color = 'textSecondary' }: DetailLineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={13} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} style={styles.lineText}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -88,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   texts: { gap: 2, padding: SPACING.md, paddingTop: SPACING.sm },
-  stay: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  stayText: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  lineText: { flexShrink: 1 },
   skeletonLines: { gap: SPACING.sm, paddingTop: SPACING.md },
 }));
