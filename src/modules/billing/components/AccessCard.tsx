@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, Chip, Notice, Section, TeaBowl, Text } from '@/components';
+import { Card, Chip, Notice, Section, TeaBowl, Text, useFontScale } from '@/components';
 import type { AllowanceStatus } from '@/store/api/generatedApi';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
@@ -13,7 +13,7 @@ const MIN_TEXT_WIDTH = 130;
 
 export function AccessCard({ allowance }: { allowance: AllowanceStatus }): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { access, dailyLimit } = allowance;
   const subscription = access?.subscription;
   const textColor = access ? 'surface' : 'text';

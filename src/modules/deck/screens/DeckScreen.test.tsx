@@ -249,16 +249,26 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('the counter shows only the total in a narrow window', async () => {
-  const window = { ...Dimensions.get('window'), width: 320, fontScale: 1 };
-  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+describe('in a 320 × 568 window', () => {
+  let getDimensions;
+  beforeEach(() => {
+    const window = { width: 320, height: 568, scale: 2, fontScale: 1 };
+    getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+  });
+  afterEach(() => getDimensions.mockRestore());
 
-  await renderDeck({ getAllowance: () => buildAllowance({ bonusBalance: 20 }) });
-  getDimensions.mockRestore();
+  test('the counter shows only the total', async () => {
+    await renderDeck({ getAllowance: () => buildAllowance({ bonusBalance: 20 }) });
 
-  expect(screen.getByRole('button', { name: 'Matchas: 10 left today +20' })).toHaveTextContent(
-    '30 left',
-  );
+    const counter = screen.getByRole('button', { name: 'Matchas: 10 left today +20' });
+    expect(counter).toHaveTextContent('30 left');
+  });
+
+  test('a notice does not scale, so that the card keeps its photo', async () => {
+    await renderDeck({ getMe: () => buildMe({ isPaused: true }) });
+
+    expect(screen.getByText(/No one new sees you/)).toHaveProp('maxFontSizeMultiplier', 1);
+  });
 });
 
 test('a member without a photo is told that they are hidden', async () => {
