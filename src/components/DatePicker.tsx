@@ -75,7 +75,7 @@ function WeekdayRow(): ReactNode {
           variant="caption"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={styles.weekday}
         >
           {label}
