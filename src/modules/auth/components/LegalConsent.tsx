@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components';
 import { useOpenUrl } from '@/modules/shared/hooks/useOpenUrl';
-import { SIZE, SPACING } from '@/theme';
+import { SIZE } from '@/theme';
 
 export function LegalConsent(): ReactNode {
   return (
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.xs,
+    columnGap: 6,
   },
   link: { minHeight: SIZE.touchTarget },
   label: { textDecorationLine: 'underline' },

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { buildMe } from '@test/factories';
 import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 function renderAgeGate() {
@@ -70,6 +70,7 @@ describe('focus', () => {
     await renderAgeGate();
 
     fireEvent.changeText(screen.getByLabelText('Day'), '15');
+    await advanceTime();
 
     expect(getFocusedLabel()).toBe('Month');
   });

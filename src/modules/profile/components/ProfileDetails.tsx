@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, Chip, Icon, type IconName, Photo, Text } from '@/components';
+import { Card, Chip, Icon, type IconName, MaxFontScaleContext, Photo, Text } from '@/components';
 import { ProfileChips } from '@/modules/shared/components/ProfileChips';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { DISTANCE_LABELS, formatStationName, GENDER_LABELS } from '@/modules/shared/profileText';
@@ -11,6 +11,8 @@ import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 const PHOTO_ASPECT_RATIO = 4 / 5;
 // Leaves room for the name under the first photo, also on a short phone.
 const MAIN_PHOTO_WINDOW_RATIO = 0.44;
+// Larger badges would cover the face in the photo.
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 interface ProfileDetailsProps {
   profile: Profile;
@@ -43,15 +45,17 @@ export function ProfileDetails({ profile, incomingSwipeKind }: ProfileDetailsPro
             <Icon name="person" size={72} />
           </View>
         )}
-        <View style={styles.badges}>
-          {incomingSwipeKind === 'treat' && <Chip icon="gift" tone="gold" label="my treat" />}
-          {incomingSwipeKind === 'matcha' && (
-            <Chip icon="sparkles" tone="matcha" label="Wants a matcha with you" />
-          )}
-          {otherPhotos.length > 0 && (
-            <Chip icon="images" label={`${profile.photos.length} photos`} />
-          )}
-        </View>
+        <MaxFontScaleContext value={MAX_BADGE_FONT_SCALE}>
+          <View style={styles.badges}>
+            {incomingSwipeKind === 'treat' && <Chip icon="gift" tone="gold" label="my treat" />}
+            {incomingSwipeKind === 'matcha' && (
+              <Chip icon="sparkles" tone="matcha" label="Wants a matcha with you" />
+            )}
+            {otherPhotos.length > 0 && (
+              <Chip icon="images" label={`${profile.photos.length} photos`} />
+            )}
+          </View>
+        </MaxFontScaleContext>
         <View style={styles.details}>
           <Text role="heading" variant="title">{`${profile.firstName}, ${profile.age}`}</Text>
           <View style={styles.facts}>
