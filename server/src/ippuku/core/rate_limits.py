@@ -48,7 +48,8 @@ class RateLimiter:
             if await self._strategy.hit(item, limit.name, str(key)):
                 return
             window = await self._strategy.get_window_stats(item, limit.name, str(key))
-        except StorageError as error:
+        # uvloop raises RuntimeError for a write to a closed connection, and redis-py passes it on.
+        except (StorageError, RuntimeError) as error:
             raise ServiceUnavailableError("The rate limit storage is unavailable") from error
         raise RateLimitError(
             f"{limit.name} is limited to {limit.rate}",
