@@ -23,7 +23,7 @@ from ippuku.notifications.mail import Mailer
 from ippuku.notifications.notifier import NotificationChannels
 from ippuku.notifications.sockets import SocketHub
 from ippuku.routes import register_routes
-from ippuku.web.setup import register_web_pages
+from ippuku.web.setup import format_error_response, register_web_pages
 
 
 def create_http_app() -> FastAPI:
@@ -78,8 +78,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 def add_middleware(app: FastAPI, settings: Settings) -> None:
     """Each middleware wraps those added before it."""
-    app.add_middleware(BodyLimitErrorMiddleware)
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(BodyLimitErrorMiddleware, format_error=format_error_response)
+    app.add_middleware(RequestLogMiddleware, format_error=format_error_response)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,

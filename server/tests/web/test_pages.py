@@ -1,5 +1,7 @@
 import pytest
 
+from ippuku.routes import MAX_BODY_BYTES
+
 BROWSER_HEADERS = {"Accept": "text/html"}
 
 
@@ -46,3 +48,23 @@ async def test_error_page_keeps_retry_after_header(anonymous_client):
 
     assert "Too many tries" in response.text
     assert "Retry-After" in response.headers
+
+
+async def test_unhandled_exception_gets_error_page(app, anonymous_client):
+    @app.get("/console/failure")
+    async def raise_error():
+        raise RuntimeError
+
+    response = await anonymous_client.get("/console/failure", headers=BROWSER_HEADERS)
+
+    assert response.status_code == 500
+    assert "We’re having trouble" in response.text
+
+
+async def test_oversized_form_gets_error_page(anonymous_client):
+    response = await anonymous_client.post(
+        "/console/sign-in", data={"email": "a" * MAX_BODY_BYTES}, headers=BROWSER_HEADERS
+    )
+
+    assert response.status_code == 413
+    assert response.headers["Content-Type"].startswith("text/html")

@@ -1,26 +1,33 @@
 """ASGI middleware that applies to every HTTP request."""
 
 import time
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import structlog
 from starlette.datastructures import Headers
+from starlette.requests import Request
+from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from ippuku.core.error_handlers import build_error_response
 from ippuku.core.errors import InternalServerError, PayloadTooLargeError
+
+ErrorFormatter = Callable[[Request, Response], Response]
+"""Receives a JSON error response, and returns the response to send for that request."""
 
 logger = structlog.get_logger()
 
 
 @dataclass
 class RequestLogMiddleware:
-    """Logs each request, and answers an unhandled exception with a JSON 500.
+    """Logs each request, and answers an unhandled exception with a 500.
 
     The entry names the route function, because a path or query string can hold personal data.
     """
 
     app: ASGIApp
+    format_error: ErrorFormatter
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -41,7 +48,8 @@ class RequestLogMiddleware:
             if status_code is not None:
                 raise
             logger.exception("request_failed")
-            response = build_error_response(InternalServerError("The request failed unexpectedly"))
+            error = InternalServerError("The request failed unexpectedly")
+            response = self.format_error(Request(scope), build_error_response(error))
             await response(scope, receive, send_and_record_status)
         finally:
             logger.info(
@@ -55,9 +63,10 @@ class RequestLogMiddleware:
 
 @dataclass
 class BodyLimitErrorMiddleware:
-    """Replaces the plain-text 413 of a route's `max_body_size` with the API's error body."""
+    """Replaces the plain-text 413 of a route's `max_body_size` with the app's own error."""
 
     app: ASGIApp
+    format_error: ErrorFormatter
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         is_too_large = False
@@ -73,4 +82,5 @@ class BodyLimitErrorMiddleware:
         await self.app(scope, receive, send_unless_too_large)
         if is_too_large:
             error = PayloadTooLargeError("The request body exceeds the limit of this route")
-            await build_error_response(error)(scope, receive, send)
+            response = self.format_error(Request(scope), build_error_response(error))
+            await response(scope, receive, send)

@@ -26,7 +26,11 @@ def register_web_pages(app: FastAPI) -> None:
 async def handle_error(
     json_handler: JsonErrorHandler, request: Request, error: Exception
 ) -> Response:
-    response = await json_handler(request, error)
+    return format_error_response(request, await json_handler(request, error))
+
+
+def format_error_response(request: Request, response: Response) -> Response:
+    """Replace a JSON error `response` with the error page if `request` is for a page."""
     if not is_page_request(request) or response.status_code < 400:
         return response
     status_code = response.status_code

@@ -6,6 +6,7 @@
   404: ("We can’t find that page", "The link may be old, or part of it may be missing."),
   409: ("That has already changed", "Go back and reload the page to see the latest."),
   429: ("Too many tries", "Wait a little while, then try again."),
+  500: ("We’re having trouble", "Something went wrong on our side. Please try again."),
   503: ("We’re having trouble", "Please try again in a moment."),
 }.get(404 if is_invalid_address else status_code, ("That didn’t work", "Go back, check what you entered and try again.")) %}
 {% block title %}{{ heading }}{% endblock %}
