@@ -1,14 +1,16 @@
 """A matching swipe overlaps the ban or deletion of one of its two members."""
 
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
 
+from ippuku.accounts import deletion
 from ippuku.deck import swipes
 from ippuku.deck.models import Swipe
 from ippuku.matches.models import Match, MatchState
-from ippuku.users.locks import lock_pair
+from ippuku.users.locks import lock_member, lock_pair
 from tests.console.staff import create_staff, decide_report, sign_in_staff
 from tests.deck.helpers import insert_swipe, send_swipe
 from tests.locks import wait_until_blocked
@@ -96,3 +98,24 @@ async def test_waiting_swipe_is_not_stored_after_deletion(delay_swipe, delete_me
     await delay_swipe(delete_member)
 
     assert await factory.fetch_all(select(Swipe)) == []
+
+
+@pytest.mark.parametrize("idle_duration", [timedelta(hours=2), timedelta(days=1)])
+async def test_swipe_that_records_activity_does_not_deadlock_with_deletion(
+    client, create_client, member, target, clock, monkeypatch, idle_duration
+):
+    """After `idle_duration`, authentication updates the session row, or the user row as well."""
+    clock.set_time(clock.get_time() + idle_duration)
+    other_client = await create_client(member)
+    swipe_tasks = []
+
+    async def lock_and_start_swipe(session, **values):
+        await lock_member(session, **values)
+        swipe_tasks.append(asyncio.create_task(send_swipe(client, target, "matcha")))
+        await wait_until_blocked(session, swipe_tasks[0])
+
+    monkeypatch.setattr(deletion, "lock_member", lock_and_start_swipe)
+
+    deletion_response = await other_client.delete("/api/me")
+
+    assert (deletion_response.status_code, (await swipe_tasks[0]).status_code) == (204, 404)

@@ -44,11 +44,11 @@ async def delete_user(
     await session.refresh(user, with_for_update={"key_share": True, "of": User})
     if user.status == UserStatus.DELETED:
         return
+    await revoke_user_sessions(session, notifier=notifier, user_id=user.id)
     await lock_member(session, user_id=user.id)
     erase_personal_columns(user)
     await session.flush()
 
-    await revoke_user_sessions(session, notifier=notifier, user_id=user.id)
     photo_ids = await session.scalars(select(Photo.id).where(Photo.owner_id == user.id))
     await remove_photos(session, storage=storage, photo_ids=photo_ids.all(), now=now)
 

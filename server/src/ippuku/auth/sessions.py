@@ -45,9 +45,12 @@ async def authenticate_token(session: AsyncSession, *, token: str, now: datetime
     )
     if user_session is None or user_session.user.status == UserStatus.DELETED:
         raise UnauthenticatedError("The session token is unknown or expired")
-    if now - user_session.last_used_at > LAST_USE_PRECISION:
-        user_session.last_used_at = now
     user_session.user.last_active_date = get_japan_date(now)
+    if now - user_session.last_used_at > LAST_USE_PRECISION:
+        # A statement, because flushing the attribute fails if the session was just revoked.
+        await session.execute(
+            update(UserSession).where(UserSession.id == user_session.id).values(last_used_at=now)
+        )
     return user_session
 
 

@@ -1,6 +1,7 @@
 """Advisory locks on members, held until the transaction ends.
 
-A transaction takes its locks in this order: user row, pair, members, match rows.
+A transaction takes its locks in this order: user row, session rows, pair, members, match rows.
+Authentication can update the caller's user and session rows, which locks them.
 """
 
 from uuid import UUID
