@@ -1,11 +1,13 @@
 """Encodes uploads in a child process, because a thread would compete with chat for the GIL."""
 
+import signal
 from collections.abc import AsyncIterable
 from pathlib import Path
 
 import anyio
 import anyio.to_process
 
+from ippuku.core.errors import ServiceUnavailableError
 from ippuku.photos.encoding import EncodedPhoto, encode_photo
 
 # A single process bounds the memory of decoded images and leaves the other cores to the event loop.
@@ -18,10 +20,18 @@ async def encode_upload(chunks: AsyncIterable[bytes]) -> EncodedPhoto:
         async for chunk in chunks:
             await file.write(chunk)
         await file.flush()
-        return await anyio.to_process.run_sync(
-            encode_file, Path(file.wrapped.name), limiter=encoding_limiter
-        )
+        try:
+            return await anyio.to_process.run_sync(
+                encode_in_child_process, Path(file.wrapped.name), limiter=encoding_limiter
+            )
+        # AnyIO raises ProcessLookupError if the child exits while it starts.
+        except (anyio.BrokenWorkerProcess, ProcessLookupError) as error:
+            raise ServiceUnavailableError("The photo encoding process exited") from error
 
 
-def encode_file(path: Path) -> EncodedPhoto:
+def encode_in_child_process(path: Path) -> EncodedPhoto:
+    # Ctrl-C and systemd signal the child too, while the server is still finishing its uploads.
+    # The child exits when the server closes its standard input.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
     return encode_photo(path.read_bytes())
