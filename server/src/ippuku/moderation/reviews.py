@@ -6,9 +6,7 @@ from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ippuku.moderation.context import ModerationContext, record_action
-from ippuku.moderation.errors import (
-    ReportAlreadyReviewedError,
-)
+from ippuku.moderation.errors import ReportAlreadyReviewedError
 from ippuku.moderation.models import AuditAction, AuditEntry
 from ippuku.moderation.report_queries import has_open_underage_report
 from ippuku.photos.service import purge_removed_photos
