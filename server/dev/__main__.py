@@ -78,7 +78,10 @@ def run_server(host: str = "0.0.0.0", port: int = 8000, preview_port: int = 8081
     The default host lets phones on the local network connect.
     """
     configure_logging(level=logging.WARNING)
-    database_url = get_development_database_url()
+    try:
+        database_url = get_development_database_url()
+    except ValueError as error:
+        sys.exit(f"DATABASE_URL {error}")
     try:
         create_database_if_missing(database_url)
         migrate_database(database_url)

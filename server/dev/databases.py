@@ -7,7 +7,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import URL, Connection, NullPool, create_engine, delete, select, text
 
-from ippuku.core.database import parse_database_url
+from ippuku.core.database_url import parse_database_url
 from ippuku.locations.loader import load_locations
 from ippuku.locations.models import Place
 from ippuku.locations.place_editing import STAFF_SOURCE

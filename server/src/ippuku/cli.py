@@ -15,8 +15,8 @@ from ippuku.cleanup import delete_expired_data
 from ippuku.core.database import (
     describe_database_error,
     open_command_transaction,
-    parse_database_url,
 )
+from ippuku.core.database_url import parse_database_url
 from ippuku.core.logging import configure_logging
 from ippuku.core.settings import DatabaseSettings, Settings, describe_settings_error
 from ippuku.core.uvicorn_options import UVICORN_OPTIONS

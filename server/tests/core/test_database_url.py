@@ -1,6 +1,6 @@
 import pytest
 
-from ippuku.core.database import parse_database_url
+from ippuku.core.database_url import parse_database_url
 from ippuku.migrations.runner import create_alembic_config
 
 

@@ -1,13 +1,12 @@
 """The engine, and one transaction for each request, socket event or command."""
 
-import re
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated
 
 import structlog
 from fastapi import Depends, Request
-from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy import AdaptedConnection, event
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -16,23 +15,16 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from ippuku.core.database_url import parse_database_url
 from ippuku.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
 AfterCommitCallback = Callable[[], Awaitable[object]]
 
-# Only the last "@" before the path ends the credentials.
-AT_SIGN_IN_CREDENTIALS = re.compile(r"@(?=[^/]*@)")
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 PREPARED_STATEMENT_COUNT = 500
 
 logger = structlog.get_logger()
-
-
-def parse_database_url(database_url: str) -> URL:
-    """Accept a plain `postgresql://` address and select the psycopg driver."""
-    escaped_url = AT_SIGN_IN_CREDENTIALS.sub("%40", database_url)
-    return make_url(escaped_url).set(drivername="postgresql+psycopg")
 
 
 def describe_database_error(error: DBAPIError) -> str:

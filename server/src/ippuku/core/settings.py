@@ -16,6 +16,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from ippuku.core.database_url import parse_database_url
+
 Item = TypeVar("Item")
 
 
@@ -23,9 +25,8 @@ def split_on_commas(value: object) -> object:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
-def require_postgresql_scheme(url: SecretStr) -> SecretStr:
-    if not re.match(r"postgres(ql)?(\+psycopg)?://", url.get_secret_value()):
-        raise ValueError("must start with postgresql://")
+def validate_database_url(url: SecretStr) -> SecretStr:
+    parse_database_url(url.get_secret_value())
     return url
 
 
@@ -56,7 +57,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: Annotated[SecretStr, AfterValidator(require_postgresql_scheme)]
+    database_url: Annotated[SecretStr, AfterValidator(validate_database_url)]
     database_pool_size: int = 10
     database_pool_timeout_seconds: float = 5
     database_statement_timeout_seconds: float = 10

@@ -1,7 +1,7 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-from ippuku.core.database import parse_database_url
+from ippuku.core.database_url import parse_database_url
 from ippuku.core.settings import DatabaseSettings
 from ippuku.migrations.metadata import metadata
 
