@@ -19,7 +19,12 @@ import { endSession } from './thunks';
 export function registerSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: rejectSession,
-    effect: (_, { dispatch }) => dispatch(endSession({ isForced: true })),
+    effect: ({ payload: errorCode }, { dispatch, getState }) => {
+      const { token } = getState().session;
+      // After a 403 the server keeps the session, which would work again on reinstatement.
+      if (token && errorCode !== 'unauthenticated') dispatch(queueRevocation(token));
+      return dispatch(endSession({ isForced: true }));
+    },
   });
   startListening({
     actionCreator: markTutorialSeen,

@@ -6,6 +6,7 @@ import { advanceTime } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
 
 import { restoreSession, signOut, startSession } from './thunks';
+import { accountApi } from '../account/api';
 import { setHasNetwork } from '../connection/slice';
 import { createStore } from '../createStore';
 
@@ -96,6 +97,29 @@ describe('revocation', () => {
     await advanceTime(MAX_RETRY_DELAY_MS);
 
     expect([...adapters.secureStorage.values]).toEqual([[STORAGE_KEYS.sessionToken, 'token-next']]);
+  });
+});
+
+describe('forced sign-out', () => {
+  async function rejectRequest(status, code) {
+    const app = await startStore();
+    app.server.setError('getMe', status, code);
+    void app.store.dispatch(accountApi.endpoints.getMe.initiate(undefined, { forceRefetch: true }));
+    await advanceTime();
+    return app;
+  }
+
+  test('revokes the session after a 403', async () => {
+    const { server } = await rejectRequest(403, 'account_suspended');
+
+    expect(listRevokedTokens(server)).toEqual(['token-tom']);
+  });
+
+  test('sends no revocation after a 401', async () => {
+    const { server, store } = await rejectRequest(401, 'unauthenticated');
+
+    expect(store.getState().session.token).toBeNull();
+    expect(listRevokedTokens(server)).toEqual([]);
   });
 });
 
