@@ -44,6 +44,14 @@ test('it dismisses the keyboard, which would cover its buttons', () => {
 });
 
 if (Platform.OS === 'ios') {
+  test('the view that handles VoiceOver’s escape gesture is not flattened', () => {
+    render(<TestDialog />);
+
+    const [view] = screen.UNSAFE_root.findAll(({ props }) => props.onAccessibilityEscape);
+
+    expect(view.props.collapsable).toBe(false);
+  });
+
   test('a second dialog opens without a view controller, which UIKit would not present', () => {
     render(
       <>

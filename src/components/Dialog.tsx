@@ -63,7 +63,12 @@ export function Dialog({
           { paddingTop: top + SPACING.lg, paddingBottom: bottom + SPACING.lg },
         ]}
       >
-        <View onAccessibilityEscape={handleCancel} style={styles.dialog}>
+        <View
+          // View flattening would make the buttons its siblings, whose escape gesture it never gets.
+          collapsable={false}
+          onAccessibilityEscape={handleCancel}
+          style={styles.dialog}
+        >
           <View style={styles.summary}>
             <IconTile name={icon} tone={tone} size={64} isRound />
             <Text role="heading" variant="heading" align="center" style={styles.text}>
