@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Icon, Row, RowGroup, Text } from '@/components';
+import { Card, Icon, type IconName, Row, RowGroup, Text } from '@/components';
 import { useGetAllowanceQuery } from '@/store/billing/api';
 import { useGetInviteQuery, useListCouponsQuery } from '@/store/codes/api';
 import { SPACING } from '@/theme';
@@ -22,7 +22,7 @@ export function MatchaSection(): ReactNode {
     <>
       <View style={styles.statistics}>
         {allowance?.access ? (
-          <Statistic value={<Icon name="infinite" size={26} color="matcha" />} label="unlimited" />
+          <Statistic icon="infinite" label="unlimited" />
         ) : (
           <Statistic value={allowance?.remainingToday} label="left today" />
         )}
@@ -56,11 +56,22 @@ export function MatchaSection(): ReactNode {
   );
 }
 
-function Statistic({ value = '–', label }: { value: ReactNode; label: string }): ReactNode {
+interface StatisticProps {
+  value?: number;
+  /** Replaces `value`. */
+  icon?: IconName;
+  label: string;
+}
+
+function Statistic({ value, icon, label }: StatisticProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Card accessible style={[styles.statistic, { flexBasis: MIN_STATISTIC_WIDTH * fontScale }]}>
-      <Text variant="heading">{value}</Text>
+      {icon ? (
+        <Icon name={icon} size={26} color="matcha" />
+      ) : (
+        <Text variant="heading">{value ?? '–'}</Text>
+      )}
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
@@ -72,6 +83,7 @@ const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   statistic: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
