@@ -10,6 +10,7 @@ import {
   resumeSetup,
 } from './pages/profile';
 import { expect, test } from './support';
+import { SMALL_PHONE } from './support/devices';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -107,4 +108,31 @@ test('billing: a coupon entered in setup is claimed into the bonus balance', asy
   await expect(page.getByText('Claimed on 11 January')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByText(/^5\s*bonus$/)).toBeVisible();
+});
+
+test('saving scrolls to an invalid field that is out of view', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember({}), { viewport: SMALL_PHONE.viewport });
+  await openFromYou(page, 'Edit profile');
+  await page.getByRole('textbox', { name: 'First name' }).fill('');
+  await page.getByRole('button', { name: /^Home station/ }).scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Tell us what to call you.')).toBeInViewport({ ratio: 1 });
+});
+
+test('a setup step scrolls to an error that is out of view', async ({ server, openApp }) => {
+  const page = await resumeSetup({ server, openApp }, 'station', {
+    draft: { station: null },
+    viewport: SMALL_PHONE.viewport,
+  });
+  await page
+    .getByRole('radiogroup', { name: 'Stations' })
+    .getByRole('radio')
+    .last()
+    .scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByText('Pick your station from the list.')).toBeInViewport({ ratio: 1 });
 });

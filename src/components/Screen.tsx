@@ -1,10 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useMemo, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, SPACING } from '@/theme';
+
+import { ScrollViewportContext } from './ScrollAnchor';
 
 interface ScreenProps {
   /** A `TabHeader` or `DetailHeader`. Without one, the screen clears the status bar itself. */
@@ -52,22 +58,34 @@ export function ScrollScreen({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = viewportHeight > 0 && Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const viewport = useMemo(
+    () => ({ scrollRef, contentRef, height: viewportHeight }),
+    [viewportHeight],
+  );
 
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         tabIndex={0}
         bottomOffset={footerHeight + keyboardClearance + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
-        contentContainerStyle={[
-          styles.content,
-          !footer && { paddingBottom: bottomInset + SPACING.xl },
-          contentStyle,
-        ]}
+        contentContainerStyle={styles.contentContainer}
       >
-        {children}
+        <View
+          ref={contentRef}
+          style={[
+            styles.content,
+            !footer && { paddingBottom: bottomInset + SPACING.xl },
+            contentStyle,
+          ]}
+        >
+          <ScrollViewportContext value={viewport}>{children}</ScrollViewportContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -89,6 +107,7 @@ export function ScrollScreen({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  contentContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
   footer: {
     gap: SPACING.sm,

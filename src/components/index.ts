@@ -13,6 +13,7 @@ export * from './OptionRow';
 export * from './Photo';
 export * from './Rows';
 export * from './Screen';
+export { ScrollAnchor } from './ScrollAnchor';
 export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';

@@ -5,6 +5,7 @@ import { Notice } from '@/components';
 import { BioStep } from './components/BioStep';
 import { CodeStep } from './components/CodeStep';
 import { DepartureDateField } from './components/DepartureDateField';
+import { FieldErrorNotice } from './components/FieldAnchor';
 import { PhotoGrid } from './components/PhotoGrid';
 import { IdentityFields, ReasonField } from './components/ProfileFields';
 import { StationPicker } from './components/StationPicker';
@@ -86,7 +87,7 @@ function StationStep({ form }: FieldProps): ReactNode {
   return (
     <StationPicker
       value={form.values.station}
-      error={form.errors.station}
+      errorNotice={<FieldErrorNotice form={form} name="station" />}
       onChange={(station) => form.setValue('station', station)}
     />
   );

@@ -7,6 +7,7 @@ import { CodeField } from '@/modules/codes/components/CodeField';
 import { TicketIllustration } from '@/modules/codes/components/TicketIllustration';
 import { useCheckCodeMutation } from '@/store/codes/api';
 
+import { FieldAnchor } from './FieldAnchor';
 import type { FieldProps } from '../hooks/useProfileForm';
 
 /** Checking shows what a code gives. Finishing setup enters it, checked or not. */
@@ -25,13 +26,15 @@ export function CodeStep({ form }: FieldProps): ReactNode {
 
   return (
     <>
-      <CodeField
-        label="Invite or coupon code (optional)"
-        value={code}
-        error={form.errors.code}
-        onChangeText={(text) => form.setValue('code', text)}
-        onSubmit={submitCode}
-      />
+      <FieldAnchor form={form} name="code">
+        <CodeField
+          label="Invite or coupon code (optional)"
+          value={code}
+          error={form.errors.code}
+          onChangeText={(text) => form.setValue('code', text)}
+          onSubmit={submitCode}
+        />
+      </FieldAnchor>
       {offerText && <Notice icon="checkmark-circle" tone="matcha" text={offerText} />}
       {canCheck && <Button label="Check code" variant="secondary" onPress={submitCode} />}
       {/* On a short phone, the footer's error notice would cut the picture in half. */}

@@ -7,6 +7,7 @@ import { Button, ErrorNotice, Notice, useAnnouncement } from '@/components';
 import type { ProfilePhoto } from '@/store/api/generatedApi';
 import { SPACING } from '@/theme';
 
+import { FieldErrorNotice } from './FieldAnchor';
 import { FieldGroup } from './FieldGroup';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
@@ -76,7 +77,8 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
   return (
     <FieldGroup hint={photos.length > 0 ? 'Hold and drag to reorder, or tap to edit.' : undefined}>
       {/* Above the grid, because on a short phone nothing under it is in view. */}
-      <ErrorNotice text={form.errors.photos ?? uploads.find((upload) => upload.error)?.error} />
+      <FieldErrorNotice form={form} name="photos" />
+      {!form.errors.photos && <ErrorNotice text={uploads.find((upload) => upload.error)?.error} />}
       {picker.status === 'failed' && (
         <ErrorNotice text="We couldn’t open that photo. Try another one." />
       )}

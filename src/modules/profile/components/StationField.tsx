@@ -5,6 +5,7 @@ import { Sheet } from '@/components';
 import { formatStationName } from '@/modules/shared/profileText';
 import { SPACING } from '@/theme';
 
+import { FieldAnchor } from './FieldAnchor';
 import { FieldGroup } from './FieldGroup';
 import { PickerButton } from './PickerButton';
 import { StationPicker } from './StationPicker';
@@ -17,29 +18,31 @@ export function StationField({ form }: FieldProps): ReactNode {
   const { station } = form.values;
 
   return (
-    <FieldGroup
-      label="Home station"
-      hint="Other members see this station. We never use GPS."
-      error={form.errors.station}
-    >
-      <PickerButton
+    <FieldAnchor form={form} name="station">
+      <FieldGroup
         label="Home station"
-        icon="train-outline"
-        text={station ? formatStationName(station) : 'Pick a station'}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet isOpen={isOpen} title="Where are you based?" onClose={() => setIsOpen(false)}>
-        {/* The minimum height keeps the sheet still while the number of results changes. */}
-        <View style={{ minHeight: height, gap: SPACING.lg }}>
-          <StationPicker
-            value={station}
-            onChange={(selected) => {
-              form.setValue('station', selected);
-              setIsOpen(false);
-            }}
-          />
-        </View>
-      </Sheet>
-    </FieldGroup>
+        hint="Other members see this station. We never use GPS."
+        error={form.errors.station}
+      >
+        <PickerButton
+          label="Home station"
+          icon="train-outline"
+          text={station ? formatStationName(station) : 'Pick a station'}
+          onPress={() => setIsOpen(true)}
+        />
+        <Sheet isOpen={isOpen} title="Where are you based?" onClose={() => setIsOpen(false)}>
+          {/* The minimum height keeps the sheet still while the number of results changes. */}
+          <View style={{ minHeight: height, gap: SPACING.lg }}>
+            <StationPicker
+              value={station}
+              onChange={(selected) => {
+                form.setValue('station', selected);
+                setIsOpen(false);
+              }}
+            />
+          </View>
+        </Sheet>
+      </FieldGroup>
+    </FieldAnchor>
   );
 }

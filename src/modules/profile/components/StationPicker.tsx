@@ -1,14 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import {
-  ChoiceChips,
-  ErrorNotice,
-  Notice,
-  OptionRow,
-  TextField,
-  useAnnouncement,
-} from '@/components';
+import { ChoiceChips, Notice, OptionRow, TextField, useAnnouncement } from '@/components';
 import { CITY_LABELS, formatStationName } from '@/modules/shared/profileText';
 import type { City, StationOption, StationSummary } from '@/store/api/generatedApi';
 import { useListStationsQuery } from '@/store/profile/api';
@@ -23,11 +16,11 @@ const MAX_RESULT_COUNT = 20;
 
 interface StationPickerProps {
   value: StationSummary | null;
-  error?: string;
+  errorNotice?: ReactNode;
   onChange: (station: StationSummary) => void;
 }
 
-export function StationPicker({ value, error, onChange }: StationPickerProps): ReactNode {
+export function StationPicker({ value, errorNotice, onChange }: StationPickerProps): ReactNode {
   const [city, setCity] = useState<City>(value?.city ?? 'tokyo');
   const [searchText, setSearchText] = useState('');
   const query = useListStationsQuery({ city });
@@ -67,7 +60,7 @@ export function StationPicker({ value, error, onChange }: StationPickerProps): R
         returnKeyType="search"
         onChangeText={setSearchText}
       />
-      <ErrorNotice text={error} />
+      {errorNotice}
       {value && value.city !== city && (
         <Notice
           icon="location"

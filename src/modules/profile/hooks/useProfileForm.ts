@@ -18,6 +18,8 @@ export interface ProfileForm {
   errors: ProfileErrors;
   /** Why the last request failed, if no field is at fault. */
   requestError: string | null;
+  /** The first invalid field of the last submission, until any value changes. */
+  scrollRequest: { field: string } | null;
   isDirty: boolean;
   uploads: PhotoUploads;
   setValue: <Field extends ProfileField>(field: Field, value: ProfileDraft[Field]) => void;
@@ -30,6 +32,7 @@ export interface ProfileForm {
 export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
   const [requestError, setRequestError] = useState<string | null>(null);
   const [errors, setErrors] = useState<ProfileErrors>({});
+  const [scrollRequest, setScrollRequest] = useState<ProfileForm['scrollRequest']>(null);
   const { values, dirty, setFormikState, validateForm } = useFormik({
     initialValues,
     validationSchema: PROFILE_SCHEMA,
@@ -38,8 +41,15 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
     onSubmit: () => undefined,
   });
 
+  function showErrors(fieldErrors: ProfileErrors): void {
+    const [field] = Object.keys(fieldErrors);
+    setErrors(fieldErrors);
+    setScrollRequest(field ? { field } : null);
+  }
+
   function clearError(field: ProfileField): void {
     setErrors(({ [field]: _cleared, ...others }) => others);
+    setScrollRequest(null);
     setRequestError(null);
   }
 
@@ -64,6 +74,7 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
     values,
     errors,
     requestError,
+    scrollRequest,
     isDirty: dirty || uploads.items.length > 0,
     uploads: {
       ...uploads,
@@ -83,14 +94,14 @@ export function useProfileForm(initialValues: ProfileDraft): ProfileForm {
           : 'Just a moment, your photos are still uploading.';
       }
       const invalidFields = fields.filter((field) => allErrors[field]);
-      setErrors(Object.fromEntries(invalidFields.map((field) => [field, allErrors[field]])));
+      showErrors(Object.fromEntries(invalidFields.map((field) => [field, allErrors[field]])));
       setRequestError(null);
       return invalidFields.length === 0;
     },
 
     showRequestError(error) {
       const fieldErrors = getProfileErrors(error);
-      setErrors(fieldErrors);
+      showErrors(fieldErrors);
       setRequestError(Object.keys(fieldErrors).length === 0 ? getErrorText(error) : null);
       return fieldErrors;
     },

@@ -74,7 +74,7 @@ function ProfileEditor({ savedDraft }: { savedDraft: ProfileDraft }): ReactNode 
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
-  // The field at fault can be scrolled out of view.
+  // Only the first invalid field is scrolled into view, so the footer names the next one.
   const invalidField = FIELDS.find(({ name }) => form.errors[name]);
   return (
     <ScrollScreen
