@@ -10,7 +10,7 @@ import { SPACING } from '@/theme';
 import { FieldErrorNotice } from './FieldAnchor';
 import { FieldGroup } from './FieldGroup';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
-import { EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
+import { DRAG_DELAY_MS, EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import type { PhotoUpload } from '../hooks/usePhotoUploads';
 import type { FieldProps } from '../hooks/useProfileForm';
@@ -89,6 +89,7 @@ export function PhotoGrid({ form }: FieldProps): ReactNode {
         columnGap={SPACING.sm}
         rowGap={SPACING.sm}
         customHandle
+        dragActivationDelay={DRAG_DELAY_MS}
         hapticsEnabled
         itemEntering={null}
         itemExiting={null}

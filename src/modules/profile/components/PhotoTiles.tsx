@@ -11,6 +11,9 @@ import type { PhotoUpload } from '../hooks/usePhotoUploads';
 // A tile does not grow with its text.
 const MAX_FONT_SCALE = 1.4;
 
+/** How long a photo is held before it can be dragged. */
+export const DRAG_DELAY_MS = 200;
+
 interface TileProps {
   index: number;
   onPress: () => void;
@@ -29,6 +32,7 @@ export function PhotoTile({
       onPress={onPress}
       // With a handler here, the long press that starts a drag does not also count as a press.
       onLongPress={() => undefined}
+      delayLongPress={DRAG_DELAY_MS}
       style={styles.tile}
     >
       <Photo photo={photo} size="thumbnail" style={StyleSheet.absoluteFill} />
