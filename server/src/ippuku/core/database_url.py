@@ -3,6 +3,7 @@
 import re
 
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 POSTGRESQL_SCHEME = re.compile(r"postgres(ql)?(\+psycopg)?://")
 # Only the last "@" before the path ends the credentials.
@@ -15,7 +16,7 @@ def parse_database_url(database_url: str) -> URL:
         raise ValueError("must start with postgresql://")
     try:
         url = make_url(AT_SIGN_IN_CREDENTIALS.sub("%40", database_url))
-    except ValueError:
+    except ArgumentError:
         # The original message quotes the text after the colon, which can be the password.
         raise ValueError("must have a number as its port") from None
     return url.set(drivername="postgresql+psycopg")
