@@ -57,10 +57,10 @@ export const chatSlice = createSlice({
         thread.filter(({ sequence }) => sequence >= firstSequence),
       );
     },
+    /** The draft stays: a suspended member's chat can return, and the server has no copy of it. */
     removeChat(state, { payload: matchId }: PayloadAction<string>) {
       delete state.threads[matchId];
       delete state.stored.threads[matchId];
-      delete state.stored.drafts[matchId];
     },
     setDraft(state, { payload }: PayloadAction<{ matchId: string; text: string }>) {
       if (payload.text) state.stored.drafts[payload.matchId] = payload.text;
@@ -71,7 +71,7 @@ export const chatSlice = createSlice({
     /** Undefined until the phone has loaded or received a message of the match. */
     selectThread: getThread,
     selectDraft: (state, matchId: string) => state.stored.drafts[matchId] ?? '',
-    selectStoredMatchIds: ({ stored }) => Object.keys({ ...stored.threads, ...stored.drafts }),
+    selectStoredMatchIds: (state) => Object.keys(state.stored.threads),
   },
 });
 
