@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { POLLING_INTERVAL_MS } from '@/store/connection/listeners';
 import { renderChat } from '@test/chatScenario';
 import { buildMessage, buildMessages } from '@test/factories/chat';
 import { advanceTime, runExternalEvent } from '@test/renderApp';
-
-const POLLING_INTERVAL_MS = 10_000;
 
 /** Opens a chat on a network that blocks WebSockets and passes HTTP. */
 async function renderWithoutSocket(scenario?) {

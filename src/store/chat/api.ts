@@ -38,8 +38,6 @@ export const chatApi = generatedApi
         infiniteQueryOptions: {
           initialPageParam: null,
           getNextPageParam: (page) => page.nextCursor,
-          // A refetch returns to the first page, which also bounds what is saved on the phone.
-          refetchCachedPages: false,
         },
         providesTags: [MATCH_LISTS_TAG],
         keepUnusedDataFor: OFFLINE_CACHE_SECONDS,

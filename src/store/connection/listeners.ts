@@ -12,7 +12,7 @@ import {
 } from './slice';
 import { createSocketAction } from './socketEvents';
 
-const POLLING_INTERVAL_MS = 10_000;
+export const POLLING_INTERVAL_MS = 10_000;
 
 /** True while HTTP works but no event can arrive, as on a network that blocks WebSockets. */
 function selectNeedsPolling(state: RootState): boolean {

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { renderChats } from '@test/chatScenario';
+import { POLLING_INTERVAL_MS } from '@/store/connection/listeners';
+import { openChatsTab, renderChats } from '@test/chatScenario';
 import { buildProfile, MY_USER_ID } from '@test/factories';
 import { buildMatch, buildMessage, buildMessages, MATCH_ID } from '@test/factories/chat';
 import { pressControl } from '@test/pressControl';
-import { runExternalEvent } from '@test/renderApp';
+import { advanceTime, runExternalEvent } from '@test/renderApp';
 import { ScriptedError } from '@test/server/types';
 
 const EMPTY_PAGE = { matches: [], nextCursor: null };
@@ -83,18 +84,43 @@ test('a closed match leaves the list', async () => {
   expect(screen.getByText('No chats yet')).toBeOnTheScreen();
 });
 
-test('the end of the list loads the next page', async () => {
-  const listMatches = ({ params }) => {
+describe('a list of two pages', () => {
+  function listMatches({ params }) {
     if (params.stage === 'new') return EMPTY_PAGE;
     return params.after === 'page-2'
       ? { matches: [DIEGO_MATCH], nextCursor: null }
       : { matches: [buildMatch()], nextCursor: 'page-2' };
-  };
-  await renderChats({ handlers: { listMatches } });
+  }
 
-  await runExternalEvent(() => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+  async function renderScrolledList() {
+    const app = await renderChats({ handlers: { listMatches } });
+    await runExternalEvent(() => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+    return app;
+  }
 
-  expect(screen.getByText('Diego')).toBeOnTheScreen();
+  test('loads the second page at the end of the first', async () => {
+    await renderScrolledList();
+
+    expect(screen.getByText('Diego')).toBeOnTheScreen();
+  });
+
+  test('keeps the second page while polling', async () => {
+    const { server } = await renderScrolledList();
+    await runExternalEvent(() => server.socket.setReachable(false));
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(screen.getByText('Diego')).toBeOnTheScreen();
+  });
+
+  test('returns to the first page on a cold start', async () => {
+    const { restartApp, user } = await renderScrolledList();
+
+    await restartApp();
+    await openChatsTab(user);
+
+    expect(screen.queryByText('Diego')).toBeNull();
+  });
 });
 
 test('a failed load offers a retry', async () => {
