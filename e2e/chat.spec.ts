@@ -11,6 +11,7 @@ import {
 import {
   blockSockets,
   expect,
+  failRequests,
   goOffline,
   makeServerUnreachable,
   restoreNetwork,
@@ -139,4 +140,32 @@ test('offline: a chat that was never opened is readable after a restart', async 
   await openChat(page, 'Amara');
 
   await expect(getMessages(page)).toHaveText(['See you there!', 'East exit, by the bakery']);
+});
+
+test.describe('in a 320 × 568 window', () => {
+  const viewport = { width: 320, height: 568 };
+
+  test('the retry button of Chats is in view', async ({ server, openApp }) => {
+    const page = await openApp(await server.createMember(), {
+      viewport,
+      beforeLoad: (newPage) => failRequests(newPage, /\/api\/matches\?/),
+    });
+
+    await openChats(page);
+
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the button below an unsent message is in view', async ({ server, openApp }) => {
+    const { tom, amara, match } = await createChat(server);
+    const page = await openChat(await openApp(tom, { viewport }), 'Amara');
+    await goOffline(page);
+    await sendMessage(page, 'Is 3 pm still good?');
+    await server.callApi(amara, 'POST', `/api/matches/${match.id}/close`);
+
+    await restoreNetwork(page);
+
+    await page.getByRole('button', { name: 'Copy' }).waitFor();
+    await expect(page.getByRole('button', { name: 'Back to Chats' })).toBeInViewport({ ratio: 1 });
+  });
 });

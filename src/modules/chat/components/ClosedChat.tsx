@@ -6,6 +6,7 @@ import { SPACING } from '@/theme';
 
 import { FailedMessage } from './FailedMessage';
 import { EmptyBowlIllustration } from './illustrations';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useReturnToChats } from '../hooks/useReturnToChats';
 import { useUnsentMessages } from '../hooks/useUnsentMessages';
 
@@ -15,6 +16,7 @@ const TITLE = 'This chat has ended';
 export function ClosedChat({ matchId }: { matchId: string }): ReactNode {
   const returnToChats = useReturnToChats();
   const failedMessages = useUnsentMessages(matchId).filter(({ failureCode }) => failureCode);
+  const hasIllustration = !useIsCompact() || failedMessages.length === 0;
   useAnnouncement(TITLE);
 
   return (
@@ -23,7 +25,7 @@ export function ClosedChat({ matchId }: { matchId: string }): ReactNode {
         <FailedMessage key={message.clientId} message={message} />
       ))}
       <EmptyState
-        illustration={<EmptyBowlIllustration />}
+        illustration={hasIllustration && <EmptyBowlIllustration />}
         title={TITLE}
         message="You can’t send messages here any more."
         action={{ label: 'Back to Chats', onPress: returnToChats }}

@@ -8,7 +8,6 @@ import { UpcomingPlans } from '@/modules/plans';
 import { PageStatus } from '@/modules/shared/components/PageStatus';
 import { QueryFallback } from '@/modules/shared/components/QueryFallback';
 import { useNow } from '@/modules/shared/hooks/useNow';
-import { useScaledWindow } from '@/modules/shared/hooks/useScaledWindow';
 import { useAppSelector } from '@/store/hooks';
 import { selectOutboxMessages } from '@/store/outbox/slice';
 import { SPACING } from '@/theme';
@@ -18,10 +17,8 @@ import { ConversationRow } from '../components/ConversationRow';
 import { FailedMessage } from '../components/FailedMessage';
 import { NewMatchList } from '../components/NewMatchList';
 import { ChatIllustration } from '../components/illustrations';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { type MatchList, useMatchList } from '../hooks/useMatchList';
-
-/** Below the new matches on a shorter screen, the illustration would push its text out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 export function ChatsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -29,6 +26,8 @@ export function ChatsScreen(): ReactNode {
   const newMatchList = useMatchList('new');
   const conversationList = useMatchList('conversation');
   const conversations = conversationList.matches ?? [];
+  // In a compact window, the top row would push the retry button out of view.
+  const hasOnlyError = useIsCompact() && !conversationList.matches && !!conversationList.error;
   const failedMessages = useAppSelector(selectOutboxMessages).filter(
     ({ failureCode }) => failureCode,
   );
@@ -53,7 +52,7 @@ export function ChatsScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <IncomingSwipesRow />
+            {!hasOnlyError && <IncomingSwipesRow />}
             <UpcomingPlans onOpenChat={openChat} />
             {failedMessages.map((message) => (
               <FailedMessage key={message.clientId} message={message} />
@@ -89,7 +88,7 @@ interface NoConversationsProps {
 
 function NoConversations({ newMatchList, conversationList }: NoConversationsProps): ReactNode {
   const navigation = useNavigation();
-  const { height } = useScaledWindow();
+  const isCompact = useIsCompact();
   const lists = [conversationList, newMatchList];
   const unloadedList = lists.find(({ matches }) => !matches);
 
@@ -100,7 +99,7 @@ function NoConversations({ newMatchList, conversationList }: NoConversationsProp
   if (newMatchList.matches?.length) {
     return (
       <EmptyState
-        illustration={height >= MIN_HEIGHT_FOR_ILLUSTRATION && <ChatIllustration />}
+        illustration={!isCompact && <ChatIllustration />}
         title="Say hello"
         message="Tap a new match to start chatting."
       />
