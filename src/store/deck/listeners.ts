@@ -2,9 +2,15 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { hasErrorCode } from '../api/errors';
 import { socketEvents } from '../connection/socketEvents';
-import type { StartListening } from '../types';
+import type { RootState, StartListening } from '../types';
 import { deckApi } from './api';
 import { deckActions } from './slice';
+
+const selectAllowanceQuery = deckApi.endpoints.getAllowance.select();
+
+function selectResetTime(state: RootState): string | undefined {
+  return selectAllowanceQuery(state).data?.resetsAt;
+}
 
 export function registerDeckListeners(startListening: StartListening): void {
   startListening({
@@ -16,6 +22,16 @@ export function registerDeckListeners(startListening: StartListening): void {
     ),
     effect: (_, { dispatch }) => {
       dispatch(deckApi.util.invalidateTags(['IncomingSwipes']));
+    },
+  });
+
+  // The allowance is refetched at midnight in Japan, when each card's `daysLeft` changes too.
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectResetTime(previousState) !== undefined &&
+      selectResetTime(state) !== selectResetTime(previousState),
+    effect: (_, { dispatch }) => {
+      dispatch(deckActions.markDeckStale());
     },
   });
 

@@ -42,6 +42,19 @@ describe('a card', () => {
     }
   });
 
+  test('updates its days left at midnight in Japan', async () => {
+    jest.setSystemTime(new Date('2027-01-11T14:59:00Z'));
+    const { server } = await renderCard({ daysLeft: 12 });
+    const cards = [buildDeckCard({ daysLeft: 11 })];
+    server.setHandler('getDeckPage', () => ({ cards, hasMore: false }));
+    server.setHandler('getAllowance', () => buildAllowance({ resetsAt: '2027-01-12T15:00:00Z' }));
+
+    await advanceTime(60_000);
+    await advanceTime();
+
+    expect(getTopCard().getByText('11 days left')).toBeOnTheScreen();
+  });
+
   test('renders without a photo', async () => {
     await renderCard({ photos: [] });
 
@@ -264,10 +277,23 @@ describe('in a 320 × 568 window', () => {
     expect(counter).toHaveTextContent('30 left');
   });
 
-  test('a notice does not scale, so that the card keeps its photo', async () => {
+  test('a notice replaces the title, so that the card keeps its height', async () => {
     await renderDeck({ getMe: () => buildMe({ isPaused: true }) });
 
-    expect(screen.getByText(/No one new sees you/)).toHaveProp('maxFontSizeMultiplier', 1);
+    expect(screen.getByText('Hidden')).toBeOnTheScreen();
+    expect(screen.queryByText('Tokyo')).toBeNull();
+  });
+
+  test('a notice offers its action in a dialog', async () => {
+    await renderDeck({
+      getMe: () => buildMe({ isPaused: true }),
+      updatePreferences: ({ body }) => buildMe({ isPaused: true, ...body }),
+    });
+
+    await pressControl(/^Hidden/);
+    await pressControl('Resume');
+
+    expect(screen.getByText('Tokyo')).toBeOnTheScreen();
   });
 });
 

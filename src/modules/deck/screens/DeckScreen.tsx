@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MaxFontScaleContext, Screen, TabHeader, useAnnouncement } from '@/components';
+import { MaxFontScaleContext, Screen, useAnnouncement } from '@/components';
 import { useMe } from '@/modules/shared/hooks/useMe';
 import { CITY_LABELS } from '@/modules/shared/profileText';
 import { selectTopCard } from '@/store/deck/slice';
@@ -14,7 +14,7 @@ import { AllowanceCounter } from '../components/AllowanceCounter';
 import { CardStack } from '../components/CardStack';
 import { DeckControls } from '../components/DeckControls';
 import { DeckFallback } from '../components/DeckFallback';
-import { DeckNotice } from '../components/DeckNotice';
+import { DeckHeader } from '../components/DeckHeader';
 import { FilterButton } from '../components/FilterButton';
 import { FilterSheet } from '../components/FilterSheet';
 import { useDeckLoading } from '../hooks/useDeckLoading';
@@ -28,29 +28,26 @@ export function DeckScreen(): ReactNode {
   useAnnouncement(isFocused && topCard ? formatCardLabel(topCard, city) : null);
 
   const header = (
-    <TabHeader title={city && CITY_LABELS[city]}>
+    <DeckHeader title={city && CITY_LABELS[city]}>
       <AllowanceCounter />
       <FilterButton onPress={() => setIsFilterOpen(true)} />
-    </TabHeader>
+    </DeckHeader>
   );
 
   return (
     <Screen header={header}>
-      <View style={styles.content}>
-        <DeckNotice />
-        <View style={styles.deck}>
-          {!topCard && (
-            <View style={StyleSheet.absoluteFill}>
-              <DeckFallback onOpenFilters={() => setIsFilterOpen(true)} />
-            </View>
-          )}
-          <View style={styles.stack}>
-            <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
-              <CardStack />
-            </MaxFontScaleContext>
+      <View style={styles.deck}>
+        {!topCard && (
+          <View style={StyleSheet.absoluteFill}>
+            <DeckFallback onOpenFilters={() => setIsFilterOpen(true)} />
           </View>
-          <DeckControls />
+        )}
+        <View style={styles.stack}>
+          <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
+            <CardStack />
+          </MaxFontScaleContext>
         </View>
+        <DeckControls />
       </View>
       <FilterSheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} />
     </Screen>
@@ -58,8 +55,7 @@ export function DeckScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  deck: { flex: 1 },
+  deck: { flex: 1, marginHorizontal: SPACING.md },
   // A dragged card passes over the buttons.
   stack: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
 });
