@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { pressButton, signIn } from './pages/accounts';
 import {
   chooseFromChatMenu,
   createReportableChat,
@@ -76,7 +77,9 @@ test('moderation: a suspension signs the member out, and reinstatement restores 
   await consolePage.getByRole('textbox', { name: 'Note' }).fill('He apologised.');
   await consolePage.getByRole('button', { name: 'Reinstate' }).click();
   await expect(consolePage.getByText('The member is reinstated.')).toBeVisible();
-  await expectRestoredChat(await openApp(noah));
+  await pressButton(noahPage, 'Back to sign-in');
+  await signIn(noahPage, server, noah.email);
+  await expectRestoredChat(noahPage);
 });
 
 test('moderation: a ban signs the member out and closes the chat', async ({
@@ -104,7 +107,9 @@ test('moderation: an underage report suspends at once, and dismissing it reinsta
   await decideReport(consolePage, 'Dismiss');
 
   await expect(consolePage.getByText('All caught up')).toBeVisible();
-  await expectRestoredChat(await openApp(noah));
+  await pressButton(noahPage, 'Back to sign-in');
+  await signIn(noahPage, server, noah.email);
+  await expectRestoredChat(noahPage);
 });
 
 test('moderation: a ban without a report signs the member out', async ({
