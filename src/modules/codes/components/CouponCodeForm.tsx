@@ -26,7 +26,7 @@ export function CouponCodeForm(): ReactNode {
     <Section>
       <CodeField
         label="Enter a code"
-        hint="The one you joined with."
+        hint="Only codes from sign-up work here."
         value={form.values.code}
         error={form.errors.code}
         onChangeText={form.handleChange('code')}

@@ -63,7 +63,7 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>): ReactN
           </Text>
           {profile.daysLeft !== null && (
             <Text align="center" style={styles.lightText}>
-              {profile.firstName} has {formatDaysLeft(profile.daysLeft)} in Japan.
+              They have {formatDaysLeft(profile.daysLeft)} in Japan.
             </Text>
           )}
         </Animated.View>

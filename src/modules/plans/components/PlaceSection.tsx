@@ -58,12 +58,12 @@ export function PlaceSection({
         onSelect={(place) => setFieldValue('place', place)}
       />
       <PlaceRow
-        icon="search"
+        icon="create"
         title={typedPlace || 'Somewhere else'}
         description={typedPlace ? 'Somewhere else' : undefined}
         accessory={
           <IconButton
-            icon="chevron-forward"
+            icon="search-outline"
             color="primary"
             label="Search for a place"
             onPress={() => setIsSearching(true)}
