@@ -107,6 +107,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 340,
     gap: SPACING.sm,
     padding: SPACING.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },

@@ -162,7 +162,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   dialog: { flex: 1 },
   footer: { backgroundColor: colors.surface },
-  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  actions: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   titleRow: {
     flexDirection: 'row',
