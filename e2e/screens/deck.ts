@@ -8,6 +8,7 @@ import {
   pressSwipeButton,
 } from '../pages/deck';
 import { defineScenes, failRequests, type Fixtures, goOffline, stallRequests } from '../support';
+import { SMALL_PHONE } from '../support/devices';
 import type { AllowanceSpec, MemberSpec } from '../support/specs';
 
 const AMARA: MemberSpec = { firstName: 'Amara', daysLeft: 12, stationId: 'tokyo-shimo-kitazawa' };
@@ -104,6 +105,13 @@ defineScenes('deck', {
     const page = await openDeck(fixtures, { viewer: { daysLeft: -2 } });
     await goOffline(page);
     await page.getByText('You’re offline').waitFor();
+    return page;
+  },
+  'notice dialog of a small phone': async (fixtures) => {
+    const page = await openDeck(fixtures, { viewer: { daysLeft: -2 } });
+    await page.setViewportSize(SMALL_PHONE.viewport);
+    await page.getByRole('button', { name: 'Still here?' }).click();
+    await page.getByRole('button', { name: 'Not now' }).waitFor();
     return page;
   },
   filters: async (fixtures) => {
