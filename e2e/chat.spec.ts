@@ -104,7 +104,7 @@ test('offline: messages from before and after a reconnect appear once', async ({
   await amaraPage.getByText(/· Sent$/).waitFor();
 
   await restoreNetwork(tomPage);
-  await tomPage.getByText('Back online').waitFor();
+  await tomPage.getByText('Back online', { exact: true }).waitFor();
   await sendMessage(amaraPage, 'After');
 
   await expect(getMessages(tomPage)).toHaveText(['After', 'Before'], AFTER_RECONNECT);

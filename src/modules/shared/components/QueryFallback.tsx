@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState, ListSkeleton, SpilledTeaIllustration, TunnelIllustration } from '@/components';
+import { hasErrorCode, UNREACHABLE_CODE } from '@/store/api/errors';
 
 import { getErrorText } from '../errorText';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -17,8 +18,10 @@ export function QueryFallback({
 }: QueryFallbackProps): ReactNode {
   const isOnline = useIsOnline();
   const action = { label: 'Try again', onPress: async () => query.refetch() };
+  // The connection returns a moment before the query refetches.
+  const isAwaitingRefetch = !query.isFetching && hasErrorCode(query.error, UNREACHABLE_CODE);
 
-  if (!isOnline) {
+  if (!isOnline || isAwaitingRefetch) {
     return (
       <EmptyState
         illustration={<TunnelIllustration />}
